@@ -1,0 +1,1 @@
+"""Danji API server."""
