@@ -1,0 +1,50 @@
+import { createInstance } from 'i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
+
+import * as en from './locales/en';
+import * as ko from './locales/ko';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+export type Language = 'ko' | 'en';
+export type ErrorCode = keyof typeof en.errors;
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  resources: { en: { ...en }, ko: { ...ko } },
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would corrupt names.
+  interpolation: { escapeValue: false },
+});
+
+export function resolveLanguage(locale: string): Language {
+  return /^ko\b/i.test(locale.replace('_', '-')) ? 'ko' : 'en';
+}
+
+export function useLanguage(): Language {
+  return resolveLanguage(useTranslation().i18n.language);
+}
+
+function isErrorCode(code: unknown): code is ErrorCode {
+  return typeof code === 'string' && Object.hasOwn(en.errors, code);
+}
+
+/** Translates `code`, or `fallbackCode` when this version of the app does not know it. */
+export function translateErrorCode(code: unknown, fallbackCode: ErrorCode = 'unknown'): string {
+  return i18n.t(isErrorCode(code) ? code : fallbackCode, { ns: 'errors' });
+}
+
+/** Translates the `code` property of a failed request's error. */
+export function getErrorMessage(error: unknown): string {
+  const hasCode = typeof error === 'object' && error !== null && 'code' in error;
+  return translateErrorCode(hasCode ? error.code : undefined);
+}

@@ -1,0 +1,3 @@
+import type { availability as en } from '../en/availability';
+
+export const availability: typeof en = {};

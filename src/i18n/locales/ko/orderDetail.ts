@@ -1,0 +1,3 @@
+import type { orderDetail as en } from '../en/orderDetail';
+
+export const orderDetail: typeof en = {};

@@ -1,0 +1,3 @@
+import type { shopSetup as en } from '../en/shopSetup';
+
+export const shopSetup: typeof en = {};

@@ -1,0 +1,81 @@
+import { Pressable, TextInput, View } from 'react-native';
+
+import type { DateTimePickerProps, KeyValueStorage, Services } from '../services';
+
+export function createMemoryStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    setItem: async (key, value) => {
+      values.set(key, value);
+    },
+    removeItem: async key => {
+      values.delete(key);
+    },
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+    setMany: async entries => Object.entries(entries).forEach(entry => values.set(...entry)),
+    removeMany: async keys => keys.forEach(key => values.delete(key)),
+    getAllKeys: async () => [...values.keys()],
+  };
+}
+
+/** Pick a value with `fireEvent.changeText(screen.getByLabelText('Picker'), '14:30')`. */
+function TestDateTimePicker({ isVisible, value, onConfirm, onCancel }: DateTimePickerProps) {
+  return isVisible ? (
+    <View>
+      <TextInput aria-label="Picker" value={value} onChangeText={onConfirm} />
+      <Pressable role="button" aria-label="Dismiss picker" onPress={onCancel} />
+    </View>
+  ) : null;
+}
+
+export interface TestServices extends Services {
+  setOnline(isOnline: boolean): void;
+}
+
+export function createTestServices(overrides: Partial<Services> = {}): TestServices {
+  const listeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = true;
+  let sessionToken: string | null = null;
+  let clipboardText = '';
+
+  return {
+    config: { apiUrl: 'https://api.danji.test' },
+    tokenStore: {
+      getToken: async () => sessionToken,
+      setToken: async token => {
+        sessionToken = token;
+      },
+      clearToken: async () => {
+        sessionToken = null;
+      },
+    },
+    storage: createMemoryStorage(),
+    connectivity: {
+      subscribe: listener => {
+        listeners.add(listener);
+        listener(isOnline);
+        return () => listeners.delete(listener);
+      },
+    },
+    setOnline: value => {
+      isOnline = value;
+      listeners.forEach(listener => listener(value));
+    },
+    imagePicker: {
+      pickImage: async () => ({ status: 'cancelled' }),
+      createUploadBody: async () => new FormData(),
+    },
+    clipboard: {
+      getText: async () => clipboardText,
+      setText: async text => {
+        clipboardText = text;
+      },
+    },
+    shareSheet: { shareText: jest.fn(async () => {}) },
+    getDeviceLocale: () => 'en-US',
+    Gradient: View,
+    DateTimePicker: TestDateTimePicker,
+    ...overrides,
+  };
+}
