@@ -1,0 +1,36 @@
+import moment from 'moment';
+import 'moment/locale/ko';
+
+import type { Language } from './language';
+import {
+  getSeoulDate,
+  getSeoulTime,
+  type Instant,
+  type SeoulDate,
+  type SeoulMonth,
+} from './seoulTime';
+
+const PATTERNS = {
+  weekday: { en: 'ddd', ko: 'ddd' },
+  monthDay: { en: 'MMM D', ko: 'M월 D일' },
+  short: { en: 'ddd, MMM D', ko: 'M월 D일 (ddd)' },
+  long: { en: 'dddd, MMM D', ko: 'M월 D일 dddd' },
+  full: { en: 'MMM D, YYYY', ko: 'YYYY년 M월 D일' },
+  month: { en: 'MMMM', ko: 'M월' },
+  yearMonth: { en: 'MMMM YYYY', ko: 'YYYY년 M월' },
+} satisfies Record<string, Record<Language, string>>;
+
+export type DateStyle = keyof typeof PATTERNS;
+
+export function formatSeoulDate(
+  date: SeoulDate | SeoulMonth,
+  style: DateStyle,
+  language: Language,
+): string {
+  return moment.utc(date, moment.ISO_8601).locale(language).format(PATTERNS[style][language]);
+}
+
+/** Formats an instant in Seoul time: "Sat, Jan 16 · 14:00", "1월 16일 (토) · 14:00". */
+export function formatSeoulDateTime(instant: Instant, language: Language): string {
+  return `${formatSeoulDate(getSeoulDate(instant), 'short', language)} · ${getSeoulTime(instant)}`;
+}

@@ -1,0 +1,19 @@
+/** Trims and composes to NFC, as the server does. macOS and iOS can paste decomposed Hangul. */
+export function normalizeText(text: string): string {
+  return text.normalize('NFC').trim();
+}
+
+/** Counts code points after normalization, which is the unit of the server's length limits. */
+export function countCharacters(text: string): number {
+  return Array.from(normalizeText(text)).length;
+}
+
+/** Returns the first character of `name` in upper case, without splitting a surrogate pair. */
+export function getInitial(name: string): string {
+  return (Array.from(normalizeText(name))[0] ?? '').toUpperCase();
+}
+
+/** Tests whether `text` contains `query`, ignoring case and Unicode composition. */
+export function containsText(text: string, query: string): boolean {
+  return normalizeText(text).toLowerCase().includes(normalizeText(query).toLowerCase());
+}
