@@ -1,0 +1,1 @@
+"""Owner accounts and their sessions."""

@@ -1,0 +1,32 @@
+from typing import Any, cast
+
+from flask import Response, g
+
+from danji.accounts.models import AccountSession
+from danji.accounts.sessions import TokenClaims, build_missing_session_error, decode_bearer_token
+from danji.core.api import ApiBlueprint
+from danji.core.database import db
+from danji.core.idempotency import claim_idempotency_key
+
+
+class AccountBlueprint(ApiBlueprint):
+    """Routes that need a session token but no shop."""
+
+    security = ({"sessionToken": []},)
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self.before_request(self.prepare_request)
+
+    def prepare_request(self) -> Response | None:
+        g.token_claims = decode_bearer_token()
+        self.authorize(g.token_claims)
+        return claim_idempotency_key(g.token_claims.account_id)
+
+    def authorize(self, claims: TokenClaims) -> None:
+        if db.session.get(AccountSession, claims.session_id) is None:
+            raise build_missing_session_error(claims)
+
+
+def get_token_claims() -> TokenClaims:
+    return cast(TokenClaims, g.token_claims)

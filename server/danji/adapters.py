@@ -1,0 +1,28 @@
+"""Builds the production application from the environment, with the real adapters."""
+
+import sys
+
+from flask import Flask
+from pydantic import ValidationError
+
+from danji.app import Adapters, AsyncMode, create_app
+from danji.core.clock import SystemClock
+from danji.core.mail import SmtpMailSender
+from danji.core.settings import Settings
+
+
+def create_adapters(settings: Settings) -> Adapters:
+    return Adapters(
+        clock=SystemClock(),
+        mail_sender=SmtpMailSender(),
+    )
+
+
+def create_production_app(async_mode: AsyncMode = "threading") -> Flask:
+    try:
+        settings = Settings()
+        adapters = create_adapters(settings)
+    except ValidationError as error:
+        problems = (f"{str(item['loc'][0]).upper()} ({item['msg']})" for item in error.errors())
+        sys.exit(f"invalid configuration: {', '.join(problems)}")
+    return create_app(settings, adapters, async_mode)

@@ -1,0 +1,120 @@
+from dataclasses import dataclass
+from pathlib import Path
+from typing import Any, Literal
+
+from flask import Flask
+from flask_jwt_extended import JWTManager
+from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from danji.accounts import routes as account_routes
+from danji.core import health
+from danji.core.api import OPENAPI_CONFIG, DanjiApi
+from danji.core.clock import Clock
+from danji.core.database import db, get_sqlalchemy_url
+from danji.core.error_handlers import register_error_handlers
+from danji.core.mail import MailSender, configure_mail
+from danji.core.rate_limits import configure_rate_limits
+from danji.core.realtime import socketio
+from danji.core.redis import create_redis_client
+from danji.core.settings import Settings
+from danji.core.tasks import create_celery
+from danji.core.transactions import finish_request_transaction
+from danji.media import routes as media_routes
+from danji.shops import routes as shop_routes
+from danji.shops.sockets import register_socket_handlers
+
+MAX_JSON_BYTES = 256 * 1024
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+# Described in openapi.json.
+API_BLUEPRINTS = [
+    health.blueprint,
+    account_routes.public_blueprint,
+    account_routes.blueprint,
+    shop_routes.setup_blueprint,
+    shop_routes.blueprint,
+    media_routes.blueprint,
+]
+
+# Pages, files and webhooks, which the app's API client does not call.
+PAGE_BLUEPRINTS = [
+    media_routes.file_blueprint,
+]
+
+BEAT_SCHEDULE: dict[str, Any] = {}
+
+# "gevent" under gunicorn; "threading" in every other process.
+AsyncMode = Literal["gevent", "threading"]
+
+
+@dataclass(frozen=True)
+class Adapters:
+    """The server's connections to the outside, supplied by an entry point."""
+
+    clock: Clock
+    mail_sender: MailSender
+
+
+def create_app(
+    settings: Settings, adapters: Adapters, async_mode: AsyncMode = "threading"
+) -> Flask:
+    app = Flask("danji", static_folder=None)
+    app.config.update(
+        OPENAPI_CONFIG,
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
+    )
+    app.extensions.update(
+        settings=settings,
+        redis=create_redis_client(settings),
+        celery=create_celery(app, settings, BEAT_SCHEDULE),
+        clock=adapters.clock,
+    )
+    JWTManager(app)
+    configure_database(app, settings)
+    configure_mail(app, settings, adapters.mail_sender)
+    configure_rate_limits(app, settings)
+    configure_realtime(app, settings, async_mode)
+    register_routes(app)
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    return app
+
+
+def configure_database(app: Flask, settings: Settings) -> None:
+    app.config.update(
+        SQLALCHEMY_DATABASE_URI=get_sqlalchemy_url(settings.database_url),
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_size": 10,
+            "max_overflow": 5,
+            "pool_pre_ping": True,
+            # Keeps phone numbers and message text out of logged exceptions.
+            "hide_parameters": True,
+        },
+    )
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    app.after_request(finish_request_transaction)
+
+
+def configure_realtime(app: Flask, settings: Settings, async_mode: AsyncMode) -> None:
+    socketio.init_app(  # type: ignore[call-arg]
+        app,
+        async_mode=async_mode,
+        message_queue=settings.redis_url,
+        channel=f"{settings.redis_key_prefix}:events",
+        transports=["websocket"],
+        # The handshake carries a token, not a cookie, so its origin grants nothing.
+        cors_allowed_origins="*",
+    )
+    register_socket_handlers(socketio)
+
+
+def register_routes(app: Flask) -> None:
+    api = DanjiApi(app)
+    for blueprint in API_BLUEPRINTS:
+        api.register_blueprint(blueprint)
+    for page_blueprint in PAGE_BLUEPRINTS:
+        app.register_blueprint(page_blueprint)
+    register_error_handlers(app)

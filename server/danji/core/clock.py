@@ -1,0 +1,26 @@
+from datetime import UTC, date, datetime
+from typing import Protocol
+from zoneinfo import ZoneInfo
+
+from flask import current_app
+
+SEOUL = ZoneInfo("Asia/Seoul")
+
+
+class Clock(Protocol):
+    def get_now(self) -> datetime: ...
+
+
+class SystemClock:
+    def get_now(self) -> datetime:
+        return datetime.now(UTC)
+
+
+def get_now() -> datetime:
+    """Return the current time in the shops' time zone."""
+    clock: Clock = current_app.extensions["clock"]
+    return clock.get_now().astimezone(SEOUL)
+
+
+def get_today() -> date:
+    return get_now().date()

@@ -1,0 +1,75 @@
+"""Converts every failure to the one error body: {code, message, fieldErrors?}."""
+
+import logging
+import re
+from collections.abc import Iterator
+from dataclasses import asdict
+from typing import Any
+
+from flask import Flask, Response, jsonify
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.exceptions import HTTPException
+
+from danji.core.errors import ApiError, FieldError, InvalidFieldsError
+
+logger = logging.getLogger(__name__)
+
+CODED_MESSAGE = re.compile(r"(?P<code>[a-z_]+): (?P<message>.+)", re.DOTALL)
+REQUIRED_MESSAGES = {"Missing data for required field.", "Field may not be null."}
+CODES_BY_STATUS = {
+    404: "not_found",
+    405: "method_not_allowed",
+    413: "too_large",
+    429: "rate_limited",
+    500: "server_error",
+}
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(ApiError, handle_api_error)
+    app.register_error_handler(HTTPException, handle_http_error)
+    app.register_error_handler(OperationalError, handle_database_outage)
+    app.register_error_handler(PoolTimeoutError, handle_database_outage)
+
+
+def handle_api_error(error: ApiError) -> tuple[Response, int]:
+    body: dict[str, object] = {"code": error.code, "message": error.message}
+    if error.field_errors:
+        body["fieldErrors"] = [asdict(field_error) for field_error in error.field_errors]
+    return jsonify(body), error.status_code
+
+
+def handle_http_error(error: HTTPException) -> tuple[Response, int]:
+    status_code = error.code or 500
+    if status_code == 422:
+        # webargs groups marshmallow's messages by location ("json", "query", "files").
+        locations = getattr(error, "data", {}).get("messages", {})
+        field_errors = [
+            field_error
+            for messages in locations.values()
+            for field_error in flatten_messages(messages)
+        ]
+        return handle_api_error(InvalidFieldsError(*field_errors))
+    code = CODES_BY_STATUS.get(status_code, "bad_request")
+    return jsonify(code=code, message=error.description), status_code
+
+
+def handle_database_outage(error: Exception) -> tuple[Response, int]:
+    logger.error("database is unavailable", exc_info=error)
+    return jsonify(code="unavailable", message="the database is unavailable"), 503
+
+
+def flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> Iterator[FieldError]:
+    """Flatten marshmallow's nested messages. A message "some_code: text" supplies its code."""
+    if isinstance(messages, dict):
+        for key, nested in messages.items():
+            yield from flatten_messages(nested, path if key == "_schema" else (*path, str(key)))
+    elif isinstance(messages, list):
+        for nested in messages:
+            yield from flatten_messages(nested, path)
+    elif match := CODED_MESSAGE.fullmatch(messages):
+        yield FieldError(".".join(path), match["code"], match["message"])
+    else:
+        code = "required" if messages in REQUIRED_MESSAGES else "invalid"
+        yield FieldError(".".join(path), code, messages)

@@ -1,0 +1,32 @@
+from typing import cast
+
+from flask import current_app
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings
+
+
+class Settings(BaseSettings):
+    """Server configuration. Each field is read from the environment variable of its name."""
+
+    database_url: str
+    redis_url: str
+    secret_key: SecretStr = Field(min_length=32)
+    # Origin at which customers reach this server, without a trailing slash.
+    public_url: str = Field(pattern=r"^https?://[^/]+$")
+    # A directory or any fsspec URL.
+    media_storage_url: str = "var/media"
+    redis_key_prefix: str = "danji"
+    ratelimit_enabled: bool = True
+    # Number of reverse proxies whose X-Forwarded-For and X-Forwarded-Proto values are trusted.
+    trusted_proxy_count: int = 0
+
+    mail_server: str = "localhost"
+    mail_port: int = 25
+    mail_use_tls: bool = False
+    mail_username: str | None = None
+    mail_password: SecretStr | None = None
+    mail_default_sender: str = "Danji <no-reply@localhost>"
+
+
+def get_settings() -> Settings:
+    return cast(Settings, current_app.extensions["settings"])

@@ -1,0 +1,42 @@
+from uuid import UUID
+
+from flask import Blueprint, Response, request
+from werkzeug.datastructures import FileStorage
+
+from danji.core.rate_limits import limiter
+from danji.media import service
+from danji.media.models import MediaFile
+from danji.media.schemas import ImageUploadSchema, MediaFileSchema
+from danji.shops.blueprint import OwnerBlueprint, get_current_shop
+
+blueprint = OwnerBlueprint("media", __name__)
+file_blueprint = Blueprint("media_files", __name__)
+
+
+@blueprint.before_request
+def allow_image_upload() -> None:
+    """Raise the request size limit from that of a JSON body to that of a photo."""
+    request.max_content_length = service.MAX_UPLOAD_BYTES
+
+
+@blueprint.post("/media")
+@limiter.limit("600 per hour", key_func=lambda: str(get_current_shop().id))
+@blueprint.arguments(ImageUploadSchema, location="files")
+@blueprint.response(201, MediaFileSchema)
+def upload_image(files: dict[str, FileStorage]) -> MediaFile:
+    return service.store_image(get_current_shop().id, files["file"].stream)
+
+
+@file_blueprint.get("/media/<uuid:shop_id>/<uuid:media_id>.jpg")
+def get_image(shop_id: UUID, media_id: UUID) -> Response:
+    return build_image_response(service.read_image(shop_id, media_id))
+
+
+@file_blueprint.get("/media/<uuid:shop_id>/<uuid:media_id>-thumbnail.jpg")
+def get_thumbnail(shop_id: UUID, media_id: UUID) -> Response:
+    return build_image_response(service.read_image(shop_id, media_id, is_thumbnail=True))
+
+
+def build_image_response(content: bytes) -> Response:
+    headers = {"Cache-Control": "private, max-age=31536000, immutable", "X-Robots-Tag": "noindex"}
+    return Response(content, mimetype="image/jpeg", headers=headers)

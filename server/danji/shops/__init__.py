@@ -1,0 +1,1 @@
+"""Shops, their settings and the per-shop write lock."""

@@ -1,0 +1,1 @@
+"""Development entry points, fakes and demo data. Not part of a release."""

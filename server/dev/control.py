@@ -1,0 +1,31 @@
+"""The control page at /dev. Each template in templates/control/ is one section."""
+
+from pathlib import Path
+
+from flask import Blueprint, Response, jsonify, render_template
+from sqlalchemy import select
+
+from danji.core.database import db
+from danji.shops.models import Shop
+from dev import clock
+from dev.recordings import list_recordings
+
+SECTIONS_DIRECTORY = Path(__file__).parent / "templates" / "control"
+
+blueprint = Blueprint("dev", __name__, url_prefix="/dev", template_folder="templates")
+blueprint.register_blueprint(clock.blueprint)
+
+
+@blueprint.get("")
+def show_control_page() -> str:
+    return render_template(
+        "control_page.html",
+        sections=sorted(path.stem for path in SECTIONS_DIRECTORY.glob("*.html")),
+        shops=db.session.scalars(select(Shop).order_by(Shop.created_at)).all(),
+        list_recordings=list_recordings,
+    )
+
+
+@blueprint.get("/recordings/<kind>")
+def get_recordings(kind: str) -> Response:
+    return jsonify(list_recordings(kind))

@@ -1,0 +1,1 @@
+"""Demo shops with invented customers, orders and chats."""

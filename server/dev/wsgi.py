@@ -1,0 +1,3 @@
+from dev.app import create_dev_app
+
+app = create_dev_app("gevent")

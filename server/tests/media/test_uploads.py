@@ -1,0 +1,76 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image
+
+from danji.media.service import MAX_UPLOAD_BYTES
+from tests.fixtures.app import get_field_errors
+from tests.fixtures.media import build_image
+
+
+@pytest.fixture
+def upload(owner_client):
+    return lambda stream: owner_client.post("/media", data={"file": (stream, "photo")})
+
+
+@pytest.fixture
+def download(client):
+    return lambda url: Image.open(BytesIO(client.get(url).data))
+
+
+def build_exif(tag, value):
+    exif = Image.Exif()
+    exif[tag] = value
+    return exif
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "GIF", "HEIF"])
+def test_photo_is_served_as_jpeg(upload, download, image_format):
+    media = upload(build_image(image_format=image_format)).json
+
+    assert download(media["url"]).format == "JPEG"
+
+
+def test_50_megapixel_photo_is_scaled_down(upload, download):
+    media = upload(build_image((8160, 6120))).json
+
+    assert download(media["url"]).size == (1600, 1200)
+    assert download(media["thumbnailUrl"]).size == (400, 300)
+
+
+def test_exif_orientation_is_applied(upload, download):
+    media = upload(build_image((40, 30), exif=build_exif(ExifTags.Base.Orientation, 6))).json
+
+    assert download(media["url"]).size == (30, 40)
+
+
+def test_metadata_is_removed(upload, download):
+    media = upload(build_image(exif=build_exif(ExifTags.Base.Artist, "Mina"))).json
+
+    assert not download(media["url"]).getexif()
+
+
+def test_transparent_pixels_become_white(upload, download):
+    media = upload(build_image(image_format="PNG", mode="RGBA")).json
+
+    assert download(media["url"]).getpixel((0, 0)) == (255, 255, 255)
+
+
+def test_file_that_is_not_an_image_is_refused(upload):
+    assert get_field_errors(upload(BytesIO(b"<svg/>"))) == {"file": "invalid_image"}
+
+
+def test_truncated_image_is_refused(upload):
+    content = build_image((800, 600)).read()
+
+    assert get_field_errors(upload(BytesIO(content[:2000]))) == {"file": "invalid_image"}
+
+
+def test_image_with_too_many_pixels_is_refused(upload):
+    response = upload(build_image((9000, 9000), "PNG", mode="1"))
+
+    assert get_field_errors(response) == {"file": "image_too_large"}
+
+
+def test_file_over_the_size_limit_is_refused(upload):
+    assert upload(BytesIO(bytes(MAX_UPLOAD_BYTES + 1))).json["code"] == "too_large"

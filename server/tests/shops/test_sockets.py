@@ -1,0 +1,51 @@
+import httpx
+import pytest
+import socketio
+
+from tests.fixtures.processes import wait_until
+
+
+@pytest.fixture
+def connect_socket():
+    sockets = []
+
+    def connect(url, token):
+        socket = socketio.Client(reconnection=False)
+        socket.received_events = []
+        socket.on("*", lambda event, payload: socket.received_events.append((event, payload)))
+        sockets.append(socket)
+        socket.connect(url, auth={"token": token}, transports=["websocket"], wait_timeout=10)
+        return socket
+
+    yield connect
+    for socket in sockets:
+        socket.disconnect()
+
+
+def test_handshake_with_an_invalid_token_is_refused(start_server, connect_socket):
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        connect_socket(start_server(), "not-a-token")
+
+
+def test_socket_receives_only_its_own_shops_events(
+    start_server, connect_socket, owner_client, sign_in, create_shop
+):
+    other_owner_client = sign_in(create_shop(revision=1000).owner_id)
+    socket = connect_socket(start_server(), owner_client.token)
+
+    other_owner_client.patch("/shop", json={"dailyCap": 1})
+    revision = owner_client.patch("/shop", json={"dailyCap": 2}).json["revision"]
+
+    assert wait_until(lambda: socket.received_events) == [("shop:changed", {"revision": revision})]
+
+
+def test_sign_out_in_another_process_closes_the_socket(start_server, connect_socket, owner_client):
+    socket = connect_socket(start_server(), owner_client.token)
+
+    owner_client.post("/auth/logout")
+
+    assert wait_until(lambda: not socket.connected)
+
+
+def test_control_page_renders(start_server, shop):
+    assert "Advance clock" in httpx.get(f"{start_server()}/dev").text
