@@ -21,6 +21,8 @@ from danji.core.settings import Settings
 from danji.core.tasks import create_celery
 from danji.core.transactions import finish_request_transaction
 from danji.media import routes as media_routes
+from danji.owner_alerts import routes as owner_alert_routes
+from danji.owner_alerts import tasks as owner_alert_tasks
 from danji.shops import routes as shop_routes
 from danji.shops.sockets import register_socket_handlers
 
@@ -35,6 +37,8 @@ API_BLUEPRINTS = [
     shop_routes.setup_blueprint,
     shop_routes.blueprint,
     media_routes.blueprint,
+    owner_alert_routes.blueprint,
+    owner_alert_routes.settings_blueprint,
 ]
 
 # Pages, files and webhooks, which the app's API client does not call.
@@ -42,7 +46,9 @@ PAGE_BLUEPRINTS = [
     media_routes.file_blueprint,
 ]
 
-BEAT_SCHEDULE: dict[str, Any] = {}
+BEAT_SCHEDULE: dict[str, Any] = {
+    **owner_alert_tasks.BEAT_SCHEDULE,
+}
 
 # "gevent" under gunicorn; "threading" in every other process.
 AsyncMode = Literal["gevent", "threading"]

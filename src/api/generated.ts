@@ -6,6 +6,8 @@ export const addTagTypes = [
   "shop_setup",
   "shop",
   "media",
+  "owner_alerts",
+  "alert_settings",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -81,6 +83,45 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["media"],
       }),
+      registerPushToken: build.mutation<
+        RegisterPushTokenApiResponse,
+        RegisterPushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/push-token`,
+          method: "PUT",
+          body: queryArg.pushToken,
+        }),
+        invalidatesTags: ["owner_alerts"],
+      }),
+      acknowledgeOwnerAlert: build.mutation<
+        AcknowledgeOwnerAlertApiResponse,
+        AcknowledgeOwnerAlertApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/owner-alerts/${encodeURIComponent(String(queryArg.ownerAlertId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["owner_alerts"],
+      }),
+      getAlertSettings: build.query<
+        GetAlertSettingsApiResponse,
+        GetAlertSettingsApiArg
+      >({
+        query: () => ({ url: `/alert-settings` }),
+        providesTags: ["alert_settings"],
+      }),
+      updateAlertSettings: build.mutation<
+        UpdateAlertSettingsApiResponse,
+        UpdateAlertSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/alert-settings`,
+          method: "PATCH",
+          body: queryArg.alertSettingsChanges,
+        }),
+        invalidatesTags: ["alert_settings"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -117,6 +158,20 @@ export type GetSlugAvailabilityApiArg = {
 export type UploadImageApiResponse = /** status 201 Created */ MediaFile;
 export type UploadImageApiArg = {
   imageUpload: ImageUpload;
+};
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  pushToken: PushToken;
+};
+export type AcknowledgeOwnerAlertApiResponse = unknown;
+export type AcknowledgeOwnerAlertApiArg = {
+  ownerAlertId: string;
+};
+export type GetAlertSettingsApiResponse = /** status 200 OK */ AlertSettings;
+export type GetAlertSettingsApiArg = void;
+export type UpdateAlertSettingsApiResponse = /** status 200 OK */ AlertSettings;
+export type UpdateAlertSettingsApiArg = {
+  alertSettingsChanges: AlertSettingsChanges;
 };
 export type Health = {
   status: string;
@@ -211,6 +266,21 @@ export type MediaFile = {
 export type ImageUpload = {
   file: Blob;
 };
+export type PushToken = {
+  token: string;
+};
+export type AlertSettings = {
+  newOrder: boolean;
+  newMessage: boolean;
+  channelExpired: boolean;
+  sendFailed: boolean;
+};
+export type AlertSettingsChanges = {
+  newOrder?: boolean;
+  newMessage?: boolean;
+  channelExpired?: boolean;
+  sendFailed?: boolean;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -226,4 +296,9 @@ export const {
   useGetSlugAvailabilityQuery,
   useLazyGetSlugAvailabilityQuery,
   useUploadImageMutation,
+  useRegisterPushTokenMutation,
+  useAcknowledgeOwnerAlertMutation,
+  useGetAlertSettingsQuery,
+  useLazyGetAlertSettingsQuery,
+  useUpdateAlertSettingsMutation,
 } = injectedRtkApi;

@@ -85,6 +85,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("slug", name=op.f("uq_shops_slug")),
     )
     op.create_table(
+        "alert_settings",
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("new_order", sa.Boolean(), nullable=False),
+        sa.Column("new_message", sa.Boolean(), nullable=False),
+        sa.Column("channel_expired", sa.Boolean(), nullable=False),
+        sa.Column("send_failed", sa.Boolean(), nullable=False),
+        sa.Column("last_emailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_alert_settings_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("shop_id", name=op.f("pk_alert_settings")),
+    )
+    op.create_table(
         "media_files",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
@@ -97,6 +110,58 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media_files")),
     )
     op.create_index(op.f("ix_media_files_shop_id"), "media_files", ["shop_id"], unique=False)
+    op.create_table(
+        "owner_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "NEW_ORDER",
+                "NEW_MESSAGE",
+                "CHANNEL_EXPIRED",
+                "SEND_FAILED",
+                name="alertkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_owner_alerts_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_owner_alerts")),
+    )
+    op.create_index(
+        op.f("ix_owner_alerts_shop_id_email_due_at"),
+        "owner_alerts",
+        ["shop_id", "email_due_at"],
+        unique=False,
+    )
+    op.create_table(
+        "push_registrations",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["account_sessions.id"],
+            name=op.f("fk_push_registrations_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"],
+            ["shops.id"],
+            name=op.f("fk_push_registrations_shop_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_registrations")),
+    )
+    op.create_index(
+        op.f("ix_push_registrations_shop_id"), "push_registrations", ["shop_id"], unique=False
+    )
     op.create_table(
         "tombstones",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -116,8 +181,13 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_tombstones_shop_id_revision"), table_name="tombstones")
     op.drop_table("tombstones")
+    op.drop_index(op.f("ix_push_registrations_shop_id"), table_name="push_registrations")
+    op.drop_table("push_registrations")
+    op.drop_index(op.f("ix_owner_alerts_shop_id_email_due_at"), table_name="owner_alerts")
+    op.drop_table("owner_alerts")
     op.drop_index(op.f("ix_media_files_shop_id"), table_name="media_files")
     op.drop_table("media_files")
+    op.drop_table("alert_settings")
     op.drop_table("shops")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
