@@ -1,0 +1,82 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+import { preview } from 'vite';
+
+import { createOwner, type Owner } from './owner';
+import { startServer } from './server';
+
+type WorkerFixtures = {
+  serverUrl: string;
+  previewUrl: string;
+};
+
+type TestFixtures = {
+  /** The owner of a new, empty shop that is open every day. */
+  owner: Owner;
+  /** Opens the app, signed in as `owner` or signed out, in `page` or another device's page. */
+  openApp: (owner?: Owner, devicePage?: Page) => Promise<void>;
+  /** Moves the clock of the API and the worker until the test ends. */
+  advanceClock: (hours: number) => Promise<void>;
+};
+
+/** Each Playwright worker has its own server, so a test may move the clock or break a fake. */
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  serverUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, use, { project }) => {
+      const server = await startServer({ hasDemoShops: project.name === 'screenshots' });
+      await use(server.url);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 240_000 },
+  ],
+
+  previewUrl: [
+    async ({ serverUrl }, use) => {
+      const fileServer = await preview({
+        configFile: false,
+        build: { outDir: 'build/preview' },
+        preview: { host: '127.0.0.1', port: 0 },
+      });
+      await use(`${fileServer.resolvedUrls!.local[0]}?apiUrl=${serverUrl}`);
+      await fileServer.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ serverUrl }, use) => use(serverUrl),
+
+  page: async ({ page }, use) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', error => uncaughtErrors.push(error));
+    await use(page);
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  owner: async ({ request }, use) => use(await createOwner(request)),
+
+  openApp: ({ page, previewUrl }, use) =>
+    use(async (owner, devicePage = page) => {
+      if (owner) {
+        // Store the token from a document of the preview's origin that does not start the app.
+        const blankUrl = new URL('/blank', previewUrl).href;
+        await devicePage.route(blankUrl, route => route.fulfill({ contentType: 'text/html' }));
+        await devicePage.goto(blankUrl);
+        await devicePage.evaluate(
+          token => localStorage.setItem('sessionToken', token),
+          owner.sessionToken,
+        );
+        await devicePage.unroute(blankUrl);
+      }
+      await devicePage.goto(previewUrl);
+    }),
+
+  advanceClock: async ({ request }, use) => {
+    await use(async hours => {
+      const response = await request.post('/dev/clock/advance', { form: { hours } });
+      await expect(response).toBeOK();
+    });
+    await request.post('/dev/clock/reset');
+  },
+});
+
+export { expect };
