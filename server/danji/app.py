@@ -21,9 +21,12 @@ from danji.core.settings import Settings
 from danji.core.tasks import create_celery
 from danji.core.transactions import finish_request_transaction
 from danji.media import routes as media_routes
+from danji.menu import routes as menu_routes
+from danji.order_forms import routes as order_form_routes
 from danji.owner_alerts import routes as owner_alert_routes
 from danji.owner_alerts import tasks as owner_alert_tasks
 from danji.shops import routes as shop_routes
+from danji.shops import schedule_routes
 from danji.shops.sockets import register_socket_handlers
 
 MAX_JSON_BYTES = 256 * 1024
@@ -36,7 +39,10 @@ API_BLUEPRINTS = [
     account_routes.blueprint,
     shop_routes.setup_blueprint,
     shop_routes.blueprint,
+    schedule_routes.blueprint,
     media_routes.blueprint,
+    menu_routes.blueprint,
+    order_form_routes.blueprint,
     owner_alert_routes.blueprint,
     owner_alert_routes.settings_blueprint,
 ]

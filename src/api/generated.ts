@@ -5,7 +5,10 @@ export const addTagTypes = [
   "account",
   "shop_setup",
   "shop",
+  "schedule",
   "media",
+  "menu",
+  "order_form",
   "owner_alerts",
   "alert_settings",
 ] as const;
@@ -75,6 +78,44 @@ const injectedRtkApi = api
         }),
         providesTags: ["shop_setup"],
       }),
+      getShopCalendar: build.query<
+        GetShopCalendarApiResponse,
+        GetShopCalendarApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shop/calendar`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["schedule"],
+      }),
+      setDateOverrides: build.mutation<
+        SetDateOverridesApiResponse,
+        SetDateOverridesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shop/date-overrides`,
+          method: "PUT",
+          body: queryArg.dateOverrideInput,
+        }),
+        invalidatesTags: ["schedule"],
+      }),
+      deleteDateOverrides: build.mutation<
+        DeleteDateOverridesApiResponse,
+        DeleteDateOverridesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shop/date-overrides`,
+          method: "DELETE",
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        invalidatesTags: ["schedule"],
+      }),
       uploadImage: build.mutation<UploadImageApiResponse, UploadImageApiArg>({
         query: (queryArg) => ({
           url: `/media`,
@@ -83,6 +124,95 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["media"],
       }),
+      listMenuItems: build.query<ListMenuItemsApiResponse, ListMenuItemsApiArg>(
+        {
+          query: () => ({ url: `/menu-items` }),
+          providesTags: ["menu"],
+        },
+      ),
+      createMenuItem: build.mutation<
+        CreateMenuItemApiResponse,
+        CreateMenuItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/menu-items`,
+          method: "POST",
+          body: queryArg.menuItemInput,
+        }),
+        invalidatesTags: ["menu"],
+      }),
+      reorderMenuItems: build.mutation<
+        ReorderMenuItemsApiResponse,
+        ReorderMenuItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/menu-items/order`,
+          method: "PUT",
+          body: queryArg.menuOrder,
+        }),
+        invalidatesTags: ["menu"],
+      }),
+      updateMenuItem: build.mutation<
+        UpdateMenuItemApiResponse,
+        UpdateMenuItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/menu-items/${encodeURIComponent(String(queryArg.menuItemId))}`,
+          method: "PATCH",
+          body: queryArg.menuItemChanges,
+        }),
+        invalidatesTags: ["menu"],
+      }),
+      deleteMenuItem: build.mutation<
+        DeleteMenuItemApiResponse,
+        DeleteMenuItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/menu-items/${encodeURIComponent(String(queryArg.menuItemId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["menu"],
+      }),
+      getOrderForm: build.query<GetOrderFormApiResponse, GetOrderFormApiArg>({
+        query: () => ({ url: `/order-form` }),
+        providesTags: ["order_form"],
+      }),
+      saveFormDraft: build.mutation<
+        SaveFormDraftApiResponse,
+        SaveFormDraftApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/order-form/draft`,
+          method: "PUT",
+          body: queryArg.formBlocks,
+        }),
+        invalidatesTags: ["order_form"],
+      }),
+      discardFormDraft: build.mutation<
+        DiscardFormDraftApiResponse,
+        DiscardFormDraftApiArg
+      >({
+        query: () => ({ url: `/order-form/draft`, method: "DELETE" }),
+        invalidatesTags: ["order_form"],
+      }),
+      publishForm: build.mutation<PublishFormApiResponse, PublishFormApiArg>({
+        query: (queryArg) => ({
+          url: `/order-form/publish`,
+          method: "POST",
+          body: queryArg.formBlocks,
+        }),
+        invalidatesTags: ["order_form"],
+      }),
+      setFormPause: build.mutation<SetFormPauseApiResponse, SetFormPauseApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/order-form/pause`,
+            method: "PUT",
+            body: queryArg.formPause,
+          }),
+          invalidatesTags: ["order_form"],
+        },
+      ),
       registerPushToken: build.mutation<
         RegisterPushTokenApiResponse,
         RegisterPushTokenApiArg
@@ -155,9 +285,58 @@ export type GetSlugAvailabilityApiResponse =
 export type GetSlugAvailabilityApiArg = {
   slug: string;
 };
+export type GetShopCalendarApiResponse = /** status 200 OK */ ShopCalendar;
+export type GetShopCalendarApiArg = {
+  from: string;
+  to: string;
+};
+export type SetDateOverridesApiResponse = unknown;
+export type SetDateOverridesApiArg = {
+  dateOverrideInput: DateOverrideInput;
+};
+export type DeleteDateOverridesApiResponse = unknown;
+export type DeleteDateOverridesApiArg = {
+  from: string;
+  to: string;
+};
 export type UploadImageApiResponse = /** status 201 Created */ MediaFile;
 export type UploadImageApiArg = {
   imageUpload: ImageUpload;
+};
+export type ListMenuItemsApiResponse = /** status 200 OK */ MenuItemList;
+export type ListMenuItemsApiArg = void;
+export type CreateMenuItemApiResponse = /** status 201 Created */ MenuItem;
+export type CreateMenuItemApiArg = {
+  menuItemInput: MenuItemInput;
+};
+export type ReorderMenuItemsApiResponse = /** status 200 OK */ MenuItemList;
+export type ReorderMenuItemsApiArg = {
+  menuOrder: MenuOrder;
+};
+export type UpdateMenuItemApiResponse = /** status 200 OK */ MenuItem;
+export type UpdateMenuItemApiArg = {
+  menuItemId: string;
+  menuItemChanges: MenuItemChanges;
+};
+export type DeleteMenuItemApiResponse = unknown;
+export type DeleteMenuItemApiArg = {
+  menuItemId: string;
+};
+export type GetOrderFormApiResponse = /** status 200 OK */ OrderForm;
+export type GetOrderFormApiArg = void;
+export type SaveFormDraftApiResponse = /** status 200 OK */ OrderForm;
+export type SaveFormDraftApiArg = {
+  formBlocks: FormBlocks;
+};
+export type DiscardFormDraftApiResponse = /** status 200 OK */ OrderForm;
+export type DiscardFormDraftApiArg = void;
+export type PublishFormApiResponse = /** status 200 OK */ OrderForm;
+export type PublishFormApiArg = {
+  formBlocks: FormBlocks;
+};
+export type SetFormPauseApiResponse = /** status 200 OK */ OrderForm;
+export type SetFormPauseApiArg = {
+  formPause: FormPause;
 };
 export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
@@ -227,7 +406,20 @@ export type Shop = {
   dailyCap: number | null;
   slotMinutes: number;
   hours: WeeklyHours;
+  cutoffTime: string | null;
+  slotCap: number | null;
   bankInfo: string;
+  introduction: string;
+  notice: string;
+  address: string;
+  photoId: string | null;
+  photoUrl: string | null;
+  thumbnailUrl: string | null;
+  businessName: string;
+  representativeName: string;
+  businessRegistrationNumber: string;
+  contactEmail: string;
+  refundPolicy: string;
   createdAt: string;
   revision: number;
 };
@@ -252,9 +444,44 @@ export type ShopChanges = {
   slotMinutes?: 10 | 15 | 20 | 30 | 60 | 120;
   hours?: WeeklyHours;
   bankInfo?: string;
+  cutoffTime?: string | null;
+  slotCap?: number | null;
+  introduction?: string;
+  notice?: string;
+  address?: string;
+  photoId?: string | null;
+  businessName?: string;
+  representativeName?: string;
+  businessRegistrationNumber?: string;
+  contactEmail?: string;
+  refundPolicy?: string;
 };
 export type SlugAvailability = {
   available: boolean;
+};
+export type DateOverride = {
+  date: string;
+  isClosed: boolean;
+  hours: OpeningHours | null;
+  dailyCap: number | null;
+  note: string;
+};
+export type Holiday = {
+  date: string;
+  nameKo: string;
+  nameEn: string;
+};
+export type ShopCalendar = {
+  overrides: DateOverride[];
+  holidays: Holiday[];
+};
+export type DateOverrideInput = {
+  from: string;
+  to: string;
+  isClosed?: boolean;
+  hours?: OpeningHours | null;
+  dailyCap?: number | null;
+  note?: string;
 };
 export type MediaFile = {
   id: string;
@@ -265,6 +492,148 @@ export type MediaFile = {
 };
 export type ImageUpload = {
   file: Blob;
+};
+export type OptionChoice = {
+  id: string;
+  name: string;
+  priceDelta: number;
+};
+export type OptionGroup = {
+  id: string;
+  name: string;
+  required: boolean;
+  multi: boolean;
+  maxPicks: number;
+  choices: OptionChoice[];
+};
+export type MenuItem = {
+  id: string;
+  revision: number;
+  name: string;
+  description: string;
+  basePrice: number;
+  photoId: string | null;
+  photoUrl: string | null;
+  thumbnailUrl: string | null;
+  active: boolean;
+  sort: number;
+  allergens: (
+    | "egg"
+    | "milk"
+    | "wheat"
+    | "soy"
+    | "peanut"
+    | "walnut"
+    | "almond"
+    | "pineNut"
+    | "buckwheat"
+    | "peach"
+    | "pork"
+    | "sulfite"
+  )[];
+  leadDays: number | null;
+  seasonStart: string | null;
+  seasonEnd: string | null;
+  optionGroups: OptionGroup[];
+};
+export type MenuItemList = {
+  items: MenuItem[];
+  nextCursor: string | null;
+};
+export type OptionChoiceInput = {
+  id?: string | null;
+  name: string;
+  priceDelta?: number;
+};
+export type OptionGroupInput = {
+  id?: string | null;
+  name: string;
+  required?: boolean;
+  multi?: boolean;
+  maxPicks?: number;
+  choices: OptionChoiceInput[];
+};
+export type MenuItemInput = {
+  name: string;
+  description?: string;
+  basePrice: number;
+  photoId?: string | null;
+  active?: boolean;
+  allergens?: (
+    | "egg"
+    | "milk"
+    | "wheat"
+    | "soy"
+    | "peanut"
+    | "walnut"
+    | "almond"
+    | "pineNut"
+    | "buckwheat"
+    | "peach"
+    | "pork"
+    | "sulfite"
+  )[];
+  leadDays?: number | null;
+  seasonStart?: string | null;
+  seasonEnd?: string | null;
+  optionGroups?: OptionGroupInput[];
+};
+export type MenuOrder = {
+  menuItemIds: string[];
+};
+export type MenuItemChanges = {
+  name?: string;
+  description?: string;
+  basePrice?: number;
+  photoId?: string | null;
+  active?: boolean;
+  allergens?: (
+    | "egg"
+    | "milk"
+    | "wheat"
+    | "soy"
+    | "peanut"
+    | "walnut"
+    | "almond"
+    | "pineNut"
+    | "buckwheat"
+    | "peach"
+    | "pork"
+    | "sulfite"
+  )[];
+  leadDays?: number | null;
+  seasonStart?: string | null;
+  seasonEnd?: string | null;
+  optionGroups?: OptionGroupInput[];
+};
+export type Question = {
+  id: string;
+  type: "shortText" | "longText" | "single" | "checkbox" | "date" | "photo";
+  label: string;
+  helpText: string;
+  required: boolean;
+  choices: string[];
+  maxLength: number | null;
+  menuItemIds: string[];
+};
+export type FormBlock = {
+  type: "menu" | "pickup" | "name" | "phone" | "question";
+  question: Question | null;
+};
+export type OrderForm = {
+  version: number;
+  blocks: FormBlock[];
+  isPaused: boolean;
+  pauseNotice: string;
+  publishedAt: string | null;
+  draftBlocks: FormBlock[] | null;
+};
+export type FormBlocks = {
+  blocks: FormBlock[];
+};
+export type FormPause = {
+  isPaused: boolean;
+  pauseNotice?: string;
 };
 export type PushToken = {
   token: string;
@@ -295,7 +664,23 @@ export const {
   useUpdateShopMutation,
   useGetSlugAvailabilityQuery,
   useLazyGetSlugAvailabilityQuery,
+  useGetShopCalendarQuery,
+  useLazyGetShopCalendarQuery,
+  useSetDateOverridesMutation,
+  useDeleteDateOverridesMutation,
   useUploadImageMutation,
+  useListMenuItemsQuery,
+  useLazyListMenuItemsQuery,
+  useCreateMenuItemMutation,
+  useReorderMenuItemsMutation,
+  useUpdateMenuItemMutation,
+  useDeleteMenuItemMutation,
+  useGetOrderFormQuery,
+  useLazyGetOrderFormQuery,
+  useSaveFormDraftMutation,
+  useDiscardFormDraftMutation,
+  usePublishFormMutation,
+  useSetFormPauseMutation,
   useRegisterPushTokenMutation,
   useAcknowledgeOwnerAlertMutation,
   useGetAlertSettingsQuery,

@@ -8,12 +8,12 @@ from danji.core.schemas import RequestSchema, ResponseSchema, Text
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
+IS_EMAIL = validate.Email(error="invalid_email: must be an e-mail address")
 
 
 class EmailAddress(Text):
     def __init__(self, **kwargs: Any) -> None:
-        is_email = validate.Email(error="invalid_email: must be an e-mail address")
-        super().__init__(254, validate=is_email, **kwargs)
+        super().__init__(254, validate=IS_EMAIL, **kwargs)
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
         return super()._deserialize(value, *args, **kwargs).lower()

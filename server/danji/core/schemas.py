@@ -38,6 +38,14 @@ class RequestSchema(BaseSchema):
         return self.target(**data) if self.target else data
 
 
+class ChangesSchema(RequestSchema):
+    """Makes every top-level field optional. A nested value is still replaced as a whole."""
+
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        super().on_bind_field(field_name, field_obj)
+        field_obj.required = False
+
+
 class ResponseSchema(BaseSchema):
     """Documents every field as present. A nullable field sets allow_none."""
 
@@ -64,6 +72,11 @@ def limit_range(minimum: int, maximum: int) -> validate.Range:
 
 def limit_count(minimum: int, maximum: int) -> validate.Length:
     return validate.Length(minimum, maximum, error="invalid_count: needs {min} to {max} entries")
+
+
+def check_unique(values: list[Any]) -> None:
+    if len(set(values)) != len(values):
+        raise ValidationError("duplicate: entries must differ")
 
 
 def check_year(value: date) -> None:

@@ -1,20 +1,11 @@
 from datetime import datetime
-from uuid import UUID
 
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from danji.core.clock import get_now
+from danji.core.media_urls import get_image_url, get_thumbnail_url
 from danji.core.models import ShopRecord
-
-
-def get_image_url(shop_id: UUID, media_id: UUID) -> str:
-    """Return a server-relative URL. The random `media_id` is its only access control."""
-    return f"/media/{shop_id}/{media_id}.jpg"
-
-
-def get_thumbnail_url(shop_id: UUID, media_id: UUID) -> str:
-    return f"/media/{shop_id}/{media_id}-thumbnail.jpg"
 
 
 class MediaFile(ShopRecord):

@@ -1,14 +1,16 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from typing import TypedDict
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from danji.core.clock import get_now
 from danji.core.database import Base
+from danji.core.media_urls import get_image_url, get_thumbnail_url
+from danji.core.models import ShopRecord
 from danji.core.settings import get_settings
 
 
@@ -43,8 +45,23 @@ class Shop(Base):
     slot_minutes: Mapped[int] = mapped_column(default=30)
     # Keys are "0" (Sunday) to "6". None means closed.
     hours: Mapped[dict[str, OpeningHours | None]] = mapped_column(JSONB)
+    # "HH:mm". From this time of day, the earliest pickup date is one day later.
+    cutoff_time: Mapped[str | None]
+    slot_cap: Mapped[int | None]
     bank_info: Mapped[str] = mapped_column(default="")
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+    # Shown on the order page. A blank value is left out.
+    introduction: Mapped[str] = mapped_column(default="")
+    notice: Mapped[str] = mapped_column(default="")
+    address: Mapped[str] = mapped_column(default="")
+    # A media file's id. Its URL contains the shop's id, so it cannot name another shop's image.
+    photo_id: Mapped[UUID | None]
+    business_name: Mapped[str] = mapped_column(default="")
+    representative_name: Mapped[str] = mapped_column(default="")
+    business_registration_number: Mapped[str] = mapped_column(default="")
+    contact_email: Mapped[str] = mapped_column(default="")
+    refund_policy: Mapped[str] = mapped_column(default="")
 
     # Counts the shop's write transactions; the sync cursor is a value of it.
     revision: Mapped[int] = mapped_column(BigInteger, default=1)
@@ -56,3 +73,25 @@ class Shop(Base):
     @property
     def form_url(self) -> str:
         return f"{get_settings().public_url}/s/{self.slug}"
+
+    @property
+    def photo_url(self) -> str | None:
+        return get_image_url(self.id, self.photo_id) if self.photo_id else None
+
+    @property
+    def thumbnail_url(self) -> str | None:
+        return get_thumbnail_url(self.id, self.photo_id) if self.photo_id else None
+
+
+class DateOverride(ShopRecord):
+    """An exception to the weekly hours or the daily cap. None keeps the usual value."""
+
+    __tablename__ = "date_overrides"
+    __table_args__ = (UniqueConstraint("shop_id", "date"),)
+
+    date: Mapped[date]
+    is_closed: Mapped[bool]
+    hours: Mapped[OpeningHours | None] = mapped_column(JSONB(none_as_null=True))
+    daily_cap: Mapped[int | None]
+    # For the owner only.
+    note: Mapped[str]

@@ -1,10 +1,14 @@
+import re
+import unicodedata
 from typing import Any
 
 from marshmallow import Schema, ValidationError, fields, validate, validates_schema
 
+from danji.accounts.schemas import IS_EMAIL
 from danji.core.schemas import (
     BaseSchema,
     BoundedInteger,
+    ChangesSchema,
     KoreanPhone,
     RequestSchema,
     ResponseSchema,
@@ -14,6 +18,7 @@ from danji.core.schemas import (
 from danji.shops.models import Language
 
 SLOT_LENGTHS = (10, 15, 20, 30, 60, 120)
+MAX_CAP = 9999
 
 
 class TimeOfDay(fields.String):
@@ -34,6 +39,22 @@ class Slug(Text):
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
         return super()._deserialize(value, *args, **kwargs).lower()
+
+
+class BusinessRegistrationNumber(fields.String):
+    """Ten digits with any separators, loaded as 000-00-00000, or blank."""
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
+        text = unicodedata.normalize("NFKC", super()._deserialize(value, *args, **kwargs))
+        digits = re.sub(r"[\s.\-–]", "", text)
+        if not re.fullmatch("([0-9]{10})?", digits):
+            raise ValidationError("invalid_registration_number: must have 10 digits")
+        return digits and f"{digits[:3]}-{digits[3:5]}-{digits[5:]}"
+
+
+def check_optional_email(text: str) -> None:
+    if text:
+        IS_EMAIL(text)
 
 
 class OpeningHoursSchema(BaseSchema):
@@ -61,18 +82,24 @@ class ShopInputSchema(RequestSchema):
     slug = Slug(required=True)
     language = fields.Enum(Language, by_value=True)
     lead_days = BoundedInteger(0, 30)
-    daily_cap = BoundedInteger(1, 9999, allow_none=True)
+    daily_cap = BoundedInteger(1, MAX_CAP, allow_none=True)
     slot_minutes = fields.Integer(strict=True, validate=validate.OneOf(SLOT_LENGTHS))
     hours = fields.Nested(WeeklyHoursSchema, required=True)
     bank_info = Text(200, allow_blank=True, multiline=True)
 
 
-class ShopChangesSchema(ShopInputSchema):
-    """Every field is optional, but `hours` is replaced as a whole."""
-
-    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
-        super().on_bind_field(field_name, field_obj)
-        field_obj.required = False
+class ShopChangesSchema(ChangesSchema, ShopInputSchema):
+    cutoff_time = TimeOfDay(allow_none=True)
+    slot_cap = BoundedInteger(1, MAX_CAP, allow_none=True)
+    introduction = Text(500, allow_blank=True, multiline=True)
+    notice = Text(500, allow_blank=True, multiline=True)
+    address = Text(200, allow_blank=True)
+    photo_id = fields.UUID(allow_none=True)
+    business_name = Text(60, allow_blank=True)
+    representative_name = Text(40, allow_blank=True)
+    business_registration_number = BusinessRegistrationNumber()
+    contact_email = Text(254, allow_blank=True, validate=check_optional_email)
+    refund_policy = Text(1000, allow_blank=True, multiline=True)
 
 
 class ShopSchema(ResponseSchema):
@@ -87,7 +114,20 @@ class ShopSchema(ResponseSchema):
     daily_cap = fields.Integer(allow_none=True)
     slot_minutes = fields.Integer()
     hours = fields.Nested(WeeklyHoursSchema)
+    cutoff_time = fields.String(allow_none=True)
+    slot_cap = fields.Integer(allow_none=True)
     bank_info = fields.String()
+    introduction = fields.String()
+    notice = fields.String()
+    address = fields.String()
+    photo_id = fields.UUID(allow_none=True)
+    photo_url = fields.String(allow_none=True)
+    thumbnail_url = fields.String(allow_none=True)
+    business_name = fields.String()
+    representative_name = fields.String()
+    business_registration_number = fields.String()
+    contact_email = fields.String()
+    refund_policy = fields.String()
     created_at = Timestamp()
     revision = fields.Integer(attribute="settings_revision")
 

@@ -72,8 +72,19 @@ def upgrade() -> None:
         sa.Column("daily_cap", sa.Integer(), nullable=True),
         sa.Column("slot_minutes", sa.Integer(), nullable=False),
         sa.Column("hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("cutoff_time", sa.Text(), nullable=True),
+        sa.Column("slot_cap", sa.Integer(), nullable=True),
         sa.Column("bank_info", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("introduction", sa.Text(), nullable=False),
+        sa.Column("notice", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("business_name", sa.Text(), nullable=False),
+        sa.Column("representative_name", sa.Text(), nullable=False),
+        sa.Column("business_registration_number", sa.Text(), nullable=False),
+        sa.Column("contact_email", sa.Text(), nullable=False),
+        sa.Column("refund_policy", sa.Text(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("settings_revision", sa.BigInteger(), nullable=False),
         sa.Column("sync_epoch", sa.Uuid(), nullable=False),
@@ -98,6 +109,36 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("shop_id", name=op.f("pk_alert_settings")),
     )
     op.create_table(
+        "date_overrides",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "hours", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("daily_cap", sa.Integer(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_date_overrides_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_date_overrides")),
+        sa.UniqueConstraint("shop_id", "date", name=op.f("uq_date_overrides_shop_id_date")),
+    )
+    op.create_table(
+        "form_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("blocks", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_form_versions_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_form_versions")),
+        sa.UniqueConstraint("shop_id", "number", name=op.f("uq_form_versions_shop_id_number")),
+    )
+    op.create_table(
         "media_files",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
@@ -110,6 +151,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media_files")),
     )
     op.create_index(op.f("ix_media_files_shop_id"), "media_files", ["shop_id"], unique=False)
+    op.create_table(
+        "order_forms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "draft_blocks",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("is_paused", sa.Boolean(), nullable=False),
+        sa.Column("pause_notice", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_order_forms_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_forms")),
+        sa.UniqueConstraint("shop_id", name=op.f("uq_order_forms_shop_id")),
+    )
     op.create_table(
         "owner_alerts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -176,17 +234,117 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_tombstones_shop_id_revision"), "tombstones", ["shop_id", "revision"], unique=False
     )
+    op.create_table(
+        "menu_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("base_price", sa.Integer(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column(
+            "allergens",
+            sa.ARRAY(
+                sa.Enum(
+                    "EGG",
+                    "MILK",
+                    "WHEAT",
+                    "SOY",
+                    "PEANUT",
+                    "WALNUT",
+                    "ALMOND",
+                    "PINE_NUT",
+                    "BUCKWHEAT",
+                    "PEACH",
+                    "PORK",
+                    "SULFITE",
+                    name="allergen",
+                    native_enum=False,
+                    length=40,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("lead_days", sa.Integer(), nullable=True),
+        sa.Column("season_start", sa.Date(), nullable=True),
+        sa.Column("season_end", sa.Date(), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["photo_id"],
+            ["media_files.id"],
+            name=op.f("fk_menu_items_photo_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_menu_items_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
+    )
+    op.create_index(op.f("ix_menu_items_photo_id"), "menu_items", ["photo_id"], unique=False)
+    op.create_index(
+        op.f("ix_menu_items_shop_id_revision"), "menu_items", ["shop_id", "revision"], unique=False
+    )
+    op.create_table(
+        "option_groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("menu_item_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("required", sa.Boolean(), nullable=False),
+        sa.Column("multi", sa.Boolean(), nullable=False),
+        sa.Column("max_picks", sa.Integer(), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["menu_item_id"],
+            ["menu_items.id"],
+            name=op.f("fk_option_groups_menu_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_option_groups")),
+    )
+    op.create_index(
+        op.f("ix_option_groups_menu_item_id"), "option_groups", ["menu_item_id"], unique=False
+    )
+    op.create_table(
+        "option_choices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price_delta", sa.Integer(), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["option_groups.id"],
+            name=op.f("fk_option_choices_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_option_choices")),
+    )
+    op.create_index(
+        op.f("ix_option_choices_group_id"), "option_choices", ["group_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_option_choices_group_id"), table_name="option_choices")
+    op.drop_table("option_choices")
+    op.drop_index(op.f("ix_option_groups_menu_item_id"), table_name="option_groups")
+    op.drop_table("option_groups")
+    op.drop_index(op.f("ix_menu_items_shop_id_revision"), table_name="menu_items")
+    op.drop_index(op.f("ix_menu_items_photo_id"), table_name="menu_items")
+    op.drop_table("menu_items")
     op.drop_index(op.f("ix_tombstones_shop_id_revision"), table_name="tombstones")
     op.drop_table("tombstones")
     op.drop_index(op.f("ix_push_registrations_shop_id"), table_name="push_registrations")
     op.drop_table("push_registrations")
     op.drop_index(op.f("ix_owner_alerts_shop_id_email_due_at"), table_name="owner_alerts")
     op.drop_table("owner_alerts")
+    op.drop_table("order_forms")
     op.drop_index(op.f("ix_media_files_shop_id"), table_name="media_files")
     op.drop_table("media_files")
+    op.drop_table("form_versions")
+    op.drop_table("date_overrides")
     op.drop_table("alert_settings")
     op.drop_table("shops")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")

@@ -1,0 +1,72 @@
+from dataclasses import dataclass
+from datetime import date
+from typing import Any, ClassVar
+
+from marshmallow import ValidationError, fields, validates_schema
+
+from danji.core.schemas import BoundedInteger, CalendarDate, RequestSchema, ResponseSchema, Text
+from danji.shops.models import OpeningHours
+from danji.shops.schemas import MAX_CAP, OpeningHoursSchema
+
+MAX_RANGE_DAYS = 366
+
+
+@dataclass(frozen=True)
+class DateRange:
+    """Both ends are included."""
+
+    first_date: date
+    last_date: date
+
+
+@dataclass(frozen=True)
+class DateOverrideInput(DateRange):
+    is_closed: bool = False
+    hours: OpeningHours | None = None
+    daily_cap: int | None = None
+    note: str = ""
+
+
+class DateRangeSchema(RequestSchema):
+    target: ClassVar[type] = DateRange
+
+    first_date = CalendarDate(required=True, data_key="from")
+    last_date = CalendarDate(required=True, data_key="to")
+
+    @validates_schema
+    def check_range(self, data: dict[str, Any], **kwargs: Any) -> None:
+        day_count = (data["last_date"] - data["first_date"]).days + 1
+        if day_count < 1:
+            raise ValidationError("end_before_start: to must not be before from", "to")
+        if day_count > MAX_RANGE_DAYS:
+            raise ValidationError(f"range_too_long: must span at most {MAX_RANGE_DAYS} days", "to")
+
+
+class DateOverrideInputSchema(DateRangeSchema):
+    """Null `hours` or `dailyCap` keeps the shop's usual value."""
+
+    target = DateOverrideInput
+
+    is_closed = fields.Boolean()
+    hours = fields.Nested(OpeningHoursSchema, allow_none=True)
+    daily_cap = BoundedInteger(1, MAX_CAP, allow_none=True)
+    note = Text(40, allow_blank=True)
+
+
+class DateOverrideSchema(ResponseSchema):
+    date = fields.Date()
+    is_closed = fields.Boolean()
+    hours = fields.Nested(OpeningHoursSchema, allow_none=True)
+    daily_cap = fields.Integer(allow_none=True)
+    note = fields.String()
+
+
+class HolidaySchema(ResponseSchema):
+    date = fields.Date()
+    name_ko = fields.String()
+    name_en = fields.String()
+
+
+class ShopCalendarSchema(ResponseSchema):
+    overrides = fields.List(fields.Nested(DateOverrideSchema))
+    holidays = fields.List(fields.Nested(HolidaySchema))
