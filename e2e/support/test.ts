@@ -21,41 +21,40 @@ type TestFixtures = {
 /** Each Playwright worker has its own server, so a test may move the clock or break a fake. */
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   serverUrl: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-    async ({}, use, { project }) => {
+    async ({}, provide, { project }) => {
       const server = await startServer({ hasDemoShops: project.name === 'screenshots' });
-      await use(server.url);
+      await provide(server.url);
       await server.stop();
     },
     { scope: 'worker', timeout: 240_000 },
   ],
 
   previewUrl: [
-    async ({ serverUrl }, use) => {
+    async ({ serverUrl }, provide) => {
       const fileServer = await preview({
         configFile: false,
         build: { outDir: 'build/preview' },
         preview: { host: '127.0.0.1', port: 0 },
       });
-      await use(`${fileServer.resolvedUrls!.local[0]}?apiUrl=${serverUrl}`);
+      await provide(`${fileServer.resolvedUrls!.local[0]}?apiUrl=${serverUrl}`);
       await fileServer.close();
     },
     { scope: 'worker' },
   ],
 
-  baseURL: ({ serverUrl }, use) => use(serverUrl),
+  baseURL: ({ serverUrl }, provide) => provide(serverUrl),
 
-  page: async ({ page }, use) => {
+  page: async ({ page }, provide) => {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', error => uncaughtErrors.push(error));
-    await use(page);
+    await provide(page);
     expect(uncaughtErrors).toEqual([]);
   },
 
-  owner: async ({ request }, use) => use(await createOwner(request)),
+  owner: async ({ request }, provide) => provide(await createOwner(request)),
 
-  openApp: ({ page, previewUrl }, use) =>
-    use(async (owner, devicePage = page) => {
+  openApp: ({ page, previewUrl }, provide) =>
+    provide(async (owner, devicePage = page) => {
       if (owner) {
         // Store the token from a document of the preview's origin that does not start the app.
         const blankUrl = new URL('/blank', previewUrl).href;
@@ -70,8 +69,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       await devicePage.goto(previewUrl);
     }),
 
-  advanceClock: async ({ request }, use) => {
-    await use(async hours => {
+  advanceClock: async ({ request }, provide) => {
+    await provide(async hours => {
       const response = await request.post('/dev/clock/advance', { form: { hours } });
       await expect(response).toBeOK();
     });
