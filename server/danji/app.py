@@ -20,6 +20,7 @@ from danji.core.redis import create_redis_client
 from danji.core.settings import Settings
 from danji.core.tasks import create_celery
 from danji.core.transactions import finish_request_transaction
+from danji.customers import routes as customer_routes
 from danji.media import routes as media_routes
 from danji.menu import routes as menu_routes
 from danji.order_forms import routes as order_form_routes
@@ -41,6 +42,7 @@ API_BLUEPRINTS = [
     shop_routes.blueprint,
     schedule_routes.blueprint,
     media_routes.blueprint,
+    customer_routes.blueprint,
     menu_routes.blueprint,
     order_form_routes.blueprint,
     owner_alert_routes.blueprint,

@@ -7,6 +7,7 @@ export const addTagTypes = [
   "shop",
   "schedule",
   "media",
+  "customers",
   "menu",
   "order_form",
   "owner_alerts",
@@ -123,6 +124,35 @@ const injectedRtkApi = api
           body: queryArg.imageUpload,
         }),
         invalidatesTags: ["media"],
+      }),
+      searchCustomers: build.query<
+        SearchCustomersApiResponse,
+        SearchCustomersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers`,
+          params: {
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ["customers"],
+      }),
+      getCustomer: build.query<GetCustomerApiResponse, GetCustomerApiArg>({
+        query: (queryArg) => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.customerId))}`,
+        }),
+        providesTags: ["customers"],
+      }),
+      updateCustomer: build.mutation<
+        UpdateCustomerApiResponse,
+        UpdateCustomerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.customerId))}`,
+          method: "PATCH",
+          body: queryArg.customerChanges,
+        }),
+        invalidatesTags: ["customers"],
       }),
       listMenuItems: build.query<ListMenuItemsApiResponse, ListMenuItemsApiArg>(
         {
@@ -302,6 +332,19 @@ export type DeleteDateOverridesApiArg = {
 export type UploadImageApiResponse = /** status 201 Created */ MediaFile;
 export type UploadImageApiArg = {
   imageUpload: ImageUpload;
+};
+export type SearchCustomersApiResponse = /** status 200 OK */ CustomerList;
+export type SearchCustomersApiArg = {
+  q: string;
+};
+export type GetCustomerApiResponse = /** status 200 OK */ Customer;
+export type GetCustomerApiArg = {
+  customerId: string;
+};
+export type UpdateCustomerApiResponse = /** status 200 OK */ Customer;
+export type UpdateCustomerApiArg = {
+  customerId: string;
+  customerChanges: CustomerChanges;
 };
 export type ListMenuItemsApiResponse = /** status 200 OK */ MenuItemList;
 export type ListMenuItemsApiArg = void;
@@ -493,6 +536,32 @@ export type MediaFile = {
 export type ImageUpload = {
   file: Blob;
 };
+export type CustomerHandles = {
+  kakao?: string;
+  instagram?: string;
+  naver?: string;
+};
+export type Customer = {
+  id: string;
+  revision: number;
+  name: string;
+  phone: string | null;
+  handles: CustomerHandles;
+  note: string;
+  orderCount: number;
+  totalSpent: number;
+  noShowCount: number;
+  createdAt: string;
+};
+export type CustomerList = {
+  items: Customer[];
+  nextCursor: string | null;
+};
+export type CustomerChanges = {
+  name?: string;
+  phone?: string | null;
+  note?: string;
+};
 export type OptionChoice = {
   id: string;
   name: string;
@@ -669,6 +738,11 @@ export const {
   useSetDateOverridesMutation,
   useDeleteDateOverridesMutation,
   useUploadImageMutation,
+  useSearchCustomersQuery,
+  useLazySearchCustomersQuery,
+  useGetCustomerQuery,
+  useLazyGetCustomerQuery,
+  useUpdateCustomerMutation,
   useListMenuItemsQuery,
   useLazyListMenuItemsQuery,
   useCreateMenuItemMutation,

@@ -109,6 +109,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("shop_id", name=op.f("pk_alert_settings")),
     )
     op.create_table(
+        "customers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("handles", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("total_spent", sa.BigInteger(), nullable=False),
+        sa.Column("no_show_count", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_customers_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
+        sa.UniqueConstraint("shop_id", "phone", name=op.f("uq_customers_shop_id_phone")),
+    )
+    op.create_index(
+        op.f("ix_customers_shop_id_revision"), "customers", ["shop_id", "revision"], unique=False
+    )
+    op.create_table(
         "date_overrides",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
@@ -345,6 +367,8 @@ def downgrade() -> None:
     op.drop_table("media_files")
     op.drop_table("form_versions")
     op.drop_table("date_overrides")
+    op.drop_index(op.f("ix_customers_shop_id_revision"), table_name="customers")
+    op.drop_table("customers")
     op.drop_table("alert_settings")
     op.drop_table("shops")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")

@@ -1,0 +1,1 @@
+"""Customers, joined to their orders by phone."""

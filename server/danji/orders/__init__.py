@@ -1,0 +1,1 @@
+"""Orders from creation to pickup: pricing, limits, statuses and payments."""
