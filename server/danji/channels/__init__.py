@@ -1,0 +1,1 @@
+"""Connections to KakaoTalk, Instagram and Naver TalkTalk, behind one adapter interface."""

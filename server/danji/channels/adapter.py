@@ -80,7 +80,7 @@ class ChannelAdapter(ABC):
         """Exchange an OAuth code or a pasted key for an account.
 
         `current_account_id` is the account that the shop connected last, if any.
-        Raises ConnectError or ProviderUnavailableError.
+        Raises CredentialRejectedError, AccountSelectionError or ProviderUnavailableError.
         """
 
     @abstractmethod
@@ -94,13 +94,12 @@ class ChannelAdapter(ABC):
     def send(self, account: ChannelAccount, message: OutboundMessage) -> SendResult:
         """Deliver `message`. Provider and network failures are outcomes, not exceptions."""
 
+    @abstractmethod
     def check_status(self, account: ChannelAccount) -> ConnectionStatus:
-        """Renew the webhook subscription and report whether the credential still works.
+        """Report whether the credential works, renewing the webhook subscription if there is one.
 
-        Raises ProviderUnavailableError. The default suits providers without such a call, where
-        only a send reveals an expired credential.
+        Raises ProviderUnavailableError.
         """
-        return ConnectionStatus.CONNECTED
 
     def fetch_customer_name(self, account: ChannelAccount, thread_id: str) -> str | None:
         """Return the customer's profile name, or None when it is unavailable for any reason."""
@@ -109,3 +108,19 @@ class ChannelAdapter(ABC):
     def download_media(self, url: str) -> bytes | None:
         """Return the content of an inbound media URL, or None when it may not or cannot be read."""
         return None
+
+
+class OAuthChannelAdapter(ChannelAdapter):
+    """A provider where shops sign in, and whose one webhook URL serves every account."""
+
+    @abstractmethod
+    def build_authorization_url(self, state: str) -> str:
+        """Return the provider's consent page, which redirects to the callback with `state`."""
+
+    @abstractmethod
+    def is_verify_token(self, token: str) -> bool:
+        """Check the token of the handshake that precedes webhook delivery."""
+
+    @abstractmethod
+    def unsubscribe(self, account: ChannelAccount) -> None:
+        """Stop the account's webhooks. Raises ProviderUnavailableError."""

@@ -1,0 +1,1 @@
+"""The fake channel provider and its section of the control page."""
