@@ -6,6 +6,7 @@ from flask import Flask
 from pydantic import ValidationError
 
 from danji.app import Adapters, AsyncMode, create_app
+from danji.channels.providers.factory import create_channel_adapters
 from danji.core.clock import SystemClock
 from danji.core.mail import SmtpMailSender
 from danji.core.settings import Settings
@@ -15,6 +16,7 @@ def create_adapters(settings: Settings) -> Adapters:
     return Adapters(
         clock=SystemClock(),
         mail_sender=SmtpMailSender(),
+        channels=create_channel_adapters(settings.public_url),
     )
 
 

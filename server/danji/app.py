@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Any, Literal
@@ -8,6 +9,11 @@ from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from danji.accounts import routes as account_routes
+from danji.channels import oauth_routes, webhook_routes
+from danji.channels import routes as channel_routes
+from danji.channels import tasks as channel_tasks
+from danji.channels.adapter import ChannelAdapter
+from danji.channels.enums import Channel
 from danji.core import health
 from danji.core.api import OPENAPI_CONFIG, DanjiApi
 from danji.core.clock import Clock
@@ -42,6 +48,7 @@ API_BLUEPRINTS = [
     shop_routes.blueprint,
     schedule_routes.blueprint,
     media_routes.blueprint,
+    channel_routes.blueprint,
     customer_routes.blueprint,
     menu_routes.blueprint,
     order_form_routes.blueprint,
@@ -52,9 +59,12 @@ API_BLUEPRINTS = [
 # Pages, files and webhooks, which the app's API client does not call.
 PAGE_BLUEPRINTS = [
     media_routes.file_blueprint,
+    oauth_routes.blueprint,
+    webhook_routes.blueprint,
 ]
 
 BEAT_SCHEDULE: dict[str, Any] = {
+    **channel_tasks.BEAT_SCHEDULE,
     **owner_alert_tasks.BEAT_SCHEDULE,
 }
 
@@ -68,6 +78,7 @@ class Adapters:
 
     clock: Clock
     mail_sender: MailSender
+    channels: Mapping[Channel, ChannelAdapter]
 
 
 def create_app(
@@ -84,6 +95,7 @@ def create_app(
         redis=create_redis_client(settings),
         celery=create_celery(app, settings, BEAT_SCHEDULE),
         clock=adapters.clock,
+        channel_adapters=adapters.channels,
     )
     JWTManager(app)
     configure_database(app, settings)

@@ -2,6 +2,7 @@ from flask import Flask, Response, request
 
 from danji.app import Adapters, AsyncMode, create_app
 from dev import control
+from dev.channels.fake_adapter import FAKE_CHANNELS
 from dev.clock import DevClock
 from dev.mail import FakeMailSender
 from dev.settings import DevSettings
@@ -11,6 +12,7 @@ def create_fake_adapters() -> Adapters:
     return Adapters(
         clock=DevClock(),
         mail_sender=FakeMailSender(),
+        channels=FAKE_CHANNELS,
     )
 
 

@@ -7,6 +7,7 @@ export const addTagTypes = [
   "shop",
   "schedule",
   "media",
+  "channels",
   "customers",
   "menu",
   "order_form",
@@ -124,6 +125,63 @@ const injectedRtkApi = api
           body: queryArg.imageUpload,
         }),
         invalidatesTags: ["media"],
+      }),
+      getChannelConfiguration: build.query<
+        GetChannelConfigurationApiResponse,
+        GetChannelConfigurationApiArg
+      >({
+        query: () => ({ url: `/channels` }),
+        providesTags: ["channels"],
+      }),
+      startInstagramAuthorization: build.mutation<
+        StartInstagramAuthorizationApiResponse,
+        StartInstagramAuthorizationApiArg
+      >({
+        query: () => ({
+          url: `/channels/instagram/authorizations`,
+          method: "POST",
+        }),
+        invalidatesTags: ["channels"],
+      }),
+      connectChannel: build.mutation<
+        ConnectChannelApiResponse,
+        ConnectChannelApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/channel-connections`,
+          method: "POST",
+          body: queryArg.channelKey,
+        }),
+        invalidatesTags: ["channels"],
+      }),
+      disconnectChannel: build.mutation<
+        DisconnectChannelApiResponse,
+        DisconnectChannelApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/channel-connections/${encodeURIComponent(String(queryArg.connectionId))}/disconnect`,
+          method: "POST",
+        }),
+        invalidatesTags: ["channels"],
+      }),
+      getChannelWebhook: build.query<
+        GetChannelWebhookApiResponse,
+        GetChannelWebhookApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/channel-connections/${encodeURIComponent(String(queryArg.connectionId))}/webhook`,
+        }),
+        providesTags: ["channels"],
+      }),
+      rotateChannelWebhook: build.mutation<
+        RotateChannelWebhookApiResponse,
+        RotateChannelWebhookApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/channel-connections/${encodeURIComponent(String(queryArg.connectionId))}/webhook/rotate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["channels"],
       }),
       searchCustomers: build.query<
         SearchCustomersApiResponse,
@@ -333,6 +391,30 @@ export type UploadImageApiResponse = /** status 201 Created */ MediaFile;
 export type UploadImageApiArg = {
   imageUpload: ImageUpload;
 };
+export type GetChannelConfigurationApiResponse =
+  /** status 200 OK */ ChannelConfiguration;
+export type GetChannelConfigurationApiArg = void;
+export type StartInstagramAuthorizationApiResponse =
+  /** status 201 Created */ ChannelAuthorization;
+export type StartInstagramAuthorizationApiArg = void;
+export type ConnectChannelApiResponse = /** status 200 OK */ ChannelConnection;
+export type ConnectChannelApiArg = {
+  channelKey: ChannelKey;
+};
+export type DisconnectChannelApiResponse =
+  /** status 200 OK */ ChannelConnection;
+export type DisconnectChannelApiArg = {
+  connectionId: string;
+};
+export type GetChannelWebhookApiResponse = /** status 200 OK */ ChannelWebhook;
+export type GetChannelWebhookApiArg = {
+  connectionId: string;
+};
+export type RotateChannelWebhookApiResponse =
+  /** status 200 OK */ ChannelConnection;
+export type RotateChannelWebhookApiArg = {
+  connectionId: string;
+};
 export type SearchCustomersApiResponse = /** status 200 OK */ CustomerList;
 export type SearchCustomersApiArg = {
   q: string;
@@ -536,6 +618,29 @@ export type MediaFile = {
 export type ImageUpload = {
   file: Blob;
 };
+export type ChannelConfiguration = {
+  configuredChannels: ("kakao" | "instagram" | "naver")[];
+};
+export type ChannelAuthorization = {
+  authorizationUrl: string;
+};
+export type ChannelConnection = {
+  id: string;
+  revision: number;
+  channel: "kakao" | "instagram" | "naver";
+  status: "connected" | "expired" | "disconnected";
+  externalAccountId: string;
+  accountName: string | null;
+  connectedAt: string;
+  lastEventAt: string | null;
+};
+export type ChannelKey = {
+  channel: "kakao" | "naver";
+  key: string;
+};
+export type ChannelWebhook = {
+  url: string;
+};
 export type CustomerHandles = {
   kakao?: string;
   instagram?: string;
@@ -738,6 +843,14 @@ export const {
   useSetDateOverridesMutation,
   useDeleteDateOverridesMutation,
   useUploadImageMutation,
+  useGetChannelConfigurationQuery,
+  useLazyGetChannelConfigurationQuery,
+  useStartInstagramAuthorizationMutation,
+  useConnectChannelMutation,
+  useDisconnectChannelMutation,
+  useGetChannelWebhookQuery,
+  useLazyGetChannelWebhookQuery,
+  useRotateChannelWebhookMutation,
   useSearchCustomersQuery,
   useLazySearchCustomersQuery,
   useGetCustomerQuery,

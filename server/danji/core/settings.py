@@ -11,6 +11,8 @@ class Settings(BaseSettings):
     database_url: str
     redis_url: str
     secret_key: SecretStr = Field(min_length=32)
+    # Earlier values of secret_key, as a JSON list. They still decrypt channel credentials.
+    previous_secret_keys: list[SecretStr] = []
     # Origin at which customers reach this server, without a trailing slash.
     public_url: str = Field(pattern=r"^https?://[^/]+$")
     # A directory or any fsspec URL.

@@ -109,6 +109,77 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("shop_id", name=op.f("pk_alert_settings")),
     )
     op.create_table(
+        "channel_authorizations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"],
+            ["shops.id"],
+            name=op.f("fk_channel_authorizations_shop_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_channel_authorizations")),
+    )
+    op.create_index(
+        op.f("ix_channel_authorizations_shop_id"),
+        "channel_authorizations",
+        ["shop_id"],
+        unique=False,
+    )
+    op.create_table(
+        "channel_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("KAKAO", "INSTAGRAM", "NAVER", name="channel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "CONNECTED",
+                "EXPIRED",
+                "DISCONNECTED",
+                name="connectionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("external_account_id", sa.Text(), nullable=False),
+        sa.Column("account_name", sa.Text(), nullable=True),
+        sa.Column("encrypted_credential", sa.LargeBinary(), nullable=True),
+        sa.Column("encrypted_webhook_secret", sa.LargeBinary(), nullable=True),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_event_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"],
+            ["shops.id"],
+            name=op.f("fk_channel_connections_shop_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_channel_connections")),
+        sa.UniqueConstraint(
+            "shop_id", "channel", name=op.f("uq_channel_connections_shop_id_channel")
+        ),
+    )
+    op.create_index(
+        op.f("ix_channel_connections_channel_external_account_id"),
+        "channel_connections",
+        ["channel", "external_account_id"],
+        unique=True,
+        postgresql_where=sa.text("encrypted_credential IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_channel_connections_shop_id_revision"),
+        "channel_connections",
+        ["shop_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "customers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
@@ -257,6 +328,56 @@ def upgrade() -> None:
         op.f("ix_tombstones_shop_id_revision"), "tombstones", ["shop_id", "revision"], unique=False
     )
     op.create_table(
+        "channel_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("KAKAO", "INSTAGRAM", "NAVER", name="channel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "MESSAGE",
+                "ECHO",
+                "UNSEND",
+                "SESSION_CLOSED",
+                name="eventkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("thread_id", sa.Text(), nullable=False),
+        sa.Column("external_message_id", sa.Text(), nullable=True),
+        sa.Column("session_id", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("full_text_url", sa.Text(), nullable=True),
+        sa.Column("image_urls", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("has_unsupported_content", sa.Boolean(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["channel_connections.id"],
+            name=op.f("fk_channel_events_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_channel_events_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_channel_events")),
+    )
+    op.create_index(
+        op.f("ix_channel_events_shop_id_sequence"),
+        "channel_events",
+        ["shop_id", "sequence"],
+        unique=False,
+    )
+    op.create_table(
         "menu_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
@@ -356,6 +477,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_menu_items_shop_id_revision"), table_name="menu_items")
     op.drop_index(op.f("ix_menu_items_photo_id"), table_name="menu_items")
     op.drop_table("menu_items")
+    op.drop_index(op.f("ix_channel_events_shop_id_sequence"), table_name="channel_events")
+    op.drop_table("channel_events")
     op.drop_index(op.f("ix_tombstones_shop_id_revision"), table_name="tombstones")
     op.drop_table("tombstones")
     op.drop_index(op.f("ix_push_registrations_shop_id"), table_name="push_registrations")
@@ -369,6 +492,15 @@ def downgrade() -> None:
     op.drop_table("date_overrides")
     op.drop_index(op.f("ix_customers_shop_id_revision"), table_name="customers")
     op.drop_table("customers")
+    op.drop_index(op.f("ix_channel_connections_shop_id_revision"), table_name="channel_connections")
+    op.drop_index(
+        op.f("ix_channel_connections_channel_external_account_id"),
+        table_name="channel_connections",
+        postgresql_where=sa.text("encrypted_credential IS NOT NULL"),
+    )
+    op.drop_table("channel_connections")
+    op.drop_index(op.f("ix_channel_authorizations_shop_id"), table_name="channel_authorizations")
+    op.drop_table("channel_authorizations")
     op.drop_table("alert_settings")
     op.drop_table("shops")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")

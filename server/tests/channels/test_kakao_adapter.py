@@ -55,7 +55,9 @@ def test_video_is_unsupported_content(adapter):
 
 
 def test_truncated_text_has_full_text_url(adapter):
-    webhook = build_message_webhook(contents=["앞부분"], attachment={"url": "https://cdn.example/t"})
+    webhook = build_message_webhook(
+        contents=["앞부분"], attachment={"url": "https://cdn.example/t"}
+    )
 
     [event] = adapter.receive(webhook)
 

@@ -13,7 +13,9 @@ def create_channel_adapters(public_url: str) -> dict[Channel, ChannelAdapter]:
     """Create the adapters that the environment configures. Incomplete settings raise."""
     adapters: dict[Channel, ChannelAdapter] = {Channel.NAVER: NaverAdapter(NaverSettings())}
     if os.environ.get("INSTAGRAM_APP_ID"):
-        adapters[Channel.INSTAGRAM] = InstagramAdapter(InstagramSettings(), public_url + CALLBACK_PATH)
+        adapters[Channel.INSTAGRAM] = InstagramAdapter(
+            InstagramSettings(), public_url + CALLBACK_PATH
+        )
     if os.environ.get("KAKAO_SEND_URL"):
         adapters[Channel.KAKAO] = KakaoAdapter(KakaoSettings())
     return adapters

@@ -157,7 +157,7 @@ def raise_for_error(error: GraphError | None) -> None:
     raise CredentialRejectedError(f"Instagram refused the connection with error {error.full_code}")
 
 
-def select_account(accounts: list[Account], current_account_id: str | None) -> Account:
+def select_account(accounts: tuple[Account, ...], current_account_id: str | None) -> Account:
     """Return the only granted account or, among several, the one that is being reconnected."""
     if len(accounts) == 1:
         return accounts[0]

@@ -45,7 +45,7 @@ class Attachment(Payload):
 class Message(Payload):
     mid: Identifier
     text: ProviderText | None = None
-    attachments: list[Attachment] = []
+    attachments: tuple[Attachment, ...] = ()
     is_echo: bool = False
     is_deleted: bool = False
 
@@ -59,8 +59,8 @@ class MessagingItem(Payload):
 
 class Entry(Payload):
     id: Identifier
-    messaging: list[dict[str, Any]] = []
-    standby: list[dict[str, Any]] = []
+    messaging: tuple[dict[str, Any], ...] = ()
+    standby: tuple[dict[str, Any], ...] = ()
 
 
 class InstagramWebhook(Payload):

@@ -57,7 +57,7 @@ class Account(Payload):
 
 
 class AccountsResponse(GraphResponse):
-    data: list[Account] = []
+    data: tuple[Account, ...] = ()
 
 
 class SubscriptionResponse(GraphResponse):

@@ -92,7 +92,10 @@ class KakaoAdapter(ChannelAdapter):
             upload = self._upload_image(account, message.content)
             if upload.code != 0:
                 return upload
-            body |= {"chat_bubble_type": "IMAGE", "attachment": {"image": {"img_url": upload.image}}}
+            body |= {
+                "chat_bubble_type": "IMAGE",
+                "attachment": {"image": {"img_url": upload.image}},
+            }
         return self._post(self._settings.send_url, json=body)
 
     def _upload_image(self, account: ChannelAccount, image: OutboundImage) -> KakaoResult:
