@@ -1,11 +1,8 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const escapedRoot = __dirname.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // The server's virtual environment and build output hold many files that Metro need not index.
+  resolver: { blockList: [new RegExp(`^${escapedRoot}[\\\\/](server|build)([\\\\/]|$)`)] },
+});

@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 
+import type { Language } from '../domain/language';
 import * as en from './locales/en';
 import * as ko from './locales/ko';
 
@@ -11,7 +12,7 @@ declare module 'i18next' {
   }
 }
 
-export type Language = 'ko' | 'en';
+export type { Language };
 export type ErrorCode = keyof typeof en.errors;
 
 export const i18n = createInstance();
@@ -34,7 +35,7 @@ export function useLanguage(): Language {
   return resolveLanguage(useTranslation().i18n.language);
 }
 
-function isErrorCode(code: unknown): code is ErrorCode {
+export function isErrorCode(code: unknown): code is ErrorCode {
   return typeof code === 'string' && Object.hasOwn(en.errors, code);
 }
 

@@ -1,6 +1,1 @@
 import 'react-native-gesture-handler/jestSetup';
-
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);

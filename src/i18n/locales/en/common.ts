@@ -33,7 +33,7 @@ export const common = {
   moveDown: 'Move down',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
-  checkFields: 'Check the highlighted fields.',
+  toggleSign: 'Switch between surcharge and discount: {{label}}',
   photo: {
     label: 'Photo',
     library: 'Choose from library',
@@ -46,6 +46,7 @@ export const common = {
   unsavedChanges: {
     title: 'Discard your changes?',
     message: "What you entered hasn't been saved.",
+    discard: 'Discard changes',
     keepEditing: 'Keep editing',
   },
   channel: { kakao: 'KakaoTalk', instagram: 'Instagram', naver: 'Naver TalkTalk' },

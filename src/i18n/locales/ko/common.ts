@@ -35,7 +35,7 @@ export const common: typeof en = {
   moveDown: '아래로 이동',
   showPassword: '비밀번호 보기',
   hidePassword: '비밀번호 숨기기',
-  checkFields: '표시된 항목을 확인해 주세요.',
+  toggleSign: '{{label}} 추가·할인 전환',
   photo: {
     label: '사진',
     library: '앨범에서 선택',
@@ -46,8 +46,9 @@ export const common: typeof en = {
     others: '사진을 열지 못했어요. 다른 사진을 선택해 주세요.',
   },
   unsavedChanges: {
-    title: '저장하지 않고 나갈까요?',
-    message: '입력한 내용이 아직 저장되지 않았어요.',
+    title: '입력한 내용을 버릴까요?',
+    message: '아직 저장하지 않은 내용이 있어요.',
+    discard: '저장 안 함',
     keepEditing: '계속 작성',
   },
   channel: { kakao: '카카오톡', instagram: '인스타그램', naver: '네이버 톡톡' },

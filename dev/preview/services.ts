@@ -1,0 +1,55 @@
+import type { Connectivity, KeyValueStorage, Services } from '../../src/services';
+import { DateTimePicker, Gradient } from './components';
+import { imagePicker } from './imagePicker';
+
+const DEFAULT_API_URL = 'http://localhost:8000';
+const TOKEN_KEY = 'sessionToken';
+
+const storage: KeyValueStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+  getMany: async keys => Object.fromEntries(keys.map(key => [key, localStorage.getItem(key)])),
+  setMany: async entries =>
+    Object.entries(entries).forEach(([key, value]) => localStorage.setItem(key, value)),
+  removeMany: async keys => keys.forEach(key => localStorage.removeItem(key)),
+  getAllKeys: async () => Object.keys(localStorage).filter(key => key !== TOKEN_KEY),
+};
+
+const connectivity: Connectivity = {
+  subscribe(listener) {
+    const subscription = new AbortController();
+    const reportState = () => listener(navigator.onLine);
+    window.addEventListener('online', reportState, { signal: subscription.signal });
+    window.addEventListener('offline', reportState, { signal: subscription.signal });
+    reportState();
+    return () => subscription.abort();
+  },
+};
+
+/** Browser stand-ins for the device services. */
+export const previewServices: Services = {
+  config: { apiUrl: new URLSearchParams(window.location.search).get('apiUrl') ?? DEFAULT_API_URL },
+  tokenStore: {
+    getToken: () => storage.getItem(TOKEN_KEY),
+    setToken: token => storage.setItem(TOKEN_KEY, token),
+    clearToken: () => storage.removeItem(TOKEN_KEY),
+  },
+  storage,
+  connectivity,
+  imagePicker,
+  clipboard: {
+    getText: () => navigator.clipboard.readText(),
+    setText: text => navigator.clipboard.writeText(text),
+  },
+  shareSheet: {
+    // Desktop browsers have no share sheet; the prompt shows the text that would be shared.
+    shareText: async text => {
+      // eslint-disable-next-line no-alert
+      window.prompt('Share', text);
+    },
+  },
+  getDeviceLocale: () => navigator.language,
+  Gradient,
+  DateTimePicker,
+};

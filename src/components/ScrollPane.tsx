@@ -1,0 +1,54 @@
+import type { Ref } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { palette, sizes, spacing } from '../theme';
+
+interface ScrollPaneProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+  /** Enables pull to refresh. */
+  onRefresh?(): void;
+  isRefreshing?: boolean;
+}
+
+/** The padded, scrolling body of a pane or form. `KeyboardAvoider` keeps it above the keyboard. */
+export function ScrollPane({
+  onRefresh,
+  isRefreshing = false,
+  contentContainerStyle,
+  ...props
+}: ScrollPaneProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={onRefresh}
+            tintColor={palette.accent}
+            colors={[palette.accent]}
+          />
+        )
+      }
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: insets.bottom + spacing.xxl },
+        contentContainerStyle,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.formWidth,
+    alignSelf: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+});

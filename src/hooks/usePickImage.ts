@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { useActionMenu, type MenuAction } from '../components/dialog/useActionMenu';
+import { showToast } from '../components/Toast';
+import { useServices, type ImageSource, type PickedImage } from '../services';
+
+/** Returns a function that offers the library and the camera, then passes the image to `onPick`. */
+export function usePickImage() {
+  const { t } = useTranslation();
+  const { imagePicker } = useServices();
+  const showActionMenu = useActionMenu();
+
+  return (onPick: (image: PickedImage) => void, extraActions: MenuAction[] = []) => {
+    const pickImage = async (source: ImageSource) => {
+      const result = await imagePicker.pickImage(source);
+      if (result.status === 'picked') {
+        onPick(result.image);
+      } else if (result.status === 'failed') {
+        showToast({ message: t(`photo.${result.reason}`), tone: 'danger' });
+      }
+    };
+
+    showActionMenu({
+      title: t('photo.label'),
+      actions: [
+        { label: t('photo.library'), icon: 'images-outline', onPress: () => pickImage('library') },
+        { label: t('photo.camera'), icon: 'camera-outline', onPress: () => pickImage('camera') },
+        ...extraActions,
+      ],
+    });
+  };
+}

@@ -1,0 +1,33 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { useLayout } from '../hooks/useLayout';
+import { MoreScreen } from './MoreScreen';
+import { PhoneTabs } from './PhoneTabs';
+import type { SectionParamList } from './routes';
+import { SectionFrame } from './SectionFrame';
+import { Sidebar } from './Sidebar';
+
+const Tab = createBottomTabNavigator<SectionParamList>();
+
+const renderPhoneTabs = (props: BottomTabBarProps) => <PhoneTabs {...props} />;
+const renderSidebar = (props: BottomTabBarProps) => <Sidebar {...props} />;
+const renderFrame = ({ children }: { children: ReactNode }) => (
+  <SectionFrame>{children}</SectionFrame>
+);
+
+/** The sidebar and the tabs list the sections in this order; the first one opens at launch. */
+export function SectionNavigator() {
+  const { isPhone } = useLayout();
+
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      tabBar={isPhone ? renderPhoneTabs : renderSidebar}
+      screenLayout={renderFrame}
+      screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}
+    >
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

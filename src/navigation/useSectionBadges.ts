@@ -1,0 +1,6 @@
+import type { SectionName } from './routes';
+
+/** The count shown on each section's sidebar row or tab. */
+export function useSectionBadges(): Partial<Record<SectionName, number>> {
+  return {};
+}

@@ -1,0 +1,36 @@
+import { launchCamera, launchImageLibrary, type CameraOptions } from 'react-native-image-picker';
+
+import type { ImagePicker } from '../types';
+
+// Downscaling on the device keeps a 50-megapixel photo's upload short on a mobile connection.
+const OPTIONS: CameraOptions = {
+  mediaType: 'photo',
+  maxWidth: 2048,
+  maxHeight: 2048,
+  quality: 0.8,
+  assetRepresentationMode: 'compatible',
+};
+
+export const imagePicker: ImagePicker = {
+  async pickImage(source) {
+    const response = await (source === 'camera' ? launchCamera : launchImageLibrary)(OPTIONS);
+    if (response.didCancel) {
+      return { status: 'cancelled' };
+    }
+    const asset = response.assets?.[0];
+    if (!asset?.uri) {
+      return { status: 'failed', reason: response.errorCode ?? 'others' };
+    }
+    const image = {
+      uri: asset.uri,
+      name: asset.fileName ?? 'photo.jpg',
+      type: asset.type ?? 'image/jpeg',
+    };
+    return { status: 'picked', image };
+  },
+  async createUploadBody(image) {
+    const body = new FormData();
+    body.append('file', image);
+    return body;
+  },
+};
