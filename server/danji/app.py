@@ -8,6 +8,8 @@ from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from danji.account_deletion import routes as account_deletion_routes
+from danji.accounts import reset_page
 from danji.accounts import routes as account_routes
 from danji.channels import oauth_routes, webhook_routes
 from danji.channels import routes as channel_routes
@@ -44,6 +46,7 @@ API_BLUEPRINTS = [
     health.blueprint,
     account_routes.public_blueprint,
     account_routes.blueprint,
+    account_deletion_routes.blueprint,
     shop_routes.setup_blueprint,
     shop_routes.blueprint,
     schedule_routes.blueprint,
@@ -58,6 +61,7 @@ API_BLUEPRINTS = [
 
 # Pages, files and webhooks, which the app's API client does not call.
 PAGE_BLUEPRINTS = [
+    reset_page.blueprint,
     media_routes.file_blueprint,
     oauth_routes.blueprint,
     webhook_routes.blueprint,

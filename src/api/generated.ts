@@ -3,6 +3,7 @@ export const addTagTypes = [
   "health",
   "auth",
   "account",
+  "account_deletion",
   "shop_setup",
   "shop",
   "schedule",
@@ -40,6 +41,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["auth"],
       }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-reset`,
+          method: "POST",
+          body: queryArg.passwordResetRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/auth/logout`, method: "POST" }),
         invalidatesTags: ["account"],
@@ -47,6 +59,24 @@ const injectedRtkApi = api
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/account` }),
         providesTags: ["account"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/account`, method: "DELETE" }),
+        invalidatesTags: ["account_deletion"],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/password`,
+          method: "POST",
+          body: queryArg.passwordChange,
+        }),
+        invalidatesTags: ["account"],
       }),
       createShop: build.mutation<CreateShopApiResponse, CreateShopApiArg>({
         query: (queryArg) => ({
@@ -354,10 +384,20 @@ export type SignInApiResponse = /** status 200 OK */ Session;
 export type SignInApiArg = {
   signIn: SignIn;
 };
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetRequest: PasswordResetRequest;
+};
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
 export type GetAccountApiResponse = /** status 200 OK */ Account;
 export type GetAccountApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
 export type CreateShopApiResponse = /** status 201 Created */ Shop;
 export type CreateShopApiArg = {
   shopInput: ShopInput;
@@ -502,9 +542,17 @@ export type SignIn = {
   email: string;
   password: string;
 };
+export type PasswordResetRequest = {
+  email: string;
+  language?: "ko" | "en";
+};
 export type Account = {
   id: string;
   email: string;
+};
+export type PasswordChange = {
+  currentPassword: string;
+  newPassword: string;
 };
 export type OpeningHours = {
   open: string;
@@ -829,9 +877,12 @@ export const {
   useLazyGetHealthQuery,
   useSignUpMutation,
   useSignInMutation,
+  useRequestPasswordResetMutation,
   useSignOutMutation,
   useGetAccountQuery,
   useLazyGetAccountQuery,
+  useDeleteAccountMutation,
+  useChangePasswordMutation,
   useCreateShopMutation,
   useGetShopQuery,
   useLazyGetShopQuery,

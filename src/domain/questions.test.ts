@@ -1,4 +1,4 @@
-import { listQuestions, validateAnswer } from './questions';
+import { listQuestions, toAnswerValues, validateAnswer } from './questions';
 
 const TEXT_QUESTION = { required: false, choices: [], maxLength: 2 };
 
@@ -36,4 +36,13 @@ describe('validateAnswer', () => {
   test('refuses a choice that the question does not list', () => {
     expect(validateAnswer({ ...TEXT_QUESTION, choices: ['A'] }, ['A', 'B'])).toBe('invalid_choice');
   });
+});
+
+test('converts snapshots to a string or a list by question type', () => {
+  const values = toAnswerValues([
+    { questionId: 'colour', type: 'single', values: ['Pink'] },
+    { questionId: 'extras', type: 'checkbox', values: ['Candles'] },
+  ]);
+
+  expect(values).toEqual({ colour: 'Pink', extras: ['Candles'] });
 });

@@ -6,6 +6,8 @@ export const MAX_ANSWER_LENGTH = 1000;
 /** Checkbox and photo questions take a list; the others take a string. */
 export type AnswerValue = string | string[];
 
+export type AnswerValues = Record<string, AnswerValue>;
+
 export type AnswerError = 'required' | 'too_long' | 'invalid_choice';
 
 export interface QuestionRule {
@@ -48,4 +50,16 @@ export function validateAnswer(
     return values.every(entry => question.choices.includes(entry)) ? null : 'invalid_choice';
   }
   return countCharacters(values[0]) > getMaxAnswerLength(question) ? 'too_long' : null;
+}
+
+/** Converts an order's answer snapshots to the values that a request takes. */
+export function toAnswerValues(
+  answers: readonly { questionId: string; type: string; values: string[] }[],
+): AnswerValues {
+  return Object.fromEntries(
+    answers.map(({ questionId, type, values }) => [
+      questionId,
+      type === 'checkbox' || type === 'photo' ? values : values[0] ?? '',
+    ]),
+  );
 }

@@ -2,20 +2,25 @@ from uuid import UUID
 
 from flask import request
 
-from danji.accounts import service
+from danji.accounts import passwords, service
 from danji.accounts.blueprint import AccountBlueprint, get_token_claims
 from danji.accounts.models import Account, AccountSession
 from danji.accounts.schemas import (
     AccountSchema,
     Credentials,
+    PasswordChange,
+    PasswordChangeSchema,
+    PasswordResetRequestSchema,
     SessionSchema,
     SignInSchema,
     SignUpSchema,
 )
 from danji.accounts.sessions import create_session_token, revoke_sessions
+from danji.accounts.tasks import send_reset_link
 from danji.core.api import ApiBlueprint
 from danji.core.database import db
 from danji.core.rate_limits import limiter
+from danji.core.tasks import enqueue_after_commit
 from danji.core.text import normalize_text
 
 public_blueprint = ApiBlueprint("auth", __name__)
@@ -50,6 +55,15 @@ def sign_in(credentials: Credentials) -> dict[str, object]:
     return start_session(service.verify_credentials(credentials))
 
 
+@public_blueprint.post("/auth/password-reset")
+@limiter.limit("20 per hour")
+@limiter.limit("3 per hour", key_func=get_submitted_email)
+@public_blueprint.arguments(PasswordResetRequestSchema)
+@public_blueprint.response(204)
+def request_password_reset(values: dict[str, str]) -> None:
+    enqueue_after_commit(send_reset_link, values["email"], values["language"])
+
+
 @blueprint.post("/auth/logout")
 @blueprint.response(204)
 def sign_out() -> None:
@@ -60,3 +74,11 @@ def sign_out() -> None:
 @blueprint.response(200, AccountSchema)
 def get_account() -> Account:
     return db.session.get_one(Account, get_token_claims().account_id)
+
+
+@blueprint.post("/account/password")
+@limiter.limit("10 per 15 minutes", key_func=lambda: str(get_token_claims().account_id))
+@blueprint.arguments(PasswordChangeSchema)
+@blueprint.response(204)
+def change_password(change: PasswordChange) -> None:
+    passwords.change_password(get_token_claims(), change)

@@ -4,6 +4,7 @@ from typing import Any
 
 from marshmallow import fields, validate
 
+from danji.accounts.reset_text import RESET_TEXT
 from danji.core.schemas import RequestSchema, ResponseSchema, Text
 
 MIN_PASSWORD_LENGTH = 8
@@ -48,6 +49,24 @@ class SignUpSchema(RequestSchema):
 
 class SignInSchema(SignUpSchema):
     password = Password(required=True, min_length=1)
+
+
+@dataclass(frozen=True)
+class PasswordChange:
+    current_password: str
+    new_password: str
+
+
+class PasswordChangeSchema(RequestSchema):
+    target = PasswordChange
+
+    current_password = Password(required=True, min_length=1)
+    new_password = Password(required=True)
+
+
+class PasswordResetRequestSchema(RequestSchema):
+    email = EmailAddress(required=True)
+    language = fields.String(load_default="ko", validate=validate.OneOf(list(RESET_TEXT)))
 
 
 class SessionSchema(ResponseSchema):

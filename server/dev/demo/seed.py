@@ -1,4 +1,7 @@
 from danji.shops.service import find_shop_by_slug
+from dev.demo.menus import create_demo_menu
+from dev.demo.order_forms import publish_demo_form
+from dev.demo.profiles import add_demo_overrides, add_demo_profile
 from dev.demo.shops import DEMO_SHOPS, create_demo_shop
 
 
@@ -6,4 +9,8 @@ def seed_demo_shops() -> None:
     for email, values in DEMO_SHOPS.items():
         if find_shop_by_slug(values["slug"]):
             continue
-        create_demo_shop(email, values)
+        shop = create_demo_shop(email, values)
+        add_demo_profile(shop)
+        add_demo_overrides(shop)
+        menu = create_demo_menu(shop)
+        publish_demo_form(shop, menu)

@@ -57,6 +57,25 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "password_reset_tokens",
+        sa.Column("digest", sa.Text(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_password_reset_tokens_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("digest", name=op.f("pk_password_reset_tokens")),
+    )
+    op.create_index(
+        op.f("ix_password_reset_tokens_account_id"),
+        "password_reset_tokens",
+        ["account_id"],
+        unique=False,
+    )
+    op.create_table(
         "shops",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -503,6 +522,8 @@ def downgrade() -> None:
     op.drop_table("channel_authorizations")
     op.drop_table("alert_settings")
     op.drop_table("shops")
+    op.drop_index(op.f("ix_password_reset_tokens_account_id"), table_name="password_reset_tokens")
+    op.drop_table("password_reset_tokens")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_account_sessions_account_id"), table_name="account_sessions")

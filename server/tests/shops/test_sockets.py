@@ -5,23 +5,6 @@ import socketio
 from tests.fixtures.processes import wait_until
 
 
-@pytest.fixture
-def connect_socket():
-    sockets = []
-
-    def connect(url, token):
-        socket = socketio.Client(reconnection=False)
-        socket.received_events = []
-        socket.on("*", lambda event, payload: socket.received_events.append((event, payload)))
-        sockets.append(socket)
-        socket.connect(url, auth={"token": token}, transports=["websocket"], wait_timeout=10)
-        return socket
-
-    yield connect
-    for socket in sockets:
-        socket.disconnect()
-
-
 def test_handshake_with_an_invalid_token_is_refused(start_server, connect_socket):
     with pytest.raises(socketio.exceptions.ConnectionError):
         connect_socket(start_server(), "not-a-token")

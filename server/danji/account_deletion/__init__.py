@@ -1,0 +1,1 @@
+"""Deletes an account with everything that belongs to it."""

@@ -1,0 +1,23 @@
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from danji.account_deletion.tasks import delete_remaining_files
+from danji.accounts.models import Account, AccountSession
+from danji.accounts.sessions import revoke_sessions
+from danji.core.database import db, run_after_commit
+from danji.core.tasks import enqueue_after_commit
+from danji.media.service import delete_shop_files
+from danji.shops.models import Shop
+from danji.shops.service import lock_shop
+
+
+def delete_account(account_id: UUID) -> None:
+    """Delete the account's row, from which every other table cascades, and the shop's files."""
+    if shop_id := db.session.scalar(select(Shop.id).filter_by(owner_id=account_id)):
+        # Its shop:changed event makes other devices sync and receive account_deleted.
+        lock_shop(shop_id)
+        run_after_commit(lambda: delete_shop_files(shop_id))
+        enqueue_after_commit(delete_remaining_files, str(shop_id))
+    revoke_sessions(AccountSession.account_id == account_id)
+    db.session.execute(delete(Account).filter_by(id=account_id))
