@@ -1,0 +1,1 @@
+"""Extracts an order draft from chat text with plain rules."""
