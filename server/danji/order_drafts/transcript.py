@@ -13,7 +13,7 @@ SENT_DATE = r"\d{4}(?:년|\.) ?\d{1,2}(?:월|\.) ?\d{1,2}(?:일|\.)"
 SENDER_PREFIX = re.compile(
     rf"^\[[^\]]{{1,40}}\] ?\[{SENT_TIME}\] ?|^{SENT_DATE} {SENT_TIME}, [^:]{{1,40}} : ?"
 )
-DAY_SEPARATOR = re.compile(rf"-{{3,}} ?{SENT_DATE} .요일 ?-{{3,}}")
+DAY_SEPARATOR = re.compile(rf"(?<!-)-{{3,}} ?{SENT_DATE} .요일 ?-{{3,}}")
 
 
 def split_clean_lines(text: str) -> list[str]:
