@@ -32,6 +32,7 @@ from danji.customers import routes as customer_routes
 from danji.media import routes as media_routes
 from danji.menu import routes as menu_routes
 from danji.order_forms import routes as order_form_routes
+from danji.orders import routes as order_routes
 from danji.owner_alerts import routes as owner_alert_routes
 from danji.owner_alerts import tasks as owner_alert_tasks
 from danji.shops import routes as shop_routes
@@ -53,6 +54,7 @@ API_BLUEPRINTS = [
     media_routes.blueprint,
     channel_routes.blueprint,
     customer_routes.blueprint,
+    order_routes.blueprint,
     menu_routes.blueprint,
     order_form_routes.blueprint,
     owner_alert_routes.blueprint,

@@ -10,6 +10,7 @@ export const addTagTypes = [
   "media",
   "channels",
   "customers",
+  "orders",
   "menu",
   "order_form",
   "owner_alerts",
@@ -242,6 +243,118 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["customers"],
       }),
+      listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+        query: (queryArg) => ({
+          url: `/orders`,
+          params: {
+            q: queryArg.q,
+            status: queryArg.status,
+            unpaid: queryArg.unpaid,
+            from: queryArg["from"],
+            to: queryArg.to,
+            customerId: queryArg.customerId,
+            direction: queryArg.direction,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["orders"],
+      }),
+      createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders`,
+          method: "POST",
+          body: queryArg.newOrder,
+        }),
+        invalidatesTags: ["orders"],
+      }),
+      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}`,
+        }),
+        providesTags: ["orders"],
+      }),
+      updateOrder: build.mutation<UpdateOrderApiResponse, UpdateOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}`,
+          method: "PATCH",
+          body: queryArg.orderChanges,
+        }),
+        invalidatesTags: ["orders"],
+      }),
+      deleteOrder: build.mutation<DeleteOrderApiResponse, DeleteOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["orders"],
+      }),
+      changeOrderStatus: build.mutation<
+        ChangeOrderStatusApiResponse,
+        ChangeOrderStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/status`,
+          method: "POST",
+          body: queryArg.statusCommand,
+        }),
+        invalidatesTags: ["orders"],
+      }),
+      changeOrderPaid: build.mutation<
+        ChangeOrderPaidApiResponse,
+        ChangeOrderPaidApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/paid`,
+          method: "POST",
+          body: queryArg.paidCommand,
+        }),
+        invalidatesTags: ["orders"],
+      }),
+      recordOrderPayment: build.mutation<
+        RecordOrderPaymentApiResponse,
+        RecordOrderPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/payments`,
+          method: "POST",
+          body: queryArg.amount,
+        }),
+        invalidatesTags: ["orders"],
+      }),
+      recordOrderRefund: build.mutation<
+        RecordOrderRefundApiResponse,
+        RecordOrderRefundApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/refunds`,
+          method: "POST",
+          body: queryArg.amount,
+        }),
+        invalidatesTags: ["orders"],
+      }),
+      listOrderHistory: build.query<
+        ListOrderHistoryApiResponse,
+        ListOrderHistoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/history`,
+        }),
+        providesTags: ["orders"],
+      }),
+      listPickupDays: build.query<
+        ListPickupDaysApiResponse,
+        ListPickupDaysApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pickup-days`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["orders"],
+      }),
       listMenuItems: build.query<ListMenuItemsApiResponse, ListMenuItemsApiArg>(
         {
           query: () => ({ url: `/menu-items` }),
@@ -467,6 +580,73 @@ export type UpdateCustomerApiResponse = /** status 200 OK */ Customer;
 export type UpdateCustomerApiArg = {
   customerId: string;
   customerChanges: CustomerChanges;
+};
+export type ListOrdersApiResponse = /** status 200 OK */ OrderPage;
+export type ListOrdersApiArg = {
+  q?: string;
+  status?:
+    | "requested"
+    | "confirmed"
+    | "ready"
+    | "pickedUp"
+    | "noShow"
+    | "cancelled"
+    | "rejected";
+  unpaid?: boolean;
+  from?: string;
+  to?: string;
+  customerId?: string;
+  direction?: "asc" | "desc";
+  cursor?: string;
+  limit?: number;
+};
+export type CreateOrderApiResponse = /** status 201 Created */ Order;
+export type CreateOrderApiArg = {
+  newOrder: NewOrder;
+};
+export type GetOrderApiResponse = /** status 200 OK */ Order;
+export type GetOrderApiArg = {
+  orderId: string;
+};
+export type UpdateOrderApiResponse = /** status 200 OK */ Order;
+export type UpdateOrderApiArg = {
+  orderId: string;
+  orderChanges: OrderChanges;
+};
+export type DeleteOrderApiResponse = unknown;
+export type DeleteOrderApiArg = {
+  orderId: string;
+};
+export type ChangeOrderStatusApiResponse =
+  /** status 200 OK */ OrderCommandResult;
+export type ChangeOrderStatusApiArg = {
+  orderId: string;
+  statusCommand: StatusCommand;
+};
+export type ChangeOrderPaidApiResponse =
+  /** status 200 OK */ OrderCommandResult;
+export type ChangeOrderPaidApiArg = {
+  orderId: string;
+  paidCommand: PaidCommand;
+};
+export type RecordOrderPaymentApiResponse = /** status 200 OK */ Order;
+export type RecordOrderPaymentApiArg = {
+  orderId: string;
+  amount: Amount;
+};
+export type RecordOrderRefundApiResponse = /** status 200 OK */ Order;
+export type RecordOrderRefundApiArg = {
+  orderId: string;
+  amount: Amount;
+};
+export type ListOrderHistoryApiResponse = /** status 200 OK */ OrderHistory;
+export type ListOrderHistoryApiArg = {
+  orderId: string;
+};
+export type ListPickupDaysApiResponse = /** status 200 OK */ PickupDayList;
+export type ListPickupDaysApiArg = {
+  from: string;
+  to: string;
 };
 export type ListMenuItemsApiResponse = /** status 200 OK */ MenuItemList;
 export type ListMenuItemsApiArg = void;
@@ -715,6 +895,281 @@ export type CustomerChanges = {
   phone?: string | null;
   note?: string;
 };
+export type PickedChoice = {
+  choiceId: string;
+  groupName: string;
+  name: string;
+  priceDelta: number;
+};
+export type AnswerPhoto = {
+  id: string;
+  url: string;
+  thumbnailUrl: string;
+};
+export type Answer = {
+  questionId: string;
+  label: string;
+  type: "shortText" | "longText" | "single" | "checkbox" | "date" | "photo";
+  values: string[];
+  photos: AnswerPhoto[];
+};
+export type OrderItem = {
+  id: string;
+  menuItemId: string;
+  nameSnapshot: string;
+  photoUrl: string | null;
+  qty: number;
+  unitPrice: number;
+  choices: PickedChoice[];
+  answers: Answer[];
+};
+export type Adjustment = {
+  label: string;
+  amount: number;
+};
+export type Order = {
+  id: string;
+  number: number;
+  revision: number;
+  status:
+    | "requested"
+    | "confirmed"
+    | "ready"
+    | "pickedUp"
+    | "noShow"
+    | "cancelled"
+    | "rejected";
+  rejectReason: string | null;
+  pickupAt: string;
+  customerId: string;
+  customerName: string;
+  phone: string | null;
+  customerOrderNumber: number;
+  customerNoShowCount: number;
+  source: "form" | "chat" | "manual";
+  channel: "kakao" | "instagram" | "naver" | null;
+  conversationId: string | null;
+  items: OrderItem[];
+  answers: Answer[];
+  photos: AnswerPhoto[];
+  adjustment: Adjustment | null;
+  note: string;
+  total: number;
+  paid: boolean;
+  paidAt: string | null;
+  amountPaid: number;
+  balanceDue: number;
+  refundDue: number;
+  depositorName: string;
+  cashReceiptNumber: string;
+  cashReceiptIssuedAt: string | null;
+  acceptedRefundPolicy: string;
+  orderLink: string;
+  createdAt: string;
+  updatedAt: string;
+};
+export type OrderPage = {
+  items: Order[];
+  nextCursor: string | null;
+};
+export type LineInput = {
+  id?: string;
+  menuItemId: string;
+  qty: number;
+  choiceIds?: string[];
+  answers?: {
+    [key: string]: string | string[];
+  };
+};
+export type AdjustmentInput = {
+  label: string;
+  amount: number;
+};
+export type NewOrder = {
+  customerName: string;
+  phone?: string | null;
+  pickupAt: string;
+  items: LineInput[];
+  answers?: {
+    [key: string]: string | string[];
+  };
+  depositorName?: string;
+  cashReceiptNumber?: string;
+  customerId?: string | null;
+  photoIds?: string[];
+  adjustment?: AdjustmentInput | null;
+  note?: string;
+  overriddenLimits?: (
+    | "past"
+    | "leadTime"
+    | "itemLeadTime"
+    | "cutoff"
+    | "tooFarAhead"
+    | "season"
+    | "closed"
+    | "outsideHours"
+    | "offSlot"
+    | "dailyCap"
+    | "slotCap"
+  )[];
+  source?: "form" | "chat" | "manual";
+  conversationId?: string;
+  channel?: "kakao" | "instagram" | "naver";
+  expectedTotal?: number;
+  sendMessage?: boolean;
+};
+export type OrderChanges = {
+  customerName?: string;
+  phone?: string | null;
+  pickupAt?: string;
+  items?: LineInput[];
+  answers?: {
+    [key: string]: string | string[];
+  };
+  depositorName?: string;
+  cashReceiptNumber?: string;
+  customerId?: string | null;
+  photoIds?: string[];
+  adjustment?: AdjustmentInput | null;
+  note?: string;
+  overriddenLimits?: (
+    | "past"
+    | "leadTime"
+    | "itemLeadTime"
+    | "cutoff"
+    | "tooFarAhead"
+    | "season"
+    | "closed"
+    | "outsideHours"
+    | "offSlot"
+    | "dailyCap"
+    | "slotCap"
+  )[];
+};
+export type OrderCommandResult = {
+  id: string;
+  number: number;
+  revision: number;
+  status:
+    | "requested"
+    | "confirmed"
+    | "ready"
+    | "pickedUp"
+    | "noShow"
+    | "cancelled"
+    | "rejected";
+  rejectReason: string | null;
+  pickupAt: string;
+  customerId: string;
+  customerName: string;
+  phone: string | null;
+  customerOrderNumber: number;
+  customerNoShowCount: number;
+  source: "form" | "chat" | "manual";
+  channel: "kakao" | "instagram" | "naver" | null;
+  conversationId: string | null;
+  items: OrderItem[];
+  answers: Answer[];
+  photos: AnswerPhoto[];
+  adjustment: Adjustment | null;
+  note: string;
+  total: number;
+  paid: boolean;
+  paidAt: string | null;
+  amountPaid: number;
+  balanceDue: number;
+  refundDue: number;
+  depositorName: string;
+  cashReceiptNumber: string;
+  cashReceiptIssuedAt: string | null;
+  acceptedRefundPolicy: string;
+  orderLink: string;
+  createdAt: string;
+  updatedAt: string;
+  conflict: "commandWon" | "commandLost" | null;
+};
+export type StatusCommand = {
+  baseRevision?: number;
+  actedAt?: string;
+  deviceId?: string;
+  status:
+    | "requested"
+    | "confirmed"
+    | "ready"
+    | "pickedUp"
+    | "noShow"
+    | "cancelled"
+    | "rejected";
+  reason?: string | null;
+  sendMessage?: boolean;
+};
+export type PaidCommand = {
+  baseRevision?: number;
+  actedAt?: string;
+  deviceId?: string;
+  paid: boolean;
+};
+export type Amount = {
+  amount: number;
+};
+export type OrderEvent = {
+  id: string;
+  type:
+    | "created"
+    | "statusChanged"
+    | "edited"
+    | "paymentRecorded"
+    | "paymentRemoved"
+    | "refundRecorded";
+  occurredAt: string;
+  status:
+    | "requested"
+    | "confirmed"
+    | "ready"
+    | "pickedUp"
+    | "noShow"
+    | "cancelled"
+    | "rejected";
+  pickupAt: string;
+  total: number;
+  amount: number | null;
+  changedFields: string[];
+};
+export type OrderHistory = {
+  items: OrderEvent[];
+  nextCursor: string | null;
+};
+export type PickupSlot = {
+  time: string;
+  pickupAt: string;
+  isAvailable: boolean;
+  orderCount: number;
+  limits: (
+    | "past"
+    | "leadTime"
+    | "itemLeadTime"
+    | "cutoff"
+    | "tooFarAhead"
+    | "season"
+    | "closed"
+    | "outsideHours"
+    | "offSlot"
+    | "dailyCap"
+    | "slotCap"
+  )[];
+};
+export type PickupDay = {
+  date: string;
+  status:
+    "open" | "closed" | "full" | "tooSoon" | "tooFarAhead" | "outOfSeason";
+  slots: PickupSlot[];
+  orderCount: number;
+  dailyCap: number | null;
+};
+export type PickupDayList = {
+  items: PickupDay[];
+  nextCursor: string | null;
+};
 export type OptionChoice = {
   id: string;
   name: string;
@@ -907,6 +1362,21 @@ export const {
   useGetCustomerQuery,
   useLazyGetCustomerQuery,
   useUpdateCustomerMutation,
+  useListOrdersQuery,
+  useLazyListOrdersQuery,
+  useCreateOrderMutation,
+  useGetOrderQuery,
+  useLazyGetOrderQuery,
+  useUpdateOrderMutation,
+  useDeleteOrderMutation,
+  useChangeOrderStatusMutation,
+  useChangeOrderPaidMutation,
+  useRecordOrderPaymentMutation,
+  useRecordOrderRefundMutation,
+  useListOrderHistoryQuery,
+  useLazyListOrderHistoryQuery,
+  useListPickupDaysQuery,
+  useLazyListPickupDaysQuery,
   useListMenuItemsQuery,
   useLazyListMenuItemsQuery,
   useCreateMenuItemMutation,

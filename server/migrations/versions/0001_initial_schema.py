@@ -264,6 +264,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_files_shop_id"), "media_files", ["shop_id"], unique=False)
     op.create_table(
+        "order_counters",
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_order_counters_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("shop_id", name=op.f("pk_order_counters")),
+    )
+    op.create_table(
         "order_forms",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
@@ -449,6 +458,87 @@ def upgrade() -> None:
         op.f("ix_menu_items_shop_id_revision"), "menu_items", ["shop_id", "revision"], unique=False
     )
     op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("link_token", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "REQUESTED",
+                "CONFIRMED",
+                "READY",
+                "PICKED_UP",
+                "NO_SHOW",
+                "CANCELLED",
+                "REJECTED",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("pickup_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("customer_order_number", sa.Integer(), nullable=False),
+        sa.Column("customer_no_show_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("FORM", "CHAT", "MANUAL", name="ordersource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "channel",
+            sa.Enum("KAKAO", "INSTAGRAM", "NAVER", name="channel", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("photos", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "adjustment", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("total", sa.Integer(), nullable=False),
+        sa.Column("amount_paid", sa.Integer(), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("depositor_name", sa.Text(), nullable=False),
+        sa.Column("cash_receipt_number", sa.Text(), nullable=False),
+        sa.Column("cash_receipt_issued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("accepted_refund_policy", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "total >= 0 AND amount_paid >= 0", name=op.f("ck_orders_amounts_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_orders_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_orders_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("link_token", name=op.f("uq_orders_link_token")),
+        sa.UniqueConstraint("shop_id", "number", name=op.f("uq_orders_shop_id_number")),
+    )
+    op.create_index(op.f("ix_orders_conversation_id"), "orders", ["conversation_id"], unique=False)
+    op.create_index(op.f("ix_orders_customer_id"), "orders", ["customer_id"], unique=False)
+    op.create_index(
+        op.f("ix_orders_shop_id_pickup_at_number"),
+        "orders",
+        ["shop_id", "pickup_at", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_shop_id_revision"), "orders", ["shop_id", "revision"], unique=False
+    )
+    op.create_table(
         "option_groups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("menu_item_id", sa.Uuid(), nullable=False),
@@ -468,6 +558,80 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_option_groups_menu_item_id"), "option_groups", ["menu_item_id"], unique=False
     )
+    op.create_table(
+        "order_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "CREATED",
+                "STATUS_CHANGED",
+                "EDITED",
+                "PAYMENT_RECORDED",
+                "PAYMENT_REMOVED",
+                "REFUND_RECORDED",
+                name="ordereventtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "REQUESTED",
+                "CONFIRMED",
+                "READY",
+                "PICKED_UP",
+                "NO_SHOW",
+                "CANCELLED",
+                "REJECTED",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("pickup_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("total", sa.Integer(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=True),
+        sa.Column("changed_fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_events_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_order_events_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_events")),
+    )
+    op.create_index(op.f("ix_order_events_order_id"), "order_events", ["order_id"], unique=False)
+    op.create_index(op.f("ix_order_events_shop_id"), "order_events", ["shop_id"], unique=False)
+    op.create_table(
+        "order_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_payments_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_order_payments_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_payments")),
+    )
+    op.create_index(
+        op.f("ix_order_payments_order_id"), "order_payments", ["order_id"], unique=False
+    )
+    op.create_index(op.f("ix_order_payments_shop_id"), "order_payments", ["shop_id"], unique=False)
     op.create_table(
         "option_choices",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -491,8 +655,19 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_option_choices_group_id"), table_name="option_choices")
     op.drop_table("option_choices")
+    op.drop_index(op.f("ix_order_payments_shop_id"), table_name="order_payments")
+    op.drop_index(op.f("ix_order_payments_order_id"), table_name="order_payments")
+    op.drop_table("order_payments")
+    op.drop_index(op.f("ix_order_events_shop_id"), table_name="order_events")
+    op.drop_index(op.f("ix_order_events_order_id"), table_name="order_events")
+    op.drop_table("order_events")
     op.drop_index(op.f("ix_option_groups_menu_item_id"), table_name="option_groups")
     op.drop_table("option_groups")
+    op.drop_index(op.f("ix_orders_shop_id_revision"), table_name="orders")
+    op.drop_index(op.f("ix_orders_shop_id_pickup_at_number"), table_name="orders")
+    op.drop_index(op.f("ix_orders_customer_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_conversation_id"), table_name="orders")
+    op.drop_table("orders")
     op.drop_index(op.f("ix_menu_items_shop_id_revision"), table_name="menu_items")
     op.drop_index(op.f("ix_menu_items_photo_id"), table_name="menu_items")
     op.drop_table("menu_items")
@@ -505,6 +680,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_owner_alerts_shop_id_email_due_at"), table_name="owner_alerts")
     op.drop_table("owner_alerts")
     op.drop_table("order_forms")
+    op.drop_table("order_counters")
     op.drop_index(op.f("ix_media_files_shop_id"), table_name="media_files")
     op.drop_table("media_files")
     op.drop_table("form_versions")

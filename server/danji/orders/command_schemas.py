@@ -1,0 +1,44 @@
+from typing import Any
+
+from marshmallow import fields
+
+from danji.core.schemas import MAX_AMOUNT, BoundedInteger, RequestSchema, Text, Timestamp
+from danji.orders.commands import CommandResult, Conflict
+from danji.orders.inputs import PaidCommand, StatusCommand
+from danji.orders.schemas import OrderSchema
+from danji.orders.status import OrderStatus
+
+MAX_REVISION = 2**53 - 1
+
+
+class CommandSchema(RequestSchema):
+    base_revision = BoundedInteger(0, MAX_REVISION)
+    acted_at = Timestamp()
+    device_id = Text(64)
+
+
+class StatusCommandSchema(CommandSchema):
+    target = StatusCommand
+
+    status = fields.Enum(OrderStatus, by_value=True, required=True)
+    reason = Text(200, allow_blank=True, multiline=True, allow_none=True)
+    send_message = fields.Boolean()
+
+
+class PaidCommandSchema(CommandSchema):
+    target = PaidCommand
+
+    paid = fields.Boolean(required=True)
+
+
+class AmountSchema(RequestSchema):
+    amount = BoundedInteger(1, MAX_AMOUNT, required=True)
+
+
+class OrderCommandResultSchema(OrderSchema):
+    """The order, and who won if another writer had changed it since `baseRevision`."""
+
+    conflict = fields.Enum(Conflict, by_value=True, allow_none=True)
+
+    def get_attribute(self, obj: CommandResult, attr: str, default: Any) -> Any:
+        return obj.conflict if attr == "conflict" else getattr(obj.order, attr)

@@ -1,0 +1,105 @@
+"""Payments and refunds. Every function takes an order from `lock_order`."""
+
+from datetime import datetime
+
+from sqlalchemy import select
+
+from danji.core.clock import get_now
+from danji.core.database import db
+from danji.core.errors import ConflictError, FieldError, InvalidFieldsError
+from danji.core.schemas import MAX_AMOUNT
+from danji.orders.changes import lock_order, record_change
+from danji.orders.inputs import DIRECT_ORIGIN, ChangeOrigin
+from danji.orders.models import Order, OrderEventType, OrderPayment
+from danji.orders.status import OrderStatus
+from danji.shops.models import Shop
+
+
+def record_payment(
+    shop: Shop, order: Order, amount: int, origin: ChangeOrigin = DIRECT_ORIGIN
+) -> OrderPayment:
+    """Record money received. Any excess, and all of it for an inactive order, is a refund due."""
+    if order.amount_paid + amount > MAX_AMOUNT:
+        message = f"amountPaid would exceed {MAX_AMOUNT}"
+        raise InvalidFieldsError(FieldError("amount", "out_of_range", message))
+    payment = _add_entry(order, amount, origin.occurred_at)
+    _record_ledger_change(shop, order, OrderEventType.PAYMENT_RECORDED, amount, origin)
+    return payment
+
+
+def record_refund(shop: Shop, order: Order, amount: int) -> OrderPayment:
+    if amount > order.amount_paid:
+        message = f"amount {amount} exceeds amountPaid {order.amount_paid}"
+        raise InvalidFieldsError(FieldError("amount", "exceeds_amount_paid", message))
+    refund = _add_entry(order, -amount, get_now())
+    _record_ledger_change(shop, order, OrderEventType.REFUND_RECORDED, amount)
+    return refund
+
+
+def delete_payment(shop: Shop, payment: OrderPayment) -> Order:
+    """Undo a payment that was recorded by mistake."""
+    order = lock_order(shop, payment.order_id)
+    if payment.amount > order.amount_paid:
+        raise ConflictError(f"payment {payment.id} was already refunded", code="already_refunded")
+    _remove_entry(order, payment)
+    _record_ledger_change(shop, order, OrderEventType.PAYMENT_REMOVED, payment.amount)
+    return order
+
+
+def mark_paid(shop: Shop, order: Order, origin: ChangeOrigin = DIRECT_ORIGIN) -> None:
+    """Record the part of the total that is still missing."""
+    if order.status is OrderStatus.REJECTED:
+        raise ConflictError("cannot mark a rejected order paid", code="order_rejected")
+    if order.paid:
+        return
+    # Set here because no payment can cover a total of 0.
+    order.paid_at = origin.occurred_at
+    record_payment(shop, order, order.total - order.amount_paid, origin)
+
+
+def mark_unpaid(shop: Shop, order: Order, origin: ChangeOrigin = DIRECT_ORIGIN) -> None:
+    """Undo the newest entries until the total is no longer covered. Earlier deposits stay."""
+    if not order.paid:
+        return
+    previous_amount_paid = order.amount_paid
+    entries = select(OrderPayment).filter_by(order_id=order.id)
+    for entry in db.session.scalars(entries.order_by(OrderPayment.sequence.desc())).all():
+        _remove_entry(order, entry)
+        if 0 <= order.amount_paid < order.total:
+            break
+    order.paid_at = None
+    removed_amount = previous_amount_paid - order.amount_paid
+    _record_ledger_change(shop, order, OrderEventType.PAYMENT_REMOVED, removed_amount, origin)
+
+
+def refresh_paid_state(order: Order) -> None:
+    """Set or clear `paid_at` after the total or the amount paid has changed."""
+    if order.amount_paid < order.total:
+        order.paid_at = None
+    elif order.amount_paid > 0 and order.status is not OrderStatus.REJECTED:
+        order.paid_at = order.paid_at or get_now()
+
+
+def _add_entry(order: Order, amount: int, occurred_at: datetime) -> OrderPayment:
+    entry = OrderPayment(
+        shop_id=order.shop_id, order_id=order.id, amount=amount, occurred_at=occurred_at
+    )
+    db.session.add(entry)
+    order.amount_paid += amount
+    return entry
+
+
+def _remove_entry(order: Order, entry: OrderPayment) -> None:
+    db.session.delete(entry)
+    order.amount_paid -= entry.amount
+
+
+def _record_ledger_change(
+    shop: Shop,
+    order: Order,
+    event_type: OrderEventType,
+    amount: int,
+    origin: ChangeOrigin = DIRECT_ORIGIN,
+) -> None:
+    refresh_paid_state(order)
+    record_change(shop, order, event_type, origin, amount=amount)
