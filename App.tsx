@@ -1,45 +1,26 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import { useState } from 'react';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { LanguageProvider } from './src/i18n/LanguageProvider';
+import { NavigationRoot } from './src/navigation/NavigationRoot';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { ServicesContext, type Services } from './src/services';
+import { createStore, StoreProvider } from './src/store';
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
+export function App({ services }: { services: Services }) {
+  const [store] = useState(() => createStore(services));
 
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <LanguageProvider>
+            <NavigationRoot>
+              <RootNavigator />
+            </NavigationRoot>
+          </LanguageProvider>
+        </SafeAreaProvider>
+      </StoreProvider>
+    </ServicesContext>
   );
 }
-
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { useLayout } from '../hooks/useLayout';
 import { MoreScreen } from './MoreScreen';
 import { PhoneTabs } from './PhoneTabs';
@@ -27,6 +28,7 @@ export function SectionNavigator() {
       screenLayout={renderFrame}
       screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}
     >
+      <Tab.Screen name="Settings" component={SettingsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

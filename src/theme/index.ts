@@ -50,6 +50,7 @@ export const channelPalette = {
 } as const;
 
 export const typography = {
+  display: { fontSize: 40, lineHeight: 50, fontWeight: '700' },
   page: { fontSize: 26, lineHeight: 32, fontWeight: '700' },
   section: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   row: { fontSize: 16, lineHeight: 22, fontWeight: '600' },

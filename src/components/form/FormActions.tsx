@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
 import { translateErrorCode } from '../../i18n';
+import { useConfirmDiscard } from '../../navigation/unsavedChanges';
+import { spacing } from '../../theme';
 import { ActionBar } from '../ActionBar';
 import { Banner } from '../Banner';
 import { Button, type ButtonProps } from '../Button';
-import { useConfirmDiscard } from '../../navigation/unsavedChanges';
 
 export function SubmitButton(props: ButtonProps) {
   const { submitForm, isSubmitting } = useFormikContext();
@@ -23,12 +24,19 @@ export function FormError() {
 
 interface FormActionBarProps {
   submitLabel?: string;
+  isSubmitDisabled?: boolean;
+  isDiscardHidden?: boolean;
   /** Content at the start of the bar, such as a delete button. */
   leading?: ReactNode;
 }
 
 /** Docked Discard and Save buttons, under a banner that reports a failed submission. */
-export function FormActionBar({ submitLabel, leading }: FormActionBarProps) {
+export function FormActionBar({
+  submitLabel,
+  isSubmitDisabled,
+  isDiscardHidden,
+  leading,
+}: FormActionBarProps) {
   const { t } = useTranslation();
   const { hasSidebar } = useLayout();
   const confirmDiscard = useConfirmDiscard();
@@ -49,7 +57,7 @@ export function FormActionBar({ submitLabel, leading }: FormActionBarProps) {
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
       <ActionBar>
         {leading ? <View style={styles.leading}>{leading}</View> : null}
-        {dirty && (
+        {dirty && !isDiscardHidden && (
           <Button
             variant="secondary"
             label={t('discard')}
@@ -59,6 +67,7 @@ export function FormActionBar({ submitLabel, leading }: FormActionBarProps) {
         )}
         <SubmitButton
           label={submitLabel ?? t('save')}
+          disabled={isSubmitDisabled}
           fill={!hasSidebar}
           style={hasSidebar && styles.submitButton}
         />
@@ -68,6 +77,6 @@ export function FormActionBar({ submitLabel, leading }: FormActionBarProps) {
 }
 
 const styles = StyleSheet.create({
-  leading: { marginRight: 'auto', paddingHorizontal: 4 },
+  leading: { marginRight: 'auto', paddingHorizontal: spacing.xs },
   submitButton: { minWidth: 160 },
 });

@@ -1,1 +1,75 @@
-export const settings = {};
+export const settings = {
+  groups: { shop: 'Shop', connections: 'Channels and alerts', account: 'Account' },
+  placeholder: {
+    title: 'Choose a setting',
+    message: 'Your shop, channels and account are all here.',
+  },
+  missing: 'Not set',
+  profile: {
+    title: 'Shop profile',
+    photo: 'Shop photo',
+    address: 'Address',
+    orderPageSection: 'At the top of your order form',
+    introduction: 'Introduction',
+    introductionPlaceholder: 'What you make, and what makes it special',
+    notice: 'Notice',
+    noticePlaceholder: 'Holidays, parking, how to carry a cake home',
+  },
+  bank: {
+    title: 'Bank details',
+    summary: 'Where customers send payment',
+    description: 'Customers see this after ordering, and in payment messages.',
+    field: 'Bank, account number and holder',
+    placeholder: 'Kookmin Bank 123456-78-901234 (Kim Danji)',
+  },
+  seller: {
+    title: 'Seller details',
+    summary: 'Business details and refund policy',
+    businessSection: 'Business',
+    description:
+      'Online sellers in Korea show these to customers. They appear at the bottom of your order form, which works without them too.',
+    businessName: 'Business name',
+    representativeName: 'Representative',
+    registrationNumber: 'Business registration number',
+    contactEmail: 'Contact e-mail',
+    refundPolicy: 'Refund policy',
+    refundPolicyDescription:
+      'Customers agree to this before ordering, and each order keeps the wording they agreed to.',
+    refundPolicyPlaceholder:
+      'Full refund up to 3 days before pickup. No refund once we have started making your order.',
+  },
+  language: {
+    title: 'Language',
+    app: 'App language',
+    appDescription: 'Applies to this device only.',
+    shop: 'Shop language',
+    shopDescription:
+      'Used for your order form and e-mails to you. Automatic messages keep their current wording.',
+    device: 'Same as this device',
+    ko: '한국어',
+    en: 'English',
+  },
+  password: {
+    title: 'Change password',
+    description: 'Your other devices will be signed out. This one stays signed in.',
+    current: 'Current password',
+    new: 'New password',
+    changed: 'Password changed',
+  },
+  deleteAccount: {
+    title: 'Delete account',
+    warning: "This can't be undone. Let customers with upcoming pickups know first.",
+    consequencesTitle: 'What will be deleted',
+    consequences: {
+      orders: 'All orders, customers and payment records',
+      conversations: 'All conversations and channel connections',
+      menu: 'Your menu, photos and order form link',
+      messages: 'Automatic messages, including those not sent yet',
+    },
+    field: 'Shop name',
+    hint: 'Type “{{name}}” to confirm.',
+    mismatch: "This doesn't match your shop's name.",
+    submit: 'Delete account permanently',
+    deleted: 'Your account has been deleted',
+  },
+};

@@ -1,3 +1,74 @@
 import type { settings as en } from '../en/settings';
 
-export const settings: typeof en = {};
+export const settings: typeof en = {
+  groups: { shop: '가게', connections: '채널과 알림', account: '계정' },
+  placeholder: {
+    title: '설정 항목을 선택해 주세요',
+    message: '가게 정보와 채널, 계정을 관리할 수 있어요.',
+  },
+  missing: '미입력',
+  profile: {
+    title: '가게 정보',
+    photo: '가게 사진',
+    address: '주소',
+    orderPageSection: '주문서 첫 화면에 보여요',
+    introduction: '가게 소개',
+    introductionPlaceholder: '어떤 디저트를 만드는 가게인지 알려 주세요',
+    notice: '공지 사항',
+    noticePlaceholder: '휴무, 주차, 케이크 보관 방법 등',
+  },
+  bank: {
+    title: '입금 계좌',
+    summary: '손님이 입금할 계좌',
+    description: '주문 완료 화면과 입금 안내 메시지에 표시돼요.',
+    field: '은행, 계좌번호, 예금주',
+    placeholder: '국민은행 123456-78-901234 (김단지)',
+  },
+  seller: {
+    title: '판매자 정보',
+    summary: '사업자 정보와 환불 규정',
+    businessSection: '사업자 정보',
+    description:
+      '온라인으로 판매할 때 표시하는 정보로, 주문서 맨 아래에 보여요. 입력하지 않아도 주문은 받을 수 있어요.',
+    businessName: '상호',
+    representativeName: '대표자',
+    registrationNumber: '사업자등록번호',
+    contactEmail: '문의 이메일',
+    refundPolicy: '취소·환불 규정',
+    refundPolicyDescription: '손님이 주문 전에 동의하고, 동의한 내용은 주문과 함께 보관돼요.',
+    refundPolicyPlaceholder: '픽업 3일 전까지 전액 환불, 제작 시작 후에는 환불이 어려워요.',
+  },
+  language: {
+    title: '언어',
+    app: '앱 언어',
+    appDescription: '이 기기에만 적용돼요.',
+    shop: '가게 언어',
+    shopDescription: '주문서와 사장님께 보내는 이메일에 쓰여요. 자동 알림 문구는 바뀌지 않아요.',
+    device: '기기 설정과 같게',
+    ko: '한국어',
+    en: 'English',
+  },
+  password: {
+    title: '비밀번호 변경',
+    description: '다른 기기에서는 로그아웃되고, 이 기기는 로그인이 유지돼요.',
+    current: '현재 비밀번호',
+    new: '새 비밀번호',
+    changed: '비밀번호를 변경했어요',
+  },
+  deleteAccount: {
+    title: '계정 삭제',
+    warning: '삭제하면 되돌릴 수 없어요. 픽업이 남은 손님께 먼저 안내해 주세요.',
+    consequencesTitle: '삭제되는 내용',
+    consequences: {
+      orders: '모든 주문, 고객, 입금 기록',
+      conversations: '모든 채팅과 채널 연결',
+      menu: '메뉴, 사진, 주문서 링크',
+      messages: '발송 예정을 포함한 모든 자동 알림',
+    },
+    field: '가게 이름',
+    hint: '확인을 위해 “{{name}}”을(를) 입력해 주세요.',
+    mismatch: '가게 이름과 달라요.',
+    submit: '계정 영구 삭제',
+    deleted: '계정을 삭제했어요',
+  },
+};

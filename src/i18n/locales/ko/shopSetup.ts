@@ -1,3 +1,40 @@
 import type { shopSetup as en } from '../en/shopSetup';
 
-export const shopSetup: typeof en = {};
+export const shopSetup: typeof en = {
+  title: '가게 등록',
+  introduction: '입력한 내용으로 주문서가 만들어져요. 나중에 설정에서 바꿀 수 있어요.',
+  shopSection: '가게 정보',
+  name: '가게 이름',
+  phone: '가게 전화번호',
+  phoneHint: '휴대폰, 일반 전화, 070, 0507 번호 모두 가능해요.',
+  slug: '주문서 주소',
+  slugPlaceholder: 'my-shop',
+  slugHint: '주문서 링크: {{link}}',
+  slugChangeHint: '새 링크: {{link}}\n이미 공유한 링크는 더 이상 열리지 않아요.',
+  slugAvailable: '사용 가능',
+  hours: {
+    title: '픽업 시간',
+    description: '쉬는 요일은 눌러서 꺼 주세요.',
+    open: '시작',
+    close: '마감',
+    perDay: '요일마다 다르게 설정',
+    allClosed: '모든 요일이 휴무라서 손님이 픽업 날짜를 고를 수 없어요.',
+    weekdays: {
+      '0': '일요일',
+      '1': '월요일',
+      '2': '화요일',
+      '3': '수요일',
+      '4': '목요일',
+      '5': '금요일',
+      '6': '토요일',
+    },
+    shortWeekdays: { '0': '일', '1': '월', '2': '화', '3': '수', '4': '목', '5': '금', '6': '토' },
+  },
+  limitsSection: '예약 받기',
+  leadDays: '준비 기간(일)',
+  leadDaysHint: '0일이면 당일 픽업도 받아요.',
+  hasDailyCap: '하루 주문 수 제한',
+  dailyCapHint: '다 찬 날은 주문서에서 자동으로 마감돼요.',
+  dailyCap: '하루 최대 주문 수',
+  submit: '가게 시작하기',
+};

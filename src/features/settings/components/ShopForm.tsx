@@ -1,0 +1,44 @@
+import type { FormikValues } from 'formik';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { useUpdateShopMutation, type ShopChanges } from '../../../api/generated';
+import { Form } from '../../../components/form/Form';
+import { FormActionBar } from '../../../components/form/FormActions';
+import { PaneHeader } from '../../../components/PaneHeader';
+import { ScrollPane } from '../../../components/ScrollPane';
+import { showToast } from '../../../components/Toast';
+
+interface ShopFormProps {
+  title: string;
+  initialValues: FormikValues;
+  schema: z.ZodType<ShopChanges>;
+  isSubmitDisabled?: boolean;
+  children: ReactNode;
+}
+
+/** A Settings pane that edits some fields of the shop. */
+export function ShopForm({
+  title,
+  initialValues,
+  schema,
+  isSubmitDisabled,
+  children,
+}: ShopFormProps) {
+  const { t } = useTranslation();
+  const [updateShop] = useUpdateShopMutation();
+
+  const handleSubmit = async (shopChanges: ShopChanges) => {
+    await updateShop({ shopChanges }).unwrap();
+    showToast({ message: t('saved') });
+  };
+
+  return (
+    <Form initialValues={initialValues} schema={schema} onSubmit={handleSubmit}>
+      <PaneHeader title={title} />
+      <ScrollPane>{children}</ScrollPane>
+      <FormActionBar isSubmitDisabled={isSubmitDisabled} />
+    </Form>
+  );
+}

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Card } from '../../../components/Card';
+import { PhotoField } from '../../../components/form/PhotoField';
+import { PhoneField, TextField } from '../../../components/form/TextField';
+import { createTextSchema } from '../../../components/form/validation';
+import {
+  SHOP_NAME_LIMIT,
+  shopNameSchema,
+  shopPhoneSchema,
+  slugSchema,
+} from '../../../components/shop/shopSchemas';
+import { SlugField } from '../../../components/shop/SlugField';
+import { Column, Row } from '../../../components/Stack';
+import { formatPhone } from '../../../domain/phone';
+import { useLayout } from '../../../hooks/useLayout';
+import { useShop } from '../../../store';
+import { ShopForm } from './ShopForm';
+
+const ADDRESS_LIMIT = 200;
+const PARAGRAPH_LIMIT = 500;
+
+const schema = z.object({
+  name: shopNameSchema,
+  phone: shopPhoneSchema,
+  slug: slugSchema,
+  photoId: z.string().nullable(),
+  address: createTextSchema(ADDRESS_LIMIT, { isOptional: true }),
+  introduction: createTextSchema(PARAGRAPH_LIMIT, { isOptional: true }),
+  notice: createTextSchema(PARAGRAPH_LIMIT, { isOptional: true }),
+});
+
+export function ShopProfilePane() {
+  const { t } = useTranslation(['settings', 'shopSetup']);
+  const { hasSidebar } = useLayout();
+  const { name, phone, slug, photoId, photoUrl, address, introduction, notice } = useShop();
+  const [isUploading, setIsUploading] = useState(false);
+
+  return (
+    <ShopForm
+      title={t('profile.title')}
+      initialValues={{
+        name,
+        phone: formatPhone(phone),
+        slug,
+        photoId,
+        photoUrl,
+        address,
+        introduction,
+        notice,
+      }}
+      schema={schema}
+      isSubmitDisabled={isUploading}
+    >
+      <Card>
+        <Row gap="lg" align="flex-start">
+          <PhotoField
+            label={t('profile.photo')}
+            size={hasSidebar ? 156 : 104}
+            onUploadingChange={setIsUploading}
+          />
+          <Column fill gap="md">
+            <TextField name="name" label={t('shopSetup:name')} characterLimit={SHOP_NAME_LIMIT} />
+            <PhoneField name="phone" label={t('shopSetup:phone')} placeholder="02-123-4567" />
+          </Column>
+        </Row>
+        <TextField
+          name="address"
+          label={t('profile.address')}
+          characterLimit={ADDRESS_LIMIT}
+          autoComplete="street-address"
+        />
+        <SlugField currentSlug={slug} />
+      </Card>
+      <Card title={t('profile.orderPageSection')}>
+        <TextField
+          multiline
+          name="introduction"
+          label={t('profile.introduction')}
+          placeholder={t('profile.introductionPlaceholder')}
+          characterLimit={PARAGRAPH_LIMIT}
+        />
+        <TextField
+          multiline
+          name="notice"
+          label={t('profile.notice')}
+          placeholder={t('profile.noticePlaceholder')}
+          characterLimit={PARAGRAPH_LIMIT}
+        />
+      </Card>
+    </ShopForm>
+  );
+}

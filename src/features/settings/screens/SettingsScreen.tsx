@@ -1,0 +1,62 @@
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { GradientHeader } from '../../../components/GradientHeader';
+import { ScrollPane } from '../../../components/ScrollPane';
+import { SplitView } from '../../../navigation/SplitView';
+import { AccountLinks, ShopLinks } from '../components/links';
+import { BankDetailsPane } from '../components/BankDetailsPane';
+import { ChangePasswordPane } from '../components/ChangePasswordPane';
+import { DeleteAccountPane } from '../components/DeleteAccountPane';
+import { LanguagePane } from '../components/LanguagePane';
+import { SellerDetailsPane } from '../components/SellerDetailsPane';
+import { SettingsGroup } from '../components/SettingsLink';
+import { ShopProfilePane } from '../components/ShopProfilePane';
+
+/** Keyed by the `id` of the pane's `SettingsLink`. */
+const PANES: Record<string, ComponentType> = {
+  profile: ShopProfilePane,
+  bank: BankDetailsPane,
+  seller: SellerDetailsPane,
+  language: LanguagePane,
+  password: ChangePasswordPane,
+  deleteAccount: DeleteAccountPane,
+};
+
+function renderPane(id: string) {
+  const Pane = PANES[id];
+  return <Pane />;
+}
+
+export function SettingsScreen() {
+  const { t } = useTranslation(['settings', 'common']);
+
+  const list = (
+    <>
+      <GradientHeader title={t('common:sections.Settings')} />
+      <ScrollPane>
+        <SettingsGroup title={t('groups.shop')}>
+          <ShopLinks />
+        </SettingsGroup>
+        <SettingsGroup title={t('groups.account')}>
+          <AccountLinks />
+        </SettingsGroup>
+      </ScrollPane>
+    </>
+  );
+
+  return (
+    <SplitView
+      list={list}
+      renderDetail={renderPane}
+      placeholder={
+        <EmptyState
+          icon="settings-outline"
+          title={t('placeholder.title')}
+          message={t('placeholder.message')}
+        />
+      }
+    />
+  );
+}

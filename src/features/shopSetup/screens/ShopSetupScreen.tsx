@@ -1,0 +1,121 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { useCreateShopMutation, type WeeklyHours } from '../../../api/generated';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
+import { StepperField } from '../../../components/form/fields';
+import { Form } from '../../../components/form/Form';
+import { FormActionBar } from '../../../components/form/FormActions';
+import { OptionalStepperField } from '../../../components/form/OptionalStepperField';
+import { PhoneField, TextField } from '../../../components/form/TextField';
+import { GradientHeader } from '../../../components/GradientHeader';
+import { ScrollPane } from '../../../components/ScrollPane';
+import {
+  SHOP_NAME_LIMIT,
+  shopNameSchema,
+  shopPhoneSchema,
+  slugSchema,
+  weeklyHoursSchema,
+} from '../../../components/shop/shopSchemas';
+import { SlugField } from '../../../components/shop/SlugField';
+import { DEFAULT_HOURS, WeeklyHoursField } from '../../../components/shop/WeeklyHoursField';
+import { Text } from '../../../components/Text';
+import { useLanguage } from '../../../i18n';
+import { spacing } from '../../../theme';
+import { useSignOut } from '../../auth/hooks/useSignOut';
+
+const schema = z.object({
+  name: shopNameSchema,
+  phone: shopPhoneSchema,
+  slug: slugSchema,
+  hours: weeklyHoursSchema,
+  leadDays: z.int(),
+  dailyCap: z.int().nullable(),
+});
+
+const OPEN_EVERY_DAY = Object.fromEntries(
+  [0, 1, 2, 3, 4, 5, 6].map(weekday => [weekday, DEFAULT_HOURS]),
+) as WeeklyHours;
+
+const INITIAL_VALUES: z.input<typeof schema> = {
+  name: '',
+  phone: '',
+  slug: '',
+  hours: OPEN_EVERY_DAY,
+  leadDays: 2,
+  dailyCap: null,
+};
+
+export function ShopSetupScreen() {
+  const { t } = useTranslation(['shopSetup', 'auth']);
+  const language = useLanguage();
+  const requestSignOut = useSignOut();
+  const [createShop] = useCreateShopMutation();
+
+  return (
+    <Form
+      initialValues={INITIAL_VALUES}
+      schema={schema}
+      onSubmit={values => createShop({ shopInput: { ...values, language } }).unwrap()}
+      warnsBeforeDiscard={false}
+    >
+      <GradientHeader
+        title={t('title')}
+        actions={
+          <Button
+            isCompact
+            variant="gradientTile"
+            label={t('auth:signOut.action')}
+            onPress={requestSignOut}
+          />
+        }
+      />
+      <ScrollPane>
+        <Text color="secondaryText" style={styles.introduction}>
+          {t('introduction')}
+        </Text>
+        <Card title={t('shopSection')}>
+          <TextField name="name" label={t('name')} characterLimit={SHOP_NAME_LIMIT} />
+          <PhoneField
+            name="phone"
+            label={t('phone')}
+            placeholder="02-123-4567"
+            hint={t('phoneHint')}
+            autoComplete="tel"
+          />
+          <SlugField />
+        </Card>
+        <Card title={t('hours.title')} description={t('hours.description')}>
+          <WeeklyHoursField name="hours" />
+        </Card>
+        <Card title={t('limitsSection')}>
+          <StepperField
+            name="leadDays"
+            label={t('leadDays')}
+            hint={t('leadDaysHint')}
+            min={0}
+            max={30}
+          />
+          <Divider />
+          <OptionalStepperField
+            name="dailyCap"
+            switchLabel={t('hasDailyCap')}
+            description={t('dailyCapHint')}
+            stepperLabel={t('dailyCap')}
+            defaultValue={10}
+            min={1}
+            max={9999}
+          />
+        </Card>
+      </ScrollPane>
+      <FormActionBar submitLabel={t('submit')} isDiscardHidden />
+    </Form>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingHorizontal: spacing.xs },
+});

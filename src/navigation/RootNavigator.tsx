@@ -1,0 +1,40 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { ForgotPasswordScreen } from '../features/auth/screens/ForgotPasswordScreen';
+import { SignInScreen } from '../features/auth/screens/SignInScreen';
+import { SignUpScreen } from '../features/auth/screens/SignUpScreen';
+import { StartupScreen } from '../features/auth/screens/StartupScreen';
+import { ShopSetupScreen } from '../features/shopSetup/screens/ShopSetupScreen';
+import { selectSessionStatus, useAppSelector } from '../store';
+import type { RootStackParamList } from './routes';
+import { SectionNavigator } from './SectionNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  const sessionStatus = useAppSelector(selectSessionStatus);
+
+  if (sessionStatus === 'loading' || sessionStatus === 'loadingShop') {
+    return <StartupScreen />;
+  }
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {sessionStatus === 'signedOut' && (
+        <Stack.Group>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignUp" component={SignUpScreen} />
+          <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        </Stack.Group>
+      )}
+      {sessionStatus === 'needsShop' && (
+        <Stack.Screen name="ShopSetup" component={ShopSetupScreen} />
+      )}
+      {sessionStatus === 'signedIn' && (
+        <Stack.Group>
+          <Stack.Screen name="Sections" component={SectionNavigator} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}
