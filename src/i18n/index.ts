@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 
+import type { ApiError } from '../api/errors';
 import type { Language } from '../domain/language';
 import * as en from './locales/en';
 import * as ko from './locales/ko';
@@ -44,8 +45,9 @@ export function translateErrorCode(code: unknown, fallbackCode: ErrorCode = 'unk
   return i18n.t(isErrorCode(code) ? code : fallbackCode, { ns: 'errors' });
 }
 
-/** Translates the `code` property of a failed request's error. */
+/** Explains a failed request, by its first field error if the app knows that code. */
 export function getErrorMessage(error: unknown): string {
-  const hasCode = typeof error === 'object' && error !== null && 'code' in error;
-  return translateErrorCode(hasCode ? error.code : undefined);
+  const { code, fieldErrors } = (error ?? {}) as Partial<ApiError>;
+  const fieldCode = fieldErrors?.[0]?.code;
+  return translateErrorCode(isErrorCode(fieldCode) ? fieldCode : code);
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { MenuScreen } from '../features/menu/screens/MenuScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { useLayout } from '../hooks/useLayout';
 import { MoreScreen } from './MoreScreen';
@@ -28,6 +29,7 @@ export function SectionNavigator() {
       screenLayout={renderFrame}
       screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}
     >
+      <Tab.Screen name="Menu" component={MenuScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>

@@ -9,7 +9,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { z } from 'zod';
 
 import { toApiError } from '../../api/errors';
-import { translateErrorCode } from '../../i18n';
+import { getErrorMessage } from '../../i18n';
 import { useUnsavedChangesGuard } from '../../navigation/unsavedChanges';
 import { FocusOrderContext, type InputRef } from './focusOrder';
 import { mapFieldErrors, validateValues } from './validation';
@@ -49,11 +49,11 @@ export function Form<Values extends FormikValues, Output>({
           helpers.resetForm({ values });
         }
       } catch (error) {
-        const { code, fieldErrors } = toApiError(error);
+        const { fieldErrors } = toApiError(error);
         const errors = mapFieldErrors(fieldErrors, values);
         helpers.setErrors(errors);
         if (Object.keys(errors).length === 0) {
-          helpers.setStatus(translateErrorCode(fieldErrors[0]?.code ?? code));
+          helpers.setStatus(getErrorMessage(error));
         }
       }
     },
