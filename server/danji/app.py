@@ -35,6 +35,9 @@ from danji.order_forms import routes as order_form_routes
 from danji.orders import routes as order_routes
 from danji.owner_alerts import routes as owner_alert_routes
 from danji.owner_alerts import tasks as owner_alert_tasks
+from danji.public_orders import page_routes
+from danji.public_orders import routes as public_order_routes
+from danji.public_orders import tasks as public_order_tasks
 from danji.shops import routes as shop_routes
 from danji.shops import schedule_routes
 from danji.shops.sockets import register_socket_handlers
@@ -57,6 +60,7 @@ API_BLUEPRINTS = [
     order_routes.blueprint,
     menu_routes.blueprint,
     order_form_routes.blueprint,
+    public_order_routes.blueprint,
     owner_alert_routes.blueprint,
     owner_alert_routes.settings_blueprint,
 ]
@@ -65,6 +69,7 @@ API_BLUEPRINTS = [
 PAGE_BLUEPRINTS = [
     reset_page.blueprint,
     media_routes.file_blueprint,
+    page_routes.blueprint,
     oauth_routes.blueprint,
     webhook_routes.blueprint,
 ]
@@ -72,6 +77,7 @@ PAGE_BLUEPRINTS = [
 BEAT_SCHEDULE: dict[str, Any] = {
     **channel_tasks.BEAT_SCHEDULE,
     **owner_alert_tasks.BEAT_SCHEDULE,
+    **public_order_tasks.BEAT_SCHEDULE,
 }
 
 # "gevent" under gunicorn; "threading" in every other process.

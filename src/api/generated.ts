@@ -13,6 +13,7 @@ export const addTagTypes = [
   "orders",
   "menu",
   "order_form",
+  "public",
   "owner_alerts",
   "alert_settings",
 ] as const;
@@ -444,6 +445,48 @@ const injectedRtkApi = api
           invalidatesTags: ["order_form"],
         },
       ),
+      getPublicPage: build.query<GetPublicPageApiResponse, GetPublicPageApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/public/${encodeURIComponent(String(queryArg.slug))}`,
+            params: {
+              menuItemId: queryArg.menuItemId,
+            },
+          }),
+          providesTags: ["public"],
+        },
+      ),
+      createPublicOrder: build.mutation<
+        CreatePublicOrderApiResponse,
+        CreatePublicOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/public/${encodeURIComponent(String(queryArg.slug))}/orders`,
+          method: "POST",
+          body: queryArg.publicOrderRequest,
+        }),
+        invalidatesTags: ["public"],
+      }),
+      uploadPublicPhoto: build.mutation<
+        UploadPublicPhotoApiResponse,
+        UploadPublicPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/public/${encodeURIComponent(String(queryArg.slug))}/photos`,
+          method: "POST",
+          body: queryArg.imageUpload,
+        }),
+        invalidatesTags: ["public"],
+      }),
+      getPublicOrder: build.query<
+        GetPublicOrderApiResponse,
+        GetPublicOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/order-links/${encodeURIComponent(String(queryArg.linkToken))}`,
+        }),
+        providesTags: ["public"],
+      }),
       registerPushToken: build.mutation<
         RegisterPushTokenApiResponse,
         RegisterPushTokenApiArg
@@ -682,6 +725,26 @@ export type PublishFormApiArg = {
 export type SetFormPauseApiResponse = /** status 200 OK */ OrderForm;
 export type SetFormPauseApiArg = {
   formPause: FormPause;
+};
+export type GetPublicPageApiResponse = /** status 200 OK */ PublicPage;
+export type GetPublicPageApiArg = {
+  slug: string;
+  menuItemId?: string[];
+};
+export type CreatePublicOrderApiResponse =
+  /** status 201 Created */ PublicOrder;
+export type CreatePublicOrderApiArg = {
+  slug: string;
+  publicOrderRequest: PublicOrderRequest;
+};
+export type UploadPublicPhotoApiResponse = /** status 201 Created */ MediaFile;
+export type UploadPublicPhotoApiArg = {
+  slug: string;
+  imageUpload: ImageUpload;
+};
+export type GetPublicOrderApiResponse = /** status 200 OK */ PublicOrder;
+export type GetPublicOrderApiArg = {
+  linkToken: string;
 };
 export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
@@ -1312,6 +1375,91 @@ export type FormPause = {
   isPaused: boolean;
   pauseNotice?: string;
 };
+export type PublicShop = {
+  name: string;
+  slug: string;
+  phone: string;
+  leadDays: number;
+  hours: WeeklyHours;
+  introduction: string;
+  notice: string;
+  address: string;
+  thumbnailUrl: string | null;
+  businessName: string;
+  representativeName: string;
+  businessRegistrationNumber: string;
+  contactEmail: string;
+  refundPolicy: string;
+};
+export type PublishedForm = {
+  version: number;
+  blocks: FormBlock[];
+  isPaused: boolean;
+  pauseNotice: string;
+};
+export type PublicPickupSlot = {
+  time: string;
+  pickupAt: string;
+  isAvailable: boolean;
+};
+export type PublicPickupDay = {
+  date: string;
+  status:
+    "open" | "closed" | "full" | "tooSoon" | "tooFarAhead" | "outOfSeason";
+  slots: PublicPickupSlot[];
+};
+export type PublicPage = {
+  shop: PublicShop;
+  menuItems: MenuItem[];
+  form: PublishedForm;
+  availability: PublicPickupDay[];
+  maxPhotoBytes: number;
+};
+export type PublicOrder = {
+  id: string;
+  number: number;
+  status:
+    | "requested"
+    | "confirmed"
+    | "ready"
+    | "pickedUp"
+    | "noShow"
+    | "cancelled"
+    | "rejected";
+  rejectReason: string | null;
+  pickupAt: string;
+  customerName: string;
+  maskedPhone: string | null;
+  items: OrderItem[];
+  answers: Answer[];
+  adjustment: Adjustment | null;
+  total: number;
+  amountPaid: number;
+  balanceDue: number;
+  refundDue: number;
+  depositorName: string;
+  acceptedRefundPolicy: string;
+  linkToken: string;
+  orderLink: string;
+  bankInfo: string;
+  shop: PublicShop;
+};
+export type PublicOrderRequest = {
+  customerName: string;
+  phone: string;
+  pickupAt: string;
+  items: LineInput[];
+  answers?: {
+    [key: string]: string | string[];
+  };
+  depositorName?: string;
+  cashReceiptNumber?: string;
+  privacyConsent: true;
+  refundPolicyConsent?: boolean;
+  expectedRefundPolicy?: string;
+  expectedTotal?: number;
+  formVersion?: number;
+};
 export type PushToken = {
   token: string;
 };
@@ -1389,6 +1537,12 @@ export const {
   useDiscardFormDraftMutation,
   usePublishFormMutation,
   useSetFormPauseMutation,
+  useGetPublicPageQuery,
+  useLazyGetPublicPageQuery,
+  useCreatePublicOrderMutation,
+  useUploadPublicPhotoMutation,
+  useGetPublicOrderQuery,
+  useLazyGetPublicOrderQuery,
   useRegisterPushTokenMutation,
   useAcknowledgeOwnerAlertMutation,
   useGetAlertSettingsQuery,

@@ -539,6 +539,21 @@ def upgrade() -> None:
         op.f("ix_orders_shop_id_revision"), "orders", ["shop_id", "revision"], unique=False
     )
     op.create_table(
+        "pending_photos",
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"],
+            ["media_files.id"],
+            name=op.f("fk_pending_photos_media_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("media_id", name=op.f("pk_pending_photos")),
+    )
+    op.create_index(
+        op.f("ix_pending_photos_expires_at"), "pending_photos", ["expires_at"], unique=False
+    )
+    op.create_table(
         "option_groups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("menu_item_id", sa.Uuid(), nullable=False),
@@ -663,6 +678,8 @@ def downgrade() -> None:
     op.drop_table("order_events")
     op.drop_index(op.f("ix_option_groups_menu_item_id"), table_name="option_groups")
     op.drop_table("option_groups")
+    op.drop_index(op.f("ix_pending_photos_expires_at"), table_name="pending_photos")
+    op.drop_table("pending_photos")
     op.drop_index(op.f("ix_orders_shop_id_revision"), table_name="orders")
     op.drop_index(op.f("ix_orders_shop_id_pickup_at_number"), table_name="orders")
     op.drop_index(op.f("ix_orders_customer_id"), table_name="orders")

@@ -1,0 +1,1 @@
+"""The customer's order page: its API, its HTML and the order link."""

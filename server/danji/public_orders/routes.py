@@ -1,0 +1,79 @@
+from functools import partial
+from uuid import UUID
+
+from flask import Response, request
+from werkzeug.datastructures import FileStorage
+
+from danji.core.api import ApiBlueprint
+from danji.core.idempotency import claim_idempotency_key
+from danji.core.rate_limits import limiter
+from danji.media.models import MediaFile
+from danji.media.schemas import ImageUploadSchema, MediaFileSchema
+from danji.media.service import MAX_UPLOAD_BYTES
+from danji.public_orders import limits, photos, service
+from danji.public_orders.schemas import (
+    PublicOrderRequest,
+    PublicOrderRequestSchema,
+    PublicOrderSchema,
+    PublicPageQuerySchema,
+    PublicPageSchema,
+)
+
+blueprint = ApiBlueprint("public", __name__)
+limit_created = partial(limiter.limit, deduct_when=limits.is_created)
+
+
+@blueprint.before_request
+def prepare_write() -> Response | None:
+    """Runs before the rate limits, so a replayed response does not count toward them."""
+    if request.endpoint == "public.upload_public_photo":
+        request.max_content_length = MAX_UPLOAD_BYTES
+    elif request.endpoint == "public.create_public_order" and request.view_args:
+        # Read first, so that a slow client does not hold a database connection.
+        request.get_data()
+        return claim_idempotency_key(service.get_public_shop(request.view_args["slug"]).owner_id)
+    return None
+
+
+@blueprint.after_request
+def forbid_caching(response: Response) -> Response:
+    response.cache_control.no_store = True
+    return response
+
+
+@blueprint.get("/public/<slug>")
+@limiter.limit(limits.READ_LIMIT)
+@blueprint.arguments(PublicPageQuerySchema, location="query")
+@blueprint.response(200, PublicPageSchema)
+def get_public_page(query: dict[str, list[UUID]], slug: str) -> service.PublicPage:
+    """`menuItemId` narrows the availability to the lead times and seasons of those items."""
+    return service.build_public_page(service.get_public_shop(slug), query.get("menu_item_ids", []))
+
+
+@blueprint.post("/public/<slug>/orders")
+@limiter.limit(limits.ATTEMPTS_PER_ADDRESS)
+@limiter.limit(limits.ATTEMPTS_PER_PHONE, key_func=limits.get_phone_key)
+@limit_created(limits.ORDERS_PER_ADDRESS)
+@limit_created(limits.ORDERS_PER_ADDRESS_AND_SHOP, key_func=limits.get_address_and_shop_key)
+@limit_created(limits.ORDERS_PER_PHONE, key_func=limits.get_phone_key)
+@limit_created(limits.ORDERS_PER_SHOP, key_func=limits.get_shop_key)
+@blueprint.arguments(PublicOrderRequestSchema)
+@blueprint.response(201, PublicOrderSchema)
+def create_public_order(order_request: PublicOrderRequest, slug: str) -> service.LinkedOrder:
+    return service.place_order(service.get_public_shop(slug), order_request)
+
+
+@blueprint.post("/public/<slug>/photos")
+@limiter.limit(limits.PHOTOS_PER_ADDRESS)
+@limit_created(limits.PHOTOS_PER_SHOP, key_func=limits.get_shop_key)
+@blueprint.arguments(ImageUploadSchema, location="files")
+@blueprint.response(201, MediaFileSchema)
+def upload_public_photo(files: dict[str, FileStorage], slug: str) -> MediaFile:
+    return photos.store_pending_photo(service.get_public_shop(slug), files["file"].stream)
+
+
+@blueprint.get("/order-links/<link_token>")
+@limiter.limit(limits.READ_LIMIT)
+@blueprint.response(200, PublicOrderSchema)
+def get_public_order(link_token: str) -> service.LinkedOrder:
+    return service.get_linked_order(link_token)

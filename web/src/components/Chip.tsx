@@ -1,0 +1,10 @@
+import styles from './Chip.module.css';
+
+interface ChipProps {
+  tone: 'warning' | 'success' | 'neutral';
+  children: string;
+}
+
+export function Chip({ tone, children }: ChipProps) {
+  return <span className={styles[tone]}>{children}</span>;
+}

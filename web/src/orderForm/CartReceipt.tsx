@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { Receipt } from '../components/Receipt';
+import { describeAnswers } from './answers';
+import { calculateCartTotal, findMenuItem, priceLine } from './cart';
+import { useOrderForm } from './OrderFormContext';
+
+export function CartReceipt() {
+  const { t } = useTranslation();
+  const { page, draft } = useOrderForm();
+  if (draft.lines.length === 0) {
+    return <p className="secondary">{t('cart.empty')}</p>;
+  }
+  const lines = draft.lines.map(line => {
+    const item = findMenuItem(page, line);
+    return {
+      ...priceLine(item, line),
+      nameSnapshot: item?.name ?? line.name,
+      photoUrl: item?.thumbnailUrl ?? null,
+      answers: describeAnswers(page, draft, line.answers, line.menuItemId),
+    };
+  });
+  return <Receipt lines={lines} total={calculateCartTotal(page, draft.lines)} />;
+}

@@ -1,0 +1,4 @@
+.summary {
+  flex: 1;
+  text-align: left;
+}

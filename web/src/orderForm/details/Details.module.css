@@ -1,0 +1,5 @@
+.fields {
+  display: flex;
+  flex-direction: column;
+  gap: 20px;
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../components/Chip';
+import { CopyButton } from '../components/CopyButton';
+import { Notice } from '../components/Notice';
+import { useFormat } from '../hooks/useFormat';
+import type { PublicOrder } from '../types';
+import { extractAccountNumber } from './accountNumber';
+import styles from './OrderLinkPage.module.css';
+
+export function PaymentCard({ order }: { order: PublicOrder }) {
+  const { t } = useTranslation();
+  const { formatWon } = useFormat();
+
+  if (order.refundDue > 0) {
+    return (
+      <Notice tone="information">
+        {t('payment.refundDue', { amount: formatWon(order.refundDue) })}
+      </Notice>
+    );
+  }
+  if (order.balanceDue === 0) {
+    return order.amountPaid > 0 ? (
+      <p className="card spread">
+        <span className="amount">{formatWon(order.amountPaid)}</span>
+        <Chip tone="success">{t('payment.paid')}</Chip>
+      </p>
+    ) : null;
+  }
+  return (
+    <section className={styles.payment}>
+      <h2>{t(order.amountPaid > 0 ? 'payment.balanceDue' : 'payment.title')}</h2>
+      <p className={styles.amountDue}>{formatWon(order.balanceDue)}</p>
+      {order.bankInfo ? (
+        <div className={styles.account}>
+          <p className="multiline">{order.bankInfo}</p>
+          <CopyButton label={t('common.copy')} text={extractAccountNumber(order.bankInfo)} />
+        </div>
+      ) : (
+        <p>{t('payment.noBankInfo')}</p>
+      )}
+      <p className="secondary">
+        {t('payment.depositor', { name: order.depositorName || order.customerName })}
+      </p>
+    </section>
+  );
+}

@@ -1,0 +1,36 @@
+.header {
+  background: var(--gradient);
+  color: var(--card);
+}
+
+.content {
+  display: flex;
+  flex-direction: column;
+  gap: 12px;
+  max-width: var(--column-width);
+  margin-inline: auto;
+  padding: 32px 16px 20px;
+}
+
+.identity {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+
+.facts {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 6px;
+}
+
+.facts li {
+  display: flex;
+  align-items: center;
+  gap: 5px;
+  padding: 5px 10px;
+  border-radius: var(--radius-large);
+  background: var(--gradient-tile);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
