@@ -1,6 +1,7 @@
 from danji.shops.service import find_shop_by_slug
 from dev.demo.menus import create_demo_menu
 from dev.demo.order_forms import publish_demo_form
+from dev.demo.orders import create_demo_orders
 from dev.demo.profiles import add_demo_overrides, add_demo_profile
 from dev.demo.shops import DEMO_SHOPS, create_demo_shop
 
@@ -13,4 +14,4 @@ def seed_demo_shops() -> None:
         add_demo_profile(shop)
         add_demo_overrides(shop)
         menu = create_demo_menu(shop)
-        publish_demo_form(shop, menu)
+        create_demo_orders(shop, menu, publish_demo_form(shop, menu))
