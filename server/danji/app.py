@@ -41,6 +41,7 @@ from danji.public_orders import tasks as public_order_tasks
 from danji.shops import routes as shop_routes
 from danji.shops import schedule_routes
 from danji.shops.sockets import register_socket_handlers
+from danji.sync import routes as sync_routes
 
 MAX_JSON_BYTES = 256 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -63,6 +64,7 @@ API_BLUEPRINTS = [
     public_order_routes.blueprint,
     owner_alert_routes.blueprint,
     owner_alert_routes.settings_blueprint,
+    sync_routes.blueprint,
 ]
 
 # Pages, files and webhooks, which the app's API client does not call.

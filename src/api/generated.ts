@@ -16,6 +16,7 @@ export const addTagTypes = [
   "public",
   "owner_alerts",
   "alert_settings",
+  "sync",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -526,6 +527,15 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["alert_settings"],
       }),
+      listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
+        query: (queryArg) => ({
+          url: `/changes`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["sync"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -759,6 +769,11 @@ export type GetAlertSettingsApiArg = void;
 export type UpdateAlertSettingsApiResponse = /** status 200 OK */ AlertSettings;
 export type UpdateAlertSettingsApiArg = {
   alertSettingsChanges: AlertSettingsChanges;
+};
+export type ListChangesApiResponse = /** status 200 OK */ Changes;
+export type ListChangesApiArg = {
+  /** From the previous page; omit it at first. */
+  cursor?: string;
 };
 export type Health = {
   status: string;
@@ -1475,6 +1490,24 @@ export type AlertSettingsChanges = {
   channelExpired?: boolean;
   sendFailed?: boolean;
 };
+export type Deletion = {
+  collection: string;
+  id: string;
+};
+export type Changes = {
+  cursor: string;
+  /** The shop revision that cursor reaches. */
+  revision: number;
+  hasMore: boolean;
+  /** Discard the cache before this page. */
+  isReset: boolean;
+  serverTime: string;
+  shop: Shop;
+  deletions: Deletion[];
+  menuItems: MenuItem[];
+  orders: Order[];
+  customers: Customer[];
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -1548,4 +1581,6 @@ export const {
   useGetAlertSettingsQuery,
   useLazyGetAlertSettingsQuery,
   useUpdateAlertSettingsMutation,
+  useListChangesQuery,
+  useLazyListChangesQuery,
 } = injectedRtkApi;
