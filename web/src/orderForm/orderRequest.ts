@@ -20,7 +20,7 @@ export function buildOrderRequest(page: PublicPage, draft: Draft): PublicOrderRe
     answers: pickCurrentAnswers(page, draft.answers),
     depositorName: draft.depositorName,
     cashReceiptNumber: draft.cashReceiptNumber,
-    privacyConsent: draft.privacyConsent,
+    privacyConsent: true,
     refundPolicyConsent: draft.acceptedRefundPolicy !== null,
     expectedRefundPolicy: page.shop.refundPolicy,
     expectedTotal: calculateCartTotal(page, draft.lines),

@@ -1,9 +1,9 @@
 import { gzipSync } from 'node:zlib';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
 
 const MAX_GZIPPED_SCRIPT_BYTES = 130_000;
 
-function enforceScriptBudget(): Plugin {
+function enforceScriptBudget() {
   return {
     name: 'enforce-script-budget',
     generateBundle(_options, bundle) {
