@@ -1,0 +1,57 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+
+import type { Order } from '../../api/generated';
+import type { SeoulDate } from '../../domain/seoulTime';
+import { applyOrderEntry } from '../outbox/applyOrderEntry';
+import type { OrderEntry } from '../outbox/commands';
+import { selectPendingEntriesByOrderId } from '../outbox/outboxSelectors';
+import type { RootState } from '../rootReducer';
+import { orders, REQUESTED_INDEX_KEY } from './orders';
+
+// These selectors return the server's copy with pending commands applied. An order keeps its
+// identity until it changes, so that a memoized row renders only for its own order.
+
+const applyEntries = weakMapMemoize((order: Order, entries: OrderEntry[] | undefined) =>
+  entries ? entries.reduce(applyOrderEntry, order) : order,
+);
+
+function applyPendingEntries(state: RootState, order: Order): Order {
+  return applyEntries(order, selectPendingEntriesByOrderId(state)[order.id]);
+}
+
+function comparePickupTime(first: Order, second: Order): number {
+  return Date.parse(first.pickupAt) - Date.parse(second.pickupAt) || first.number - second.number;
+}
+
+function selectIndexedOrders(state: RootState, indexKey: string): Order[] {
+  return orders
+    .selectByIndexKey(state, indexKey)
+    .map(order => applyPendingEntries(state, order))
+    .sort(comparePickupTime);
+}
+
+export function selectOrderById(state: RootState, orderId: string): Order | undefined {
+  const order = orders.selectById(state, orderId);
+  return order && applyPendingEntries(state, order);
+}
+
+/** Returns the orders of `date` by pickup time. Pass `shallowEqual` to `useAppSelector`. */
+export function selectOrdersOnDate(state: RootState, date: SeoulDate): Order[] {
+  return selectIndexedOrders(state, date);
+}
+
+/** Returns the orders awaiting confirmation by pickup time. Pass `shallowEqual`. */
+export function selectRequestedOrders(state: RootState): Order[] {
+  return selectIndexedOrders(state, REQUESTED_INDEX_KEY).filter(
+    order => order.status === 'requested',
+  );
+}
+
+export const selectRequestedCount = (state: RootState) => selectRequestedOrders(state).length;
+
+/** Returns every cached order, in no particular order. */
+export const selectOrders = createSelector(
+  [orders.selectAll, selectPendingEntriesByOrderId],
+  (cachedOrders, entriesByOrderId) =>
+    cachedOrders.map(order => applyEntries(order, entriesByOrderId[order.id])),
+);

@@ -1,0 +1,48 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import type { AxiosAdapter } from 'axios';
+
+import { createApiClient } from '../api/apiClient';
+import { api } from '../api/generated';
+import { createSocket, type SocketFactory } from '../api/socket';
+import { rootReducer } from './rootReducer';
+import { handleUnauthorized } from './session/sessionThunks';
+import type { StoreServices, ThunkExtra } from './types';
+
+export interface Transport {
+  httpAdapter?: AxiosAdapter;
+  createSocket: SocketFactory;
+}
+
+export function createStore(services: StoreServices, transport: Transport = { createSocket }) {
+  const extraArgument: ThunkExtra = {
+    services,
+    apiClient: createApiClient({
+      baseUrl: services.config.apiUrl,
+      adapter: transport.httpAdapter,
+      getToken: (): string | null => store.getState().session.token,
+      onUnauthorized: (token, error): void => {
+        store.dispatch(handleUnauthorized(token, error));
+      },
+    }),
+    createSocket: transport.createSocket,
+    workers: null,
+  };
+
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        // Both development checks would traverse every cached record on every action.
+        immutableCheck: { ignoredPaths: ['collections'] },
+        serializableCheck: { ignoredPaths: ['collections'] },
+      })
+        .prepend(createListenerMiddleware().middleware)
+        .concat(api.middleware),
+    // The default waits for an animation frame, and none arrives while the app is in the background.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+  });
+  return store;
+}
+
+export type AppStore = ReturnType<typeof createStore>;

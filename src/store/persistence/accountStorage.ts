@@ -1,0 +1,102 @@
+import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
+
+import type { Shop } from '../../api/generated';
+import type { KeyValueStorage } from '../../services';
+import { collections } from '../cache/collections';
+import { outboxEntrySchema, type OutboxEntry } from '../outbox/commands';
+import {
+  ACCOUNT_PREFIX,
+  CACHE_VERSION,
+  checkpointSchema,
+  getAccountPrefix,
+  getCachePrefix,
+  getOutboxPrefix,
+  OUTBOX_VERSION,
+  parseValue,
+  type StoredAccount,
+  type StoredCache,
+} from './storedFormat';
+
+const DEVICE_ID_KEY = 'deviceId';
+
+const shopSchema = z.looseObject({ name: z.string(), slug: z.string(), hours: z.looseObject({}) });
+
+async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+}
+
+async function readCache(storage: KeyValueStorage, prefix: string): Promise<StoredCache> {
+  const values = await storage.getMany(await listKeys(storage, prefix));
+  const records: StoredCache['records'] = {};
+  for (const { name, storedRecordSchema } of collections) {
+    const bucketSchema = z.record(z.string(), storedRecordSchema);
+    records[name] = Object.keys(values)
+      .filter(key => key.startsWith(`${prefix}${name}/`))
+      .flatMap(key => Object.values(parseValue(values[key], CACHE_VERSION, bucketSchema)));
+  }
+  return {
+    checkpoint: parseValue(values[`${prefix}checkpoint`], CACHE_VERSION, checkpointSchema),
+    shop: parseValue(values[`${prefix}shop`], CACHE_VERSION, shopSchema) as Shop,
+    records,
+  };
+}
+
+/** One invalid value discards the whole cache, because the cursor is only valid with all of it. */
+async function loadCache(storage: KeyValueStorage, accountId: string): Promise<StoredCache | null> {
+  const prefix = getCachePrefix(accountId);
+  try {
+    return await readCache(storage, prefix);
+  } catch {
+    await storage.removeMany(await listKeys(storage, prefix));
+    return null;
+  }
+}
+
+/** An invalid entry is skipped but stays stored, for a version of the app that can read it. */
+async function loadOutbox(storage: KeyValueStorage, accountId: string): Promise<OutboxEntry[]> {
+  const values = await storage.getMany(await listKeys(storage, getOutboxPrefix(accountId)));
+  return Object.values(values)
+    .flatMap(text => {
+      try {
+        return [parseValue(text, OUTBOX_VERSION, outboxEntrySchema)];
+      } catch {
+        return [];
+      }
+    })
+    .sort((first, second) => first.sequence - second.sequence);
+}
+
+/** Never rejects: without readable storage the app still works online. */
+export async function loadAccount(
+  storage: KeyValueStorage,
+  accountId: string,
+): Promise<StoredAccount> {
+  const [cache, outbox] = await Promise.all([
+    loadCache(storage, accountId).catch(() => null),
+    loadOutbox(storage, accountId).catch(() => []),
+  ]);
+  return { cache, outbox };
+}
+
+/** Returns the id by which the server tells this device's commands from another writer's. */
+export async function loadDeviceId(storage: KeyValueStorage): Promise<string> {
+  const storedId = await storage.getItem(DEVICE_ID_KEY).catch(() => null);
+  const deviceId = storedId ?? createUuid();
+  if (!storedId) {
+    await Promise.allSettled([storage.setItem(DEVICE_ID_KEY, deviceId)]);
+  }
+  return deviceId;
+}
+
+export async function eraseAccount(storage: KeyValueStorage, accountId: string): Promise<void> {
+  await storage.removeMany(await listKeys(storage, getAccountPrefix(accountId)));
+}
+
+/** Erases the caches left by expired sessions. Their outboxes wait for their owners to return. */
+export async function eraseOtherCaches(storage: KeyValueStorage, accountId: string): Promise<void> {
+  const keys = await listKeys(storage, ACCOUNT_PREFIX);
+  await storage.removeMany(
+    keys.filter(key => key.includes('/cache/') && !key.startsWith(getAccountPrefix(accountId))),
+  );
+}

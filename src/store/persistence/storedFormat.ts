@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import type { Shop } from '../../api/generated';
+import type { SyncedRecord } from '../cache/table';
+import type { OutboxEntry } from '../outbox/commands';
+
+/** Increase when a cached record changes shape. The cache is then discarded and fetched again. */
+export const CACHE_VERSION = 1;
+/** The outbox cannot be fetched again, so an increase needs a migration in `loadOutbox`. */
+export const OUTBOX_VERSION = 1;
+
+// Android cannot read a value above 2 MB. This length is at most 1.2 MB in UTF-8.
+const MAX_VALUE_LENGTH = 400_000;
+
+export const ACCOUNT_PREFIX = 'account/';
+export const getAccountPrefix = (accountId: string) => `${ACCOUNT_PREFIX}${accountId}/`;
+export const getCachePrefix = (accountId: string) => `${getAccountPrefix(accountId)}cache/`;
+export const getOutboxPrefix = (accountId: string) => `${getAccountPrefix(accountId)}outbox/`;
+
+export const checkpointSchema = z.object({
+  cursor: z.string(),
+  revision: z.int(),
+  hasFirstSync: z.boolean(),
+  /** Server time minus device time. */
+  clockOffsetMs: z.number(),
+});
+
+export type Checkpoint = z.infer<typeof checkpointSchema>;
+
+export interface StoredCache {
+  checkpoint: Checkpoint;
+  shop: Shop;
+  records: Record<string, SyncedRecord[]>;
+}
+
+export interface StoredAccount {
+  cache: StoredCache | null;
+  outbox: OutboxEntry[];
+}
+
+/** Replaces an oversized value with one that fails validation, so that it is fetched again. */
+export function serializeValue(version: number, data: unknown): string {
+  const text = JSON.stringify({ version, data });
+  return text.length <= MAX_VALUE_LENGTH ? text : JSON.stringify({ version, data: null });
+}
+
+/** Throws unless `text` holds data of `version` that matches `schema`. */
+export function parseValue<Data>(text: string | null, version: number, schema: z.ZodType<Data>) {
+  const value = z.object({ version: z.literal(version), data: z.unknown() });
+  return schema.parse(value.parse(JSON.parse(text ?? '')).data);
+}

@@ -1,0 +1,26 @@
+import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
+
+import { api } from '../api/generated';
+import { collections } from './cache/collections';
+import { shopSlice } from './cache/shopSlice';
+import { outboxSlice } from './outbox/outboxSlice';
+import { sessionEnded, sessionSlice } from './session/sessionSlice';
+import { syncSlice } from './sync/syncSlice';
+
+const combinedReducer = combineReducers({
+  [api.reducerPath]: api.reducer,
+  session: sessionSlice.reducer,
+  sync: syncSlice.reducer,
+  outbox: outboxSlice.reducer,
+  shop: shopSlice.reducer,
+  collections: combineReducers(
+    Object.fromEntries(collections.map(({ name, reducer }) => [name, reducer])),
+  ),
+});
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** Discards all account data when the session ends, so that the next account never sees it. */
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  return combinedReducer(sessionEnded.match(action) ? { api: state?.api } : state, action);
+}

@@ -1,0 +1,34 @@
+import type { RealtimeSocket } from '../api/socket';
+
+type Listener = (...args: any[]) => void;
+
+/** A socket that connects at once. `receive` delivers an event as the server would. */
+export function createFakeSocket() {
+  const listeners: [string, Listener][] = [];
+  const anyListeners: Listener[] = [];
+  const notify = (name: string, data?: unknown) =>
+    listeners.filter(([event]) => event === name).forEach(([, listener]) => listener(data));
+
+  const socket = {
+    connected: false,
+    on: (name: string, listener: Listener) => listeners.push([name, listener]),
+    onAny: (listener: Listener) => anyListeners.push(listener),
+    connect() {
+      if (!socket.connected) {
+        socket.connected = true;
+        notify('connect');
+      }
+    },
+    disconnect() {
+      if (socket.connected) {
+        socket.connected = false;
+        notify('disconnect');
+      }
+    },
+    receive(name: string, data: unknown) {
+      anyListeners.forEach(listener => listener(name, data));
+      notify(name, data);
+    },
+  };
+  return socket as typeof socket & RealtimeSocket;
+}
