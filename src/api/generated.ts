@@ -906,6 +906,10 @@ export type ShopCalendar = {
   overrides: DateOverride[];
   holidays: Holiday[];
 };
+export type DateRange = {
+  from: string;
+  to: string;
+};
 export type DateOverrideInput = {
   from: string;
   to: string;
@@ -913,6 +917,7 @@ export type DateOverrideInput = {
   hours?: OpeningHours | null;
   dailyCap?: number | null;
   note?: string;
+  replaces?: DateRange | null;
 };
 export type MediaFile = {
   id: string;

@@ -10,6 +10,7 @@ from sqlalchemy import delete, select
 
 from danji.core.clock import get_today
 from danji.core.database import db
+from danji.core.realtime import emit_after_commit
 from danji.shops.availability import DayRules, PickupRules, get_weekday_index, list_dates
 from danji.shops.models import DateOverride, OpeningHours, Shop
 from danji.shops.schedule_schemas import DateOverrideInput, DateRange
@@ -68,6 +69,8 @@ def list_date_overrides(shop: Shop, dates: DateRange) -> list[DateOverride]:
 
 def set_date_overrides(shop: Shop, values: DateOverrideInput) -> None:
     """Replace the override of every date in the range. Orders on those dates do not change."""
+    if values.replaces:
+        delete_date_overrides(shop, values.replaces)
     delete_date_overrides(shop, values)
     db.session.add_all(
         DateOverride(
@@ -84,6 +87,7 @@ def set_date_overrides(shop: Shop, values: DateOverrideInput) -> None:
 
 def delete_date_overrides(shop: Shop, dates: DateRange) -> None:
     lock_shop(shop.id)
+    emit_after_commit(shop.id, "calendar:updated", {})
     db.session.execute(
         delete(DateOverride)
         .filter_by(shop_id=shop.id)

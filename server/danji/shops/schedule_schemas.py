@@ -25,6 +25,7 @@ class DateOverrideInput(DateRange):
     hours: OpeningHours | None = None
     daily_cap: int | None = None
     note: str = ""
+    replaces: DateRange | None = None
 
 
 class DateRangeSchema(RequestSchema):
@@ -51,6 +52,8 @@ class DateOverrideInputSchema(DateRangeSchema):
     hours = fields.Nested(OpeningHoursSchema, allow_none=True)
     daily_cap = BoundedInteger(1, MAX_CAP, allow_none=True)
     note = Text(40, allow_blank=True)
+    # The range that was edited into this one. Its dates return to the usual rules first.
+    replaces = fields.Nested(DateRangeSchema, allow_none=True)
 
 
 class DateOverrideSchema(ResponseSchema):

@@ -1,0 +1,126 @@
+from uuid import uuid4
+
+import pytest
+
+from danji.core.errors import ConflictError
+from danji.order_forms.service import require_accepting_orders
+from tests.fixtures.app import get_field_errors
+
+STANDARD = [{"type": name, "question": None} for name in ("menu", "pickup", "name", "phone")]
+
+
+def build_block(**values):
+    question = {
+        "id": str(uuid4()),
+        "type": "shortText",
+        "label": "Lettering",
+        "helpText": "",
+        "required": False,
+        "choices": [],
+        "maxLength": 30,
+        "menuItemIds": [],
+    }
+    return {"type": "question", "question": question | values}
+
+
+LETTERING = build_block()
+BLOCKS = [LETTERING, *STANDARD]
+
+
+@pytest.fixture
+def save_draft(owner_client):
+    return lambda blocks: owner_client.put("/order-form/draft", json={"blocks": blocks})
+
+
+@pytest.fixture
+def publish(owner_client):
+    return lambda blocks: owner_client.post("/order-form/publish", json={"blocks": blocks})
+
+
+def test_new_shop_has_a_live_form_with_the_standard_blocks(owner_client):
+    form = owner_client.get("/order-form").json
+
+    assert (form["blocks"], form["draftBlocks"], form["isPaused"]) == (STANDARD, None, False)
+
+
+def test_draft_does_not_change_the_published_form(owner_client, save_draft):
+    save_draft(BLOCKS)
+
+    form = owner_client.get("/order-form").json
+    assert (form["version"], form["blocks"], form["draftBlocks"]) == (1, STANDARD, BLOCKS)
+
+
+def test_draft_equal_to_the_published_form_is_dropped(save_draft):
+    save_draft(BLOCKS)
+
+    assert save_draft(STANDARD).json["draftBlocks"] is None
+
+
+def test_draft_can_be_discarded(owner_client, save_draft):
+    save_draft(BLOCKS)
+
+    assert owner_client.delete("/order-form/draft").json["draftBlocks"] is None
+
+
+def test_publishing_creates_a_version_and_clears_the_draft(save_draft, publish):
+    save_draft(BLOCKS)
+
+    form = publish(BLOCKS).json
+
+    assert (form["version"], form["blocks"], form["draftBlocks"]) == (2, BLOCKS, None)
+
+
+def test_publishing_the_same_blocks_keeps_the_version(publish):
+    publish(BLOCKS)
+
+    assert publish(BLOCKS).json["version"] == 2
+
+
+def test_draft_notifies_other_devices(list_events, save_draft):
+    save_draft(BLOCKS)
+
+    assert list_events("orderForm:updated") == [{}]
+
+
+def test_settings_of_another_question_type_are_dropped(publish):
+    form = publish([build_block(type="date", choices=["Pink"], maxLength=5), *STANDARD]).json
+
+    question = form["blocks"][0]["question"]
+    assert (question["choices"], question["maxLength"]) == ([], None)
+
+
+@pytest.mark.parametrize(
+    ("blocks", "expected_errors"),
+    [
+        (STANDARD[1:], {"blocks": "invalid"}),
+        ([*STANDARD, STANDARD[0]], {"blocks": "invalid"}),
+        ([LETTERING, *BLOCKS], {"blocks": "duplicate"}),
+        ([build_block() for _ in range(31)] + STANDARD, {"blocks": "invalid_count"}),
+        ([LETTERING | {"question": None}, *STANDARD], {"blocks.0.question": "invalid"}),
+        ([build_block(label=" "), *STANDARD], {"blocks.0.question.label": "required"}),
+        ([build_block(type="single"), *STANDARD], {"blocks.0.question.choices": "required"}),
+        (
+            [build_block(type="checkbox", choices=["Pink", " Pink"]), *STANDARD],
+            {"blocks.0.question.choices": "duplicate"},
+        ),
+    ],
+)
+def test_invalid_form_is_reported_at_its_field(publish, blocks, expected_errors):
+    assert get_field_errors(publish(blocks)) == expected_errors
+
+
+def test_paused_form_refuses_orders(owner_client, shop):
+    owner_client.put("/order-form/pause", json={"isPaused": True})
+
+    with pytest.raises(ConflictError) as refusal:
+        require_accepting_orders(shop)
+
+    assert refusal.value.code == "form_paused"
+
+
+def test_resuming_keeps_the_notice_for_the_next_pause(owner_client):
+    owner_client.put("/order-form/pause", json={"isPaused": True, "pauseNotice": "Back soon"})
+
+    form = owner_client.put("/order-form/pause", json={"isPaused": False}).json
+
+    assert (form["isPaused"], form["pauseNotice"]) == (False, "Back soon")

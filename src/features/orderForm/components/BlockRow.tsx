@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FormBlock, Question } from '../../../api/generated';
+import { Chip } from '../../../components/Chip';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { selectMenuItems, useAppSelector } from '../../../store';
+import { BLOCK_ICONS } from '../questionForm';
+
+interface BlockRowProps {
+  block: FormBlock;
+  handle: ReactNode;
+  onEditQuestion(question: Question): void;
+}
+
+export function useBlockLabel() {
+  const { t } = useTranslation('orderForm');
+  return ({ type, question }: FormBlock) =>
+    type === 'question' ? question?.label ?? '' : t(`blocks.${type}`);
+}
+
+export function BlockRow({ block, handle, onEditQuestion }: BlockRowProps) {
+  const { t } = useTranslation('orderForm');
+  const title = useBlockLabel()(block);
+  const menuItems = useAppSelector(selectMenuItems);
+  const { type, question } = block;
+
+  if (type !== 'question') {
+    return (
+      <SettingsRow
+        icon={BLOCK_ICONS[type]}
+        tone="neutral"
+        title={title}
+        subtitle={t('blocks.standard')}
+        control={handle}
+      />
+    );
+  }
+  if (!question) {
+    return null;
+  }
+
+  const itemNames = menuItems
+    .filter(item => question.menuItemIds.includes(item.id))
+    .map(item => item.name);
+  const details =
+    question.menuItemIds.length > 0
+      ? itemNames.join(', ') || t('blocks.deletedItems')
+      : question.choices.join(', ');
+
+  return (
+    <SettingsRow
+      icon={BLOCK_ICONS[question.type]}
+      title={title}
+      subtitle={[t(`types.${question.type}`), details].filter(Boolean).join(' · ')}
+      status={question.required && <Chip tone="warning" label={t('editor.required')} />}
+      control={handle}
+      onPress={() => onEditQuestion(question)}
+    />
+  );
+}

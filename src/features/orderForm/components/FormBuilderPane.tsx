@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { ErrorState } from '../../../components/ErrorState';
+import { GradientHeader } from '../../../components/GradientHeader';
+import { ScrollPane } from '../../../components/ScrollPane';
+import { Skeleton } from '../../../components/Skeleton';
+import { Column } from '../../../components/Stack';
+import { useLayout } from '../../../hooks/useLayout';
+import { useSelection } from '../../../navigation/useSelection';
+import type { FormDraft } from '../hooks/useFormDraft';
+import { BlockEditor } from './BlockEditor';
+import { FormLinkCard } from './FormLinkCard';
+import { PublishBar } from './PublishBar';
+import { SetupPrompts } from './SetupPrompts';
+
+export function FormBuilderPane({ draft }: { draft: FormDraft }) {
+  const { t } = useTranslation('orderForm');
+  const { isSplit } = useLayout();
+  const { select } = useSelection();
+
+  const previewButton = (
+    <Button
+      isCompact
+      variant="onGradient"
+      icon="eye-outline"
+      label={t('preview.title')}
+      onPress={() => select('preview')}
+    />
+  );
+  const placeholder = draft.error ? (
+    <ErrorState error={draft.error} onRetry={draft.refetch} />
+  ) : (
+    <Skeleton />
+  );
+
+  return (
+    <Column fill>
+      <GradientHeader title={t('title')} actions={!isSplit && draft.form && previewButton} />
+      <ScrollPane>
+        <FormLinkCard form={draft.form} />
+        <SetupPrompts />
+        {draft.form ? <BlockEditor draft={draft} /> : placeholder}
+      </ScrollPane>
+      {draft.hasChanges && <PublishBar draft={draft} />}
+    </Column>
+  );
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+
+import {
+  api,
+  useDiscardFormDraftMutation,
+  useGetOrderFormQuery,
+  usePublishFormMutation,
+  useSaveFormDraftMutation,
+  type FormBlock,
+  type OrderForm,
+} from '../../../api/generated';
+import { useAppDispatch, useRealtimeEvent } from '../../../store';
+
+export type FormDraft = ReturnType<typeof useFormDraft>;
+
+/** Returns a function that puts a mutation's result in the cache, ahead of the refetch. */
+export function useCacheOrderForm() {
+  const dispatch = useAppDispatch();
+  return (form: OrderForm) => {
+    dispatch(api.util.updateQueryData('getOrderForm', undefined, () => form));
+  };
+}
+
+/** The form being edited. Every edit is saved as the shop's draft; a failed action rejects. */
+export function useFormDraft() {
+  const { data: form, error, refetch } = useGetOrderFormQuery();
+  const cacheOrderForm = useCacheOrderForm();
+  const [saveFormDraft] = useSaveFormDraftMutation();
+  const [discardFormDraft] = useDiscardFormDraftMutation();
+  const [publishForm, { isLoading: isPublishing }] = usePublishFormMutation();
+  // Shown until the server answers, so that a dropped row stays where it was dropped.
+  const [pendingBlocks, setPendingBlocks] = useState<FormBlock[] | null>(null);
+  useRealtimeEvent('orderForm:updated', refetch);
+
+  const blocks = pendingBlocks ?? form?.draftBlocks ?? form?.blocks ?? [];
+
+  const saveBlocks = async (newBlocks: FormBlock[]) => {
+    setPendingBlocks(newBlocks);
+    try {
+      cacheOrderForm(await saveFormDraft({ formBlocks: { blocks: newBlocks } }).unwrap());
+    } finally {
+      setPendingBlocks(current => (current === newBlocks ? null : current));
+    }
+  };
+
+  return {
+    form,
+    error,
+    refetch,
+    blocks,
+    hasChanges: Boolean(pendingBlocks ?? form?.draftBlocks),
+    isSaving: pendingBlocks !== null,
+    isPublishing,
+    saveBlocks,
+    publishDraft: () => publishForm({ formBlocks: { blocks } }).unwrap().then(cacheOrderForm),
+    discardDraft: () => discardFormDraft().unwrap().then(cacheOrderForm),
+  };
+}
