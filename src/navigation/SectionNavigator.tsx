@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactNode } from 'react';
 
 import { MenuScreen } from '../features/menu/screens/MenuScreen';
+import { OrderFormScreen } from '../features/orderForm/screens/OrderFormScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { useLayout } from '../hooks/useLayout';
 import { MoreScreen } from './MoreScreen';
@@ -30,6 +31,7 @@ export function SectionNavigator() {
       screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}
     >
       <Tab.Screen name="Menu" component={MenuScreen} />
+      <Tab.Screen name="OrderForm" component={OrderFormScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>

@@ -5,6 +5,9 @@ import { EmptyState } from '../../../components/EmptyState';
 import { GradientHeader } from '../../../components/GradientHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { SplitView } from '../../../navigation/SplitView';
+import { AvailabilityLinks } from '../../availability/components/AvailabilityLinks';
+import { PickupRulesPane } from '../../availability/components/PickupRulesPane';
+import { ShopCalendarPane } from '../../availability/components/ShopCalendarPane';
 import { AccountLinks, ShopLinks } from '../components/links';
 import { BankDetailsPane } from '../components/BankDetailsPane';
 import { ChangePasswordPane } from '../components/ChangePasswordPane';
@@ -19,6 +22,8 @@ const PANES: Record<string, ComponentType> = {
   profile: ShopProfilePane,
   bank: BankDetailsPane,
   seller: SellerDetailsPane,
+  pickupRules: PickupRulesPane,
+  calendar: ShopCalendarPane,
   language: LanguagePane,
   password: ChangePasswordPane,
   deleteAccount: DeleteAccountPane,
@@ -38,6 +43,7 @@ export function SettingsScreen() {
       <ScrollPane>
         <SettingsGroup title={t('groups.shop')}>
           <ShopLinks />
+          <AvailabilityLinks />
         </SettingsGroup>
         <SettingsGroup title={t('groups.account')}>
           <AccountLinks />

@@ -6,10 +6,9 @@ import { useCreateShopMutation, type WeeklyHours } from '../../../api/generated'
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
-import { StepperField } from '../../../components/form/fields';
 import { Form } from '../../../components/form/Form';
 import { FormActionBar } from '../../../components/form/FormActions';
-import { OptionalStepperField } from '../../../components/form/OptionalStepperField';
+import { DailyCapField, LeadDaysField } from '../../../components/shop/limitFields';
 import { PhoneField, TextField } from '../../../components/form/TextField';
 import { GradientHeader } from '../../../components/GradientHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
@@ -92,23 +91,9 @@ export function ShopSetupScreen() {
           <WeeklyHoursField name="hours" />
         </Card>
         <Card title={t('limitsSection')}>
-          <StepperField
-            name="leadDays"
-            label={t('leadDays')}
-            hint={t('leadDaysHint')}
-            min={0}
-            max={30}
-          />
+          <LeadDaysField />
           <Divider />
-          <OptionalStepperField
-            name="dailyCap"
-            switchLabel={t('hasDailyCap')}
-            description={t('dailyCapHint')}
-            stepperLabel={t('dailyCap')}
-            defaultValue={10}
-            min={1}
-            max={9999}
-          />
+          <DailyCapField />
         </Card>
       </ScrollPane>
       <FormActionBar submitLabel={t('submit')} isDiscardHidden />
