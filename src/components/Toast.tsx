@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
@@ -72,6 +73,9 @@ function ToastCard({ message: { toast } }: { message: ToastMessage }) {
 }
 
 export function ToastHost() {
+  // FlashMessage does not clear its auto-hide timer when it unmounts.
+  useLayoutEffect(() => hideMessage, []);
+
   return <FlashMessage position="top" MessageComponent={ToastCard} />;
 }
 
