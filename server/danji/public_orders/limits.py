@@ -19,7 +19,7 @@ ATTEMPTS_PER_PHONE = "10 per 10 minutes"
 ORDERS_PER_ADDRESS = "60 per hour"
 ORDERS_PER_ADDRESS_AND_SHOP = "20 per hour"
 ORDERS_PER_PHONE = "4 per hour; 8 per day"
-ORDERS_PER_SHOP = "300 per hour"
+ORDERS_PER_SHOP = "200 per hour"
 
 PHOTOS_PER_ADDRESS = "60 per hour"
 PHOTOS_PER_SHOP = "600 per hour"

@@ -49,6 +49,13 @@
   color: var(--accent-text);
 }
 
+.onGradient {
+  composes: base;
+  padding: 0 12px;
+  background: var(--gradient-tile);
+  font-size: 0.8125rem;
+}
+
 .iconOnly {
   composes: base;
 }

@@ -4,7 +4,7 @@ import styles from './Button.module.css';
 import { Icon } from './Icon';
 
 interface Appearance {
-  variant?: 'primary' | 'secondary' | 'pill' | 'text';
+  variant?: 'primary' | 'secondary' | 'pill' | 'text' | 'onGradient';
   icon?: string;
 }
 

@@ -1,7 +1,19 @@
 .icon {
-  display: inline-block;
+  display: inline-flex;
   flex: none;
-  background: currentColor;
-  mask-size: contain;
-  forced-color-adjust: preserve-parent-color;
+  fill: currentColor;
+  stroke: currentColor;
+}
+
+.icon svg {
+  width: 100%;
+  height: 100%;
+}
+
+.icon :global(.ionicon-fill-none) {
+  fill: none;
+}
+
+.icon :global(.ionicon-stroke-width) {
+  stroke-width: 36px;
 }

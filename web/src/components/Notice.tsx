@@ -1,4 +1,4 @@
-import { alertCircle, megaphoneOutline } from 'ionicons/icons';
+import { alertCircle, informationCircle } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 
 import { Icon } from './Icon';
@@ -14,7 +14,7 @@ export function Notice({ tone, children }: NoticeProps) {
   const isError = tone === 'error';
   return (
     <div role={isError ? 'alert' : 'note'} className={styles[tone]}>
-      <Icon source={isError ? alertCircle : megaphoneOutline} />
+      <Icon source={isError ? alertCircle : informationCircle} />
       <div className="multiline">{children}</div>
     </div>
   );

@@ -26,6 +26,7 @@
   align-items: center;
   gap: 14px;
   padding: 20px 8px 12px 20px;
+  border-bottom: 1px solid var(--divider);
 }
 
 .titles {
@@ -37,13 +38,13 @@
   display: flex;
   flex-direction: column;
   gap: 16px;
-  padding: 4px 20px 16px;
+  padding: 12px 20px 16px;
   overflow-y: auto;
   overscroll-behavior: contain;
   scroll-padding-block: 48px;
 }
 
-.content:empty {
+.content:not(:has(p, fieldset)) {
   display: none;
 }
 

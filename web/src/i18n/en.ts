@@ -172,7 +172,7 @@ export const en = {
     paid: 'Payment received',
     noBankInfo: 'The shop will send you its bank details.',
     depositor: 'Transfer under the name {{name}}.',
-    refundDue: 'You paid {{amount}} more than is owed. Contact the shop about a refund.',
+    refundDue: 'Contact the shop about a refund of the {{amount}} that you paid.',
   },
   order: {
     progress: 'Order progress',

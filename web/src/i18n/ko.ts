@@ -178,7 +178,7 @@ export const ko: typeof en = {
     paid: '입금 확인',
     noBankInfo: '입금 계좌는 가게에서 따로 안내해 드려요.',
     depositor: '입금자명: {{name}}',
-    refundDue: '정산할 금액이 {{amount}} 있어요. 환불은 가게에 문의해 주세요.',
+    refundDue: '입금하신 금액 중 {{amount}}의 환불은 가게에 문의해 주세요.',
   },
   order: {
     progress: '주문 진행 상황',

@@ -1,4 +1,5 @@
 import { arrowForward } from 'ionicons/icons';
+import type { MouseEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/Button';
@@ -16,6 +17,13 @@ interface ContinueButtonProps {
   isSubmitting: boolean;
 }
 
+/** The button stays in position between steps, so a double tap would skip the review. */
+function ignoreRepeatedClick(event: MouseEvent) {
+  if (event.detail > 1) {
+    event.preventDefault();
+  }
+}
+
 export function ContinueButton({ nextStep, isSubmitting }: ContinueButtonProps) {
   const { t } = useTranslation();
   const { formatWon } = useFormat();
@@ -24,7 +32,7 @@ export function ContinueButton({ nextStep, isSubmitting }: ContinueButtonProps) 
   const isBusy = isSubmitting || uploadCount > 0;
 
   return (
-    <Button type="submit" aria-disabled={isBusy}>
+    <Button type="submit" aria-disabled={isBusy} onClick={ignoreRepeatedClick}>
       {itemCount > 0 && (
         <span className={styles.summary}>
           {t('cart.itemCount', { count: itemCount })} ·{' '}

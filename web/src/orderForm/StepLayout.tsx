@@ -30,7 +30,7 @@ export function StepLayout({
   children,
 }: StepLayoutProps) {
   const { t } = useTranslation();
-  const { page, uploadCount } = useOrderForm();
+  const { page, draft, uploadCount } = useOrderForm();
   const { shop } = page;
   const { type } = steps[stepIndex];
   const isFirstStep = stepIndex === 0;
@@ -78,9 +78,11 @@ export function StepLayout({
                 <CartReceipt />
               </section>
             )}
-            <div className={styles.dock}>
-              <ContinueButton nextStep={steps[stepIndex + 1]} isSubmitting={isSubmitting} />
-            </div>
+            {(type !== 'menu' || draft.lines.length > 0) && (
+              <div className={styles.dock}>
+                <ContinueButton nextStep={steps[stepIndex + 1]} isSubmitting={isSubmitting} />
+              </div>
+            )}
           </div>
           {isFirstStep && <ShopCard shop={shop} />}
         </form>

@@ -1,20 +1,15 @@
-import { globeOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 
 import { formatPhone } from '../../../src/domain/phone';
-import { Button } from '../components/Button';
 import { DefinitionList } from '../components/DefinitionList';
 import { Disclosure } from '../components/Disclosure';
-import { selectLanguage } from '../i18n';
 import type { Shop } from '../types';
+import { LanguageButton } from './LanguageButton';
 import styles from './PageFooter.module.css';
 import { PrivacyNotice } from './PrivacyNotice';
 
-const LANGUAGE_NAMES = { ko: '한국어', en: 'English' };
-
 export function PageFooter({ shop }: { shop?: Shop }) {
-  const { t, i18n } = useTranslation();
-  const otherLanguage = i18n.language === 'ko' ? 'en' : 'ko';
+  const { t } = useTranslation();
   return (
     <footer className={styles.footer}>
       {shop && (
@@ -41,14 +36,7 @@ export function PageFooter({ shop }: { shop?: Shop }) {
       )}
       <div className="spread">
         <span>{t('common.poweredBy')}</span>
-        <Button
-          variant="text"
-          icon={globeOutline}
-          lang={otherLanguage}
-          onClick={() => selectLanguage(otherLanguage)}
-        >
-          {LANGUAGE_NAMES[otherLanguage]}
-        </Button>
+        <LanguageButton variant="text" />
       </div>
     </footer>
   );

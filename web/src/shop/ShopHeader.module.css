@@ -18,6 +18,10 @@
   gap: 12px;
 }
 
+.identity h1 {
+  flex: 1;
+}
+
 .facts {
   display: flex;
   flex-wrap: wrap;

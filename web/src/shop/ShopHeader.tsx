@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Thumbnail } from '../components/Thumbnail';
+import { LanguageButton } from './LanguageButton';
 import styles from './ShopHeader.module.css';
 
 interface ShopHeaderProps {
@@ -16,6 +17,7 @@ export function ShopHeader({ name, photoUrl, children }: ShopHeaderProps) {
         <div className={styles.identity}>
           {photoUrl && <Thumbnail url={photoUrl} size={52} />}
           <h1>{name}</h1>
+          <LanguageButton variant="onGradient" />
         </div>
         {children}
       </div>

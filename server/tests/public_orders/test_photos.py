@@ -1,0 +1,78 @@
+from io import BytesIO
+
+import pytest
+
+from danji.media.service import MAX_UPLOAD_BYTES
+from danji.public_orders.tasks import delete_expired_photos
+from tests.fixtures.app import get_field_errors
+from tests.fixtures.media import build_image
+from tests.fixtures.order_forms import build_question
+
+
+@pytest.fixture
+def photo_question(shop, cake, publish_questions):
+    question = build_question(type="photo", menu_item_ids=[str(cake.id)])
+    publish_questions(shop, question)
+    return question
+
+
+def upload_photo(client, shop, stream=None):
+    data = {"file": (stream or build_image(), "photo.jpg")}
+    return client.post(f"/public/{shop.slug}/photos", data=data)
+
+
+def build_line(cake, photo_question, photo_id):
+    return {"menuItemId": str(cake.id), "qty": 1, "answers": {photo_question["id"]: [photo_id]}}
+
+
+def test_uploaded_photo_is_attached_to_its_line(client, shop, cake, photo_question, submit_order):
+    photo = upload_photo(client, shop).json
+
+    response = submit_order(shop, cake, items=[build_line(cake, photo_question, photo["id"])])
+
+    assert response.json["items"][0]["answers"][0]["photos"][0]["url"] == photo["url"]
+
+
+def test_file_that_is_not_an_image_is_refused(client, shop, photo_question):
+    response = upload_photo(client, shop, BytesIO(b"%PDF-1.7"))
+
+    assert get_field_errors(response) == {"file": "invalid_image"}
+
+
+def test_file_over_the_size_limit_is_refused(client, shop, photo_question):
+    response = upload_photo(client, shop, BytesIO(bytes(MAX_UPLOAD_BYTES + 1)))
+
+    assert (response.status_code, response.json["code"]) == (413, "too_large")
+
+
+def test_form_without_a_photo_question_refuses_uploads(client, shop):
+    assert upload_photo(client, shop).json["code"] == "photos_disabled"
+
+
+def test_unused_photo_is_deleted_after_three_days(client, shop, photo_question, clock):
+    photo = upload_photo(client, shop).json
+    clock.advance(days=3)
+
+    delete_expired_photos()
+
+    assert client.get(photo["url"]).status_code == 404
+    assert client.get(photo["thumbnailUrl"]).status_code == 404
+
+
+def test_recent_photo_is_kept(client, shop, photo_question, clock):
+    photo = upload_photo(client, shop).json
+    clock.advance(days=2)
+
+    delete_expired_photos()
+
+    assert client.get(photo["url"]).status_code == 200
+
+
+def test_ordered_photo_is_kept(client, shop, cake, photo_question, submit_order, clock):
+    photo = upload_photo(client, shop).json
+    submit_order(shop, cake, items=[build_line(cake, photo_question, photo["id"])])
+    clock.advance(days=3)
+
+    delete_expired_photos()
+
+    assert client.get(photo["url"]).status_code == 200
