@@ -29,6 +29,7 @@ export function createPublicOrder(owner: Owner, cake: any, values = {}): Promise
     items: [{ menuItemId: cake.id, qty: 1, choiceIds: [cake.optionGroups[0].choices[0].id] }],
     answers: {},
     privacyConsent: true,
+    refundPolicyConsent: true,
     ...values,
   });
 }
