@@ -10,12 +10,14 @@ from danji.channels.providers.factory import create_channel_adapters
 from danji.core.clock import SystemClock
 from danji.core.mail import SmtpMailSender
 from danji.core.settings import Settings
+from danji.notifications.bizmessage.provider import create_bizmessage_provider
 
 
 def create_adapters(settings: Settings) -> Adapters:
     return Adapters(
         clock=SystemClock(),
         mail_sender=SmtpMailSender(),
+        message_provider=create_bizmessage_provider(),
         channels=create_channel_adapters(settings.public_url),
     )
 

@@ -31,6 +31,10 @@ from danji.core.transactions import finish_request_transaction
 from danji.customers import routes as customer_routes
 from danji.media import routes as media_routes
 from danji.menu import routes as menu_routes
+from danji.notifications import routes as notification_routes
+from danji.notifications import tasks as notification_tasks
+from danji.notifications.commands import register_default_templates
+from danji.notifications.provider import MessageProvider
 from danji.order_forms import routes as order_form_routes
 from danji.orders import routes as order_routes
 from danji.owner_alerts import routes as owner_alert_routes
@@ -62,6 +66,8 @@ API_BLUEPRINTS = [
     menu_routes.blueprint,
     order_form_routes.blueprint,
     public_order_routes.blueprint,
+    notification_routes.template_blueprint,
+    notification_routes.log_blueprint,
     owner_alert_routes.blueprint,
     owner_alert_routes.settings_blueprint,
     sync_routes.blueprint,
@@ -78,6 +84,7 @@ PAGE_BLUEPRINTS = [
 
 BEAT_SCHEDULE: dict[str, Any] = {
     **channel_tasks.BEAT_SCHEDULE,
+    **notification_tasks.BEAT_SCHEDULE,
     **owner_alert_tasks.BEAT_SCHEDULE,
     **public_order_tasks.BEAT_SCHEDULE,
 }
@@ -92,6 +99,7 @@ class Adapters:
 
     clock: Clock
     mail_sender: MailSender
+    message_provider: MessageProvider | None
     channels: Mapping[Channel, ChannelAdapter]
 
 
@@ -109,6 +117,7 @@ def create_app(
         redis=create_redis_client(settings),
         celery=create_celery(app, settings, BEAT_SCHEDULE),
         clock=adapters.clock,
+        message_provider=adapters.message_provider,
         channel_adapters=adapters.channels,
     )
     JWTManager(app)
@@ -117,6 +126,7 @@ def create_app(
     configure_rate_limits(app, settings)
     configure_realtime(app, settings, async_mode)
     register_routes(app)
+    app.cli.add_command(register_default_templates)
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app

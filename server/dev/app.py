@@ -5,6 +5,7 @@ from dev import control
 from dev.channels.fake_adapter import FAKE_CHANNELS
 from dev.clock import DevClock
 from dev.mail import FakeMailSender
+from dev.messages import FakeMessageProvider
 from dev.settings import DevSettings
 
 
@@ -12,6 +13,7 @@ def create_fake_adapters() -> Adapters:
     return Adapters(
         clock=DevClock(),
         mail_sender=FakeMailSender(),
+        message_provider=FakeMessageProvider(),
         channels=FAKE_CHANNELS,
     )
 

@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from danji.core.database import db
 from danji.shops.models import Shop
-from dev import clock
+from dev import clock, messages
 from dev.channels import control as channel_control
 from dev.recordings import list_recordings
 
@@ -15,6 +15,7 @@ SECTIONS_DIRECTORY = Path(__file__).parent / "templates" / "control"
 
 blueprint = Blueprint("dev", __name__, url_prefix="/dev", template_folder="templates")
 blueprint.register_blueprint(clock.blueprint)
+blueprint.register_blueprint(messages.blueprint)
 blueprint.register_blueprint(channel_control.blueprint)
 
 

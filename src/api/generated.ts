@@ -14,6 +14,8 @@ export const addTagTypes = [
   "menu",
   "order_form",
   "public",
+  "notification_templates",
+  "notification_logs",
   "owner_alerts",
   "alert_settings",
   "sync",
@@ -488,6 +490,49 @@ const injectedRtkApi = api
         }),
         providesTags: ["public"],
       }),
+      listNotificationTemplates: build.query<
+        ListNotificationTemplatesApiResponse,
+        ListNotificationTemplatesApiArg
+      >({
+        query: () => ({ url: `/notification-templates` }),
+        providesTags: ["notification_templates"],
+      }),
+      updateNotificationTemplate: build.mutation<
+        UpdateNotificationTemplateApiResponse,
+        UpdateNotificationTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notification-templates/${encodeURIComponent(String(queryArg.notificationTemplateId))}`,
+          method: "PATCH",
+          body: queryArg.notificationTemplateChanges,
+        }),
+        invalidatesTags: ["notification_templates"],
+      }),
+      listNotificationLogs: build.query<
+        ListNotificationLogsApiResponse,
+        ListNotificationLogsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notification-logs`,
+          params: {
+            orderId: queryArg.orderId,
+            status: queryArg.status,
+            trigger: queryArg.trigger,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["notification_logs"],
+      }),
+      resendNotification: build.mutation<
+        ResendNotificationApiResponse,
+        ResendNotificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notification-logs/${encodeURIComponent(String(queryArg.notificationLogId))}/resend`,
+          method: "POST",
+        }),
+        invalidatesTags: ["notification_logs"],
+      }),
       registerPushToken: build.mutation<
         RegisterPushTokenApiResponse,
         RegisterPushTokenApiArg
@@ -755,6 +800,35 @@ export type UploadPublicPhotoApiArg = {
 export type GetPublicOrderApiResponse = /** status 200 OK */ PublicOrder;
 export type GetPublicOrderApiArg = {
   linkToken: string;
+};
+export type ListNotificationTemplatesApiResponse =
+  /** status 200 OK */ NotificationTemplateList;
+export type ListNotificationTemplatesApiArg = void;
+export type UpdateNotificationTemplateApiResponse =
+  /** status 200 OK */ NotificationTemplate;
+export type UpdateNotificationTemplateApiArg = {
+  notificationTemplateId: string;
+  notificationTemplateChanges: NotificationTemplateChanges;
+};
+export type ListNotificationLogsApiResponse =
+  /** status 200 OK */ NotificationLogPage;
+export type ListNotificationLogsApiArg = {
+  orderId?: string;
+  /** sent includes fallbackSms. */
+  status?: "queued" | "sent" | "failed" | "fallbackSms" | "skipped";
+  trigger?:
+    | "orderReceived"
+    | "confirmed"
+    | "paymentReminder"
+    | "pickupReminder"
+    | "ready"
+    | "cancelled";
+  cursor?: string;
+};
+export type ResendNotificationApiResponse =
+  /** status 200 OK */ NotificationLog;
+export type ResendNotificationApiArg = {
+  notificationLogId: string;
 };
 export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
@@ -1480,6 +1554,78 @@ export type PublicOrderRequest = {
   expectedTotal?: number;
   formVersion?: number;
 };
+export type NotificationTemplate = {
+  id: string;
+  trigger:
+    | "orderReceived"
+    | "confirmed"
+    | "paymentReminder"
+    | "pickupReminder"
+    | "ready"
+    | "cancelled";
+  enabled: boolean;
+  offsetHours: number | null;
+  body: string;
+  approvedBody: string;
+  defaultBody: string;
+  reviewStatus: "approved" | "inReview" | "rejected";
+  reviewComment: string | null;
+};
+export type NotificationTemplateList = {
+  items: NotificationTemplate[];
+  nextCursor: string | null;
+  sampleValues: {
+    [key: string]: string;
+  };
+  isProviderConfigured: boolean;
+};
+export type NotificationTemplateChanges = {
+  enabled?: boolean;
+  offsetHours?: number;
+  body?: string;
+};
+export type NotificationLog = {
+  id: string;
+  orderId: string;
+  orderNumber: number;
+  customerName: string;
+  trigger:
+    | "orderReceived"
+    | "confirmed"
+    | "paymentReminder"
+    | "pickupReminder"
+    | "ready"
+    | "cancelled";
+  phone: string | null;
+  text: string | null;
+  pickupAt: string;
+  status: "queued" | "sent" | "failed" | "fallbackSms" | "skipped";
+  errorCode:
+    | "no_phone"
+    | "template_disabled"
+    | "suppressed_by_owner"
+    | "order_closed"
+    | "already_paid"
+    | "pickup_passed"
+    | "pickup_too_soon"
+    | "expired"
+    | "invalid_number"
+    | "opted_out"
+    | "message_too_long"
+    | "undeliverable"
+    | "provider_unavailable"
+    | "provider_not_configured"
+    | "delivery_unknown"
+    | null;
+  dueAt: string;
+  sentAt: string | null;
+  isScheduled: boolean;
+  canResend: boolean;
+};
+export type NotificationLogPage = {
+  items: NotificationLog[];
+  nextCursor: string | null;
+};
 export type PushToken = {
   token: string;
 };
@@ -1581,6 +1727,12 @@ export const {
   useUploadPublicPhotoMutation,
   useGetPublicOrderQuery,
   useLazyGetPublicOrderQuery,
+  useListNotificationTemplatesQuery,
+  useLazyListNotificationTemplatesQuery,
+  useUpdateNotificationTemplateMutation,
+  useListNotificationLogsQuery,
+  useLazyListNotificationLogsQuery,
+  useResendNotificationMutation,
   useRegisterPushTokenMutation,
   useAcknowledgeOwnerAlertMutation,
   useGetAlertSettingsQuery,

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from danji.core.database import db
+from danji.notifications.scheduling import schedule_notifications, update_reminders
 from danji.orders.customer_totals import refresh_customer_totals
 from danji.orders.inputs import DIRECT_ORIGIN, ChangeOrigin
 from danji.orders.models import Order, OrderEvent, OrderEventType
@@ -27,8 +28,9 @@ def record_change(
     *,
     amount: int | None = None,
     changed_fields: Sequence[str] = (),
+    send_message: bool = True,
 ) -> None:
-    """Add the history entry, update the customer's totals and publish the order."""
+    """Add the history entry, update the customer's totals and messages, and publish the order."""
     occurred_at = origin.occurred_at
     order.updated_at = max(order.updated_at, occurred_at)
     order.revision = lock_shop(shop.id).revision
@@ -48,6 +50,10 @@ def record_change(
         )
     )
     refresh_customer_totals(shop, order.customer_id)
+    if event_type in (OrderEventType.CREATED, OrderEventType.STATUS_CHANGED):
+        schedule_notifications(shop, order, send_message=send_message)
+    else:
+        update_reminders(shop, order)
     is_new = event_type is OrderEventType.CREATED
     publish_order(order, "order:created" if is_new else "order:updated")
 

@@ -20,6 +20,8 @@ from danji.orders.lines import (
 )
 from danji.orders.models import Order, OrderCounter, OrderEventType, OrderSource
 from danji.orders.snapshots import OrderItem
+from danji.owner_alerts.models import AlertKind
+from danji.owner_alerts.service import alert_owner
 from danji.shops.models import Shop
 from danji.shops.service import lock_shop
 
@@ -70,7 +72,9 @@ def create_order(shop: Shop, values: NewOrder) -> Order:
     assign_customer(order, customer)
     db.session.add(order)
     db.session.flush()
-    record_change(shop, order, OrderEventType.CREATED)
+    record_change(shop, order, OrderEventType.CREATED, send_message=values.send_message)
+    if order.source is OrderSource.FORM:
+        alert_owner(shop.id, AlertKind.NEW_ORDER, subject=order.customer_name, order_id=order.id)
     return order
 
 

@@ -20,4 +20,6 @@ def change_status(shop: Shop, order: Order, command: StatusCommand) -> None:
             raise InvalidFieldsError(FieldError("reason", "required", "a rejection needs a reason"))
         order.reject_reason = command.reason
     order.status = command.status
-    record_change(shop, order, OrderEventType.STATUS_CHANGED, command)
+    record_change(
+        shop, order, OrderEventType.STATUS_CHANGED, command, send_message=command.send_message
+    )

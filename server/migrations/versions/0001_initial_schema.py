@@ -264,6 +264,66 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_files_shop_id"), "media_files", ["shop_id"], unique=False)
     op.create_table(
+        "notification_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "trigger",
+            sa.Enum(
+                "ORDER_RECEIVED",
+                "CONFIRMED",
+                "PAYMENT_REMINDER",
+                "PICKUP_REMINDER",
+                "READY",
+                "CANCELLED",
+                name="trigger",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("offset_hours", sa.Integer(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("KOREAN", "ENGLISH", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column(
+            "review_status",
+            sa.Enum(
+                "APPROVED",
+                "IN_REVIEW",
+                "REJECTED",
+                name="reviewstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("review_comment", sa.Text(), nullable=True),
+        sa.Column("approved_body", sa.Text(), nullable=False),
+        sa.Column("approved_code", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"],
+            ["shops.id"],
+            name=op.f("fk_notification_templates_shop_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification_templates")),
+        sa.UniqueConstraint(
+            "shop_id", "trigger", name=op.f("uq_notification_templates_shop_id_trigger")
+        ),
+    )
+    op.create_index(
+        op.f("ix_notification_templates_review_status"),
+        "notification_templates",
+        ["review_status"],
+        unique=False,
+    )
+    op.create_table(
         "order_counters",
         sa.Column("shop_id", sa.Uuid(), nullable=False),
         sa.Column("last_number", sa.Integer(), nullable=False),
@@ -554,6 +614,117 @@ def upgrade() -> None:
         op.f("ix_pending_photos_expires_at"), "pending_photos", ["expires_at"], unique=False
     )
     op.create_table(
+        "notification_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "trigger",
+            sa.Enum(
+                "ORDER_RECEIVED",
+                "CONFIRMED",
+                "PAYMENT_REMINDER",
+                "PICKUP_REMINDER",
+                "READY",
+                "CANCELLED",
+                name="trigger",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "QUEUED",
+                "SENT",
+                "FAILED",
+                "FALLBACK_SMS",
+                "SKIPPED",
+                name="notificationstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "error_code",
+            sa.Enum(
+                "NO_PHONE",
+                "TEMPLATE_DISABLED",
+                "SUPPRESSED_BY_OWNER",
+                "ORDER_CLOSED",
+                "ALREADY_PAID",
+                "PICKUP_PASSED",
+                "PICKUP_TOO_SOON",
+                "EXPIRED",
+                "INVALID_NUMBER",
+                "OPTED_OUT",
+                "MESSAGE_TOO_LONG",
+                "UNDELIVERABLE",
+                "PROVIDER_UNAVAILABLE",
+                "PROVIDER_NOT_CONFIGURED",
+                "DELIVERY_UNKNOWN",
+                name="errorcode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pickup_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("message_text", sa.Text(), nullable=True),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_id", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_sms", sa.Boolean(), nullable=False),
+        sa.Column("result_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["order_id"],
+            ["orders.id"],
+            name=op.f("fk_notification_logs_order_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_notification_logs_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification_logs")),
+        sa.UniqueConstraint("attempt_id", name=op.f("uq_notification_logs_attempt_id")),
+        sa.UniqueConstraint(
+            "order_id", "trigger", name=op.f("uq_notification_logs_order_id_trigger")
+        ),
+    )
+    op.create_index(
+        op.f("ix_notification_logs_next_attempt_at"),
+        "notification_logs",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notification_logs_result_due_at"),
+        "notification_logs",
+        ["result_due_at"],
+        unique=False,
+        postgresql_where=sa.text("result_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notification_logs_shop_id_due_at_id"),
+        "notification_logs",
+        ["shop_id", "due_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notification_logs_shop_id_next_attempt_at"),
+        "notification_logs",
+        ["shop_id", "next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_table(
         "option_groups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("menu_item_id", sa.Uuid(), nullable=False),
@@ -678,6 +849,23 @@ def downgrade() -> None:
     op.drop_table("order_events")
     op.drop_index(op.f("ix_option_groups_menu_item_id"), table_name="option_groups")
     op.drop_table("option_groups")
+    op.drop_index(
+        op.f("ix_notification_logs_shop_id_next_attempt_at"),
+        table_name="notification_logs",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_notification_logs_shop_id_due_at_id"), table_name="notification_logs")
+    op.drop_index(
+        op.f("ix_notification_logs_result_due_at"),
+        table_name="notification_logs",
+        postgresql_where=sa.text("result_due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_notification_logs_next_attempt_at"),
+        table_name="notification_logs",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_table("notification_logs")
     op.drop_index(op.f("ix_pending_photos_expires_at"), table_name="pending_photos")
     op.drop_table("pending_photos")
     op.drop_index(op.f("ix_orders_shop_id_revision"), table_name="orders")
@@ -698,6 +886,10 @@ def downgrade() -> None:
     op.drop_table("owner_alerts")
     op.drop_table("order_forms")
     op.drop_table("order_counters")
+    op.drop_index(
+        op.f("ix_notification_templates_review_status"), table_name="notification_templates"
+    )
+    op.drop_table("notification_templates")
     op.drop_index(op.f("ix_media_files_shop_id"), table_name="media_files")
     op.drop_table("media_files")
     op.drop_table("form_versions")

@@ -1,0 +1,1 @@
+"""Automatic messages to customers: templates, scheduling, delivery and the send log."""

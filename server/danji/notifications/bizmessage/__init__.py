@@ -1,0 +1,1 @@
+"""Adapter for Kakao i Connect Message (BizMessage): AlimTalk, SMS and LMS."""
