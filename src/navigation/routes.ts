@@ -1,6 +1,26 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Order } from '../api/generated';
+
+/** Initial values of a new order, from a customer, a chat or an order draft. */
+export interface OrderPrefill {
+  customerId?: string;
+  customerName?: string | null;
+  phone?: string | null;
+  /** Gives the order the source `chat`. */
+  conversationId?: string;
+  channel?: NonNullable<Order['channel']>;
+  /** Stored images to attach. */
+  photos?: { id: string }[];
+  pickupDate?: string | null;
+  pickupTime?: string | null;
+  lettering?: string | null;
+  items?: { menuItemId: string; qty: number; choiceIds: string[] }[];
+  /** The text that the values were extracted from, shown beside the editor. */
+  sourceText?: string;
+}
+
 export interface SelectionParams {
   /** The record that the section's detail pane shows. */
   selectedId?: string;
@@ -25,6 +45,7 @@ export type RootStackParamList = {
   ForgotPassword: { email: string };
   ShopSetup: undefined;
   Sections: NavigatorScreenParams<SectionParamList> | undefined;
+  OrderEditor: { orderId?: string; prefill?: OrderPrefill } | undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

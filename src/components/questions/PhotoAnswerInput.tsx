@@ -21,11 +21,17 @@ const TILE_SIZE = 80;
 
 interface PhotoAnswerInputProps extends FieldFrameProps {
   photoIds: string[];
+  maxCount?: number;
   onChange(photoIds: string[]): void;
 }
 
 /** Uploads each picked photo at once and reports the media ids. */
-export function PhotoAnswerInput({ photoIds, onChange, ...frameProps }: PhotoAnswerInputProps) {
+export function PhotoAnswerInput({
+  photoIds,
+  maxCount = MAX_PHOTO_COUNT,
+  onChange,
+  ...frameProps
+}: PhotoAnswerInputProps) {
   const { t } = useTranslation('orderForm');
   const shop = useShop();
   const pickImage = usePickImage();
@@ -65,7 +71,7 @@ export function PhotoAnswerInput({ photoIds, onChange, ...frameProps }: PhotoAns
             </Column>
           </Touchable>
         ))}
-        {photoIds.length < MAX_PHOTO_COUNT && (
+        {photoIds.length < maxCount && (
           <Touchable
             aria-label={t('answer.addPhoto', { label: frameProps.label })}
             disabled={upload.isLoading}
@@ -78,7 +84,7 @@ export function PhotoAnswerInput({ photoIds, onChange, ...frameProps }: PhotoAns
               <Icon name="camera-outline" size={24} color="accentText" />
             )}
             <Text variant="captionStrong" color="accentText">
-              {photoIds.length}/{MAX_PHOTO_COUNT}
+              {photoIds.length}/{maxCount}
             </Text>
           </Touchable>
         )}

@@ -1,0 +1,123 @@
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../../components/Banner';
+import { Divider } from '../../../../components/Divider';
+import { SwitchField } from '../../../../components/form/fields';
+import { Column, Row } from '../../../../components/Stack';
+import { Text } from '../../../../components/Text';
+import { formatSeoulDate } from '../../../../domain/dateFormat';
+import { formatPriceDelta, formatWon } from '../../../../domain/money';
+import { parseMobilePhone } from '../../../../domain/phone';
+import { calculateBalance, calculateLineTotal } from '../../../../domain/pricing';
+import { useLanguage } from '../../../../i18n';
+import type { ColorName } from '../../../../theme';
+import { usePricedOrder } from '../../hooks/usePricedOrder';
+import type { OrderValues } from '../../orderForm';
+
+interface AmountRowProps {
+  label: string;
+  detail?: string;
+  amount: string;
+  color?: ColorName;
+}
+
+function AmountRow({ label, detail, amount, color }: AmountRowProps) {
+  return (
+    <Row gap="md" align="flex-start">
+      <Column fill>
+        <Text color={color}>{label}</Text>
+        {detail ? (
+          <Text variant="footnote" color="secondaryText">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      <Text variant="bodyStrong" color={color}>
+        {amount}
+      </Text>
+    </Row>
+  );
+}
+
+/** What the edited total means for the money that has already been received. */
+function BalanceRows({ total, amountPaid }: { total: number; amountPaid: number }) {
+  const { t } = useTranslation('orders');
+  const language = useLanguage();
+  const { balanceDue, refundDue } = calculateBalance({ status: 'confirmed', total, amountPaid });
+
+  return (
+    <>
+      <Divider />
+      <AmountRow label={t('editor.amountPaid')} amount={formatWon(amountPaid, language)} />
+      {total !== amountPaid && (
+        <AmountRow
+          color="danger"
+          label={t(refundDue ? 'editor.refundDue' : 'editor.balanceDue')}
+          amount={formatWon(refundDue || balanceDue, language)}
+        />
+      )}
+    </>
+  );
+}
+
+export function OrderSummary() {
+  const { t } = useTranslation('orders');
+  const language = useLanguage();
+  const { values } = useFormikContext<OrderValues>();
+  const { storedOrder, pickupDate, pickupTime, adjustment } = values;
+  const { lines, total } = usePricedOrder();
+
+  return (
+    <Column gap="md">
+      <Text role="heading" variant="row">
+        {t('editor.summary')}
+      </Text>
+      {pickupDate && (
+        <Banner
+          isInset
+          tone="accent"
+          icon="time-outline"
+          message={[formatSeoulDate(pickupDate, 'short', language), pickupTime]
+            .filter(Boolean)
+            .join(' · ')}
+        />
+      )}
+      {lines.length === 0 && <Text color="secondaryText">{t('editor.noItems')}</Text>}
+      {lines.map(line => (
+        <AmountRow
+          key={line.key}
+          label={`${line.name} × ${line.qty}`}
+          detail={line.choiceNames.join(' · ')}
+          amount={formatWon(calculateLineTotal(line), language)}
+        />
+      ))}
+      {adjustment?.amount ? (
+        <AmountRow
+          label={adjustment.label}
+          amount={formatPriceDelta(adjustment.amount, language)}
+        />
+      ) : null}
+      {storedOrder && storedOrder.amountPaid > 0 && (
+        <BalanceRows total={Math.max(total, 0)} amountPaid={storedOrder.amountPaid} />
+      )}
+      {!storedOrder && (
+        <>
+          <Divider />
+          <SwitchField
+            name="isConfirmed"
+            label={t('editor.isConfirmed')}
+            description={t('editor.isConfirmedHint')}
+          />
+          {parseMobilePhone(values.phone) && (
+            <SwitchField
+              name="sendMessage"
+              label={t('editor.sendMessage')}
+              description={t('editor.sendMessageHint')}
+            />
+          )}
+        </>
+      )}
+    </Column>
+  );
+}
