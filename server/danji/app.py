@@ -35,10 +35,12 @@ from danji.notifications import routes as notification_routes
 from danji.notifications import tasks as notification_tasks
 from danji.notifications.commands import register_default_templates
 from danji.notifications.provider import MessageProvider
+from danji.order_drafts import routes as order_draft_routes
 from danji.order_forms import routes as order_form_routes
 from danji.orders import routes as order_routes
 from danji.owner_alerts import routes as owner_alert_routes
 from danji.owner_alerts import tasks as owner_alert_tasks
+from danji.payments import routes as payment_routes
 from danji.public_orders import page_routes
 from danji.public_orders import routes as public_order_routes
 from danji.public_orders import tasks as public_order_tasks
@@ -63,6 +65,9 @@ API_BLUEPRINTS = [
     channel_routes.blueprint,
     customer_routes.blueprint,
     order_routes.blueprint,
+    order_draft_routes.blueprint,
+    payment_routes.review_blueprint,
+    payment_routes.blueprint,
     menu_routes.blueprint,
     order_form_routes.blueprint,
     public_order_routes.blueprint,

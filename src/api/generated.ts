@@ -11,6 +11,9 @@ export const addTagTypes = [
   "channels",
   "customers",
   "orders",
+  "order_drafts",
+  "deposit_review",
+  "deposits",
   "menu",
   "order_form",
   "public",
@@ -358,6 +361,53 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["orders"],
+      }),
+      extractOrderDraft: build.mutation<
+        ExtractOrderDraftApiResponse,
+        ExtractOrderDraftApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/order-drafts`,
+          method: "POST",
+          body: queryArg.draftRequest,
+        }),
+        invalidatesTags: ["order_drafts"],
+      }),
+      parseDeposits: build.mutation<
+        ParseDepositsApiResponse,
+        ParseDepositsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/deposits/parse`,
+          method: "POST",
+          body: queryArg.pastedAlerts,
+        }),
+        invalidatesTags: ["deposit_review"],
+      }),
+      recordDeposits: build.mutation<
+        RecordDepositsApiResponse,
+        RecordDepositsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/deposits`,
+          method: "POST",
+          body: queryArg.newDeposits,
+        }),
+        invalidatesTags: ["deposits"],
+      }),
+      listRecentDeposits: build.query<
+        ListRecentDepositsApiResponse,
+        ListRecentDepositsApiArg
+      >({
+        query: () => ({ url: `/deposits` }),
+        providesTags: ["deposits"],
+      }),
+      undoDeposit: build.mutation<UndoDepositApiResponse, UndoDepositApiArg>({
+        query: (queryArg) => ({
+          url: `/deposits/${encodeURIComponent(String(queryArg.depositId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["deposits"],
       }),
       listMenuItems: build.query<ListMenuItemsApiResponse, ListMenuItemsApiArg>(
         {
@@ -745,6 +795,24 @@ export type ListPickupDaysApiResponse = /** status 200 OK */ PickupDayList;
 export type ListPickupDaysApiArg = {
   from: string;
   to: string;
+};
+export type ExtractOrderDraftApiResponse = /** status 200 OK */ OrderDraft;
+export type ExtractOrderDraftApiArg = {
+  draftRequest: DraftRequest;
+};
+export type ParseDepositsApiResponse = /** status 200 OK */ DepositReview;
+export type ParseDepositsApiArg = {
+  pastedAlerts: PastedAlerts;
+};
+export type RecordDepositsApiResponse = /** status 201 Created */ DepositList;
+export type RecordDepositsApiArg = {
+  newDeposits: NewDeposits;
+};
+export type ListRecentDepositsApiResponse = /** status 200 OK */ DepositList;
+export type ListRecentDepositsApiArg = void;
+export type UndoDepositApiResponse = /** status 200 OK */ Order;
+export type UndoDepositApiArg = {
+  depositId: string;
 };
 export type ListMenuItemsApiResponse = /** status 200 OK */ MenuItemList;
 export type ListMenuItemsApiArg = void;
@@ -1327,6 +1395,127 @@ export type PickupDayList = {
   items: PickupDay[];
   nextCursor: string | null;
 };
+export type DraftLine = {
+  menuItemId: string;
+  qty: number;
+  choiceIds: string[];
+};
+export type OrderDraft = {
+  customerName: string | null;
+  customerNameReason:
+    | "severalValues"
+    | "invalidValue"
+    | "weekdayMismatch"
+    | "afterMidnight"
+    | "ambiguousWeek"
+    | "pastDate"
+    | "timeRange"
+    | "morningOrEvening"
+    | null;
+  phone: string | null;
+  phoneReason:
+    | "severalValues"
+    | "invalidValue"
+    | "weekdayMismatch"
+    | "afterMidnight"
+    | "ambiguousWeek"
+    | "pastDate"
+    | "timeRange"
+    | "morningOrEvening"
+    | null;
+  pickupDate: string | null;
+  pickupDateReason:
+    | "severalValues"
+    | "invalidValue"
+    | "weekdayMismatch"
+    | "afterMidnight"
+    | "ambiguousWeek"
+    | "pastDate"
+    | "timeRange"
+    | "morningOrEvening"
+    | null;
+  pickupTime: string | null;
+  pickupTimeReason:
+    | "severalValues"
+    | "invalidValue"
+    | "weekdayMismatch"
+    | "afterMidnight"
+    | "ambiguousWeek"
+    | "pastDate"
+    | "timeRange"
+    | "morningOrEvening"
+    | null;
+  lettering: string | null;
+  letteringReason:
+    | "severalValues"
+    | "invalidValue"
+    | "weekdayMismatch"
+    | "afterMidnight"
+    | "ambiguousWeek"
+    | "pastDate"
+    | "timeRange"
+    | "morningOrEvening"
+    | null;
+  items: DraftLine[];
+};
+export type DraftRequest = {
+  text: string;
+  receivedAt?: string | null;
+};
+export type DepositReviewItem = {
+  text: string;
+  depositorName: string | null;
+  amount: number;
+  statedTime: string | null;
+  match:
+    | "exact"
+    | "ambiguous"
+    | "partial"
+    | "excess"
+    | "amountOnly"
+    | "alreadyPaid"
+    | "cancelled"
+    | "none";
+  candidates: Order[];
+  isPossibleDuplicate: boolean;
+};
+export type SkippedAlert = {
+  text: string;
+  reason:
+    | "withdrawal"
+    | "balanceOnly"
+    | "notAPayment"
+    | "unreadable"
+    | "alreadyRecorded"
+    | "repeated";
+};
+export type DepositReview = {
+  items: DepositReviewItem[];
+  skippedAlerts: SkippedAlert[];
+};
+export type PastedAlerts = {
+  text: string;
+};
+export type Deposit = {
+  id: string;
+  depositorName: string | null;
+  amount: number;
+  createdAt: string;
+  order: Order;
+};
+export type DepositList = {
+  items: Deposit[];
+  nextCursor: string | null;
+};
+export type DepositInput = {
+  text: string;
+  orderId: string;
+  expectedBalanceDue?: number;
+  isSecondPayment?: boolean;
+};
+export type NewDeposits = {
+  items: DepositInput[];
+};
 export type OptionChoice = {
   id: string;
   name: string;
@@ -1709,6 +1898,12 @@ export const {
   useLazyListOrderHistoryQuery,
   useListPickupDaysQuery,
   useLazyListPickupDaysQuery,
+  useExtractOrderDraftMutation,
+  useParseDepositsMutation,
+  useRecordDepositsMutation,
+  useListRecentDepositsQuery,
+  useLazyListRecentDepositsQuery,
+  useUndoDepositMutation,
   useListMenuItemsQuery,
   useLazyListMenuItemsQuery,
   useCreateMenuItemMutation,

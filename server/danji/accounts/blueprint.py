@@ -13,6 +13,7 @@ class AccountBlueprint(ApiBlueprint):
     """Routes that need a session token but no shop."""
 
     security = ({"sessionToken": []},)
+    stores_responses = True
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
@@ -21,7 +22,7 @@ class AccountBlueprint(ApiBlueprint):
     def prepare_request(self) -> Response | None:
         g.token_claims = decode_bearer_token()
         self.authorize(g.token_claims)
-        return claim_idempotency_key(g.token_claims.account_id)
+        return claim_idempotency_key(g.token_claims.account_id) if self.stores_responses else None
 
     def authorize(self, claims: TokenClaims) -> None:
         if db.session.get(AccountSession, claims.session_id) is None:

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from typing import TypeVar
+from uuid import UUID
 
 from danji.menu.models import MenuItem, OptionChoice, OptionGroup
 from danji.order_drafts.mentions import NEGATION_AFTER, NEGATION_BEFORE
@@ -34,6 +35,10 @@ class DraftLine:
     menu_item: MenuItem
     qty: int
     choices: list[OptionChoice]
+
+    @property
+    def choice_ids(self) -> list[UUID]:
+        return [choice.id for choice in self.choices]
 
 
 def match_menu(text: str, menu: Sequence[MenuItem]) -> list[DraftLine]:

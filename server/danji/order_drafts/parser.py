@@ -3,6 +3,7 @@ from dataclasses import dataclass, field, replace
 from datetime import date, datetime, time
 
 from danji.core.clock import SEOUL
+from danji.core.pasted_text import split_clean_lines
 from danji.menu.models import MenuItem
 from danji.order_drafts.findings import Finding
 from danji.order_drafts.labels import Topic, compile_keywords
@@ -12,7 +13,6 @@ from danji.order_drafts.names import find_name
 from danji.order_drafts.phones import find_phone
 from danji.order_drafts.pickup import find_pickup_date, find_pickup_time
 from danji.order_drafts.sections import Section, split_sections
-from danji.order_drafts.transcript import split_clean_lines
 
 MAX_TEXT_LENGTH = 5000
 

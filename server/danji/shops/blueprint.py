@@ -24,6 +24,12 @@ class OwnerBlueprint(AccountBlueprint):
         g.shop = load_session_shop(claims)
 
 
+class ReadOnlyOwnerBlueprint(OwnerBlueprint):
+    """POST routes that change nothing. No idempotency record keeps the text that they read."""
+
+    stores_responses = False
+
+
 def load_session_shop(claims: TokenClaims) -> Shop:
     row = db.session.execute(SESSION_SHOP_QUERY, {"session_id": claims.session_id}).first()
     if row is None:

@@ -819,6 +819,41 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_order_payments_shop_id"), "order_payments", ["shop_id"], unique=False)
     op.create_table(
+        "deposits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.Column("depositor_name", sa.Text(), nullable=True),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_deposits_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"],
+            ["order_payments.id"],
+            name=op.f("fk_deposits_payment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_deposits_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deposits")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_deposits_payment_id")),
+    )
+    op.create_index(op.f("ix_deposits_order_id"), "deposits", ["order_id"], unique=False)
+    op.create_index(
+        op.f("ix_deposits_shop_id_created_at"), "deposits", ["shop_id", "created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_deposits_shop_id_fingerprint"),
+        "deposits",
+        ["shop_id", "fingerprint"],
+        unique=False,
+    )
+    op.create_table(
         "option_choices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -841,6 +876,10 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_option_choices_group_id"), table_name="option_choices")
     op.drop_table("option_choices")
+    op.drop_index(op.f("ix_deposits_shop_id_fingerprint"), table_name="deposits")
+    op.drop_index(op.f("ix_deposits_shop_id_created_at"), table_name="deposits")
+    op.drop_index(op.f("ix_deposits_order_id"), table_name="deposits")
+    op.drop_table("deposits")
     op.drop_index(op.f("ix_order_payments_shop_id"), table_name="order_payments")
     op.drop_index(op.f("ix_order_payments_order_id"), table_name="order_payments")
     op.drop_table("order_payments")

@@ -1,0 +1,1 @@
+"""Matches pasted bank alerts to orders."""

@@ -1,0 +1,77 @@
+"""The alerts in alerts.json are synthetic and model-labelled."""
+
+import json
+import unicodedata
+from pathlib import Path
+
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from danji.payments.alert_parser import MAX_TEXT_LENGTH, DepositAlert, SkipReason, parse_alerts
+
+CASES = json.loads(Path(__file__).with_name("alerts.json").read_text(encoding="utf-8"))
+WORDS = sorted({word for case in CASES for word in case["text"].split(" ")})
+
+
+def list_deposits(text):
+    return [
+        {"depositorName": alert.depositor_name, "amount": alert.amount}
+        for alert in parse_alerts(text)
+        if isinstance(alert, DepositAlert)
+    ]
+
+
+@pytest.mark.parametrize("case", CASES)
+def test_alert_gives_its_labelled_deposit(case):
+    assert list_deposits(case["text"]) == case["expected"]
+
+
+@pytest.mark.parametrize("separator", ["\n", "\n\n"])
+def test_any_two_alerts_pasted_together_give_both_deposits(separator):
+    misread_texts = [
+        text
+        for first in CASES
+        for second in CASES
+        if list_deposits(text := first["text"] + separator + second["text"])
+        != first["expected"] + second["expected"]
+    ]
+
+    assert misread_texts == []
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_reason"),
+    [
+        ("신한 01/11 14:20 출금 52,000 잔액 993,000 오세빈", SkipReason.WITHDRAWAL),
+        ("[KB]01/11 14:20 잔액 1,045,000원", SkipReason.BALANCE_ONLY),
+        ("45,000원 입금해 주세요", SkipReason.NOT_A_PAYMENT),
+        ("안녕하세요", SkipReason.UNREADABLE),
+    ],
+)
+def test_text_that_is_no_deposit_is_skipped_with_a_reason(text, expected_reason):
+    assert [alert.reason for alert in parse_alerts(text)] == [expected_reason]
+
+
+@given(
+    case=st.sampled_from(CASES),
+    line_break=st.sampled_from(["\n", "\r\n", " \n"]),
+    space=st.sampled_from([" ", "  ", "\u00a0", "\u3000"]),
+    form=st.sampled_from(["NFC", "NFD"]),
+)
+def test_line_breaks_spaces_and_normal_form_do_not_matter(case, line_break, space, form):
+    text = unicodedata.normalize(form, case["text"].replace(" ", space).replace("\n", line_break))
+
+    assert parse_alerts(text) == parse_alerts(case["text"])
+
+
+@given(st.text(max_size=MAX_TEXT_LENGTH) | st.lists(st.sampled_from(WORDS)).map(" ".join))
+def test_any_text_gives_only_positive_amounts(text):
+    assert all(deposit["amount"] > 0 for deposit in list_deposits(text))
+
+
+@given(st.lists(st.sampled_from(CASES)).map(lambda cases: "\n".join(c["text"] for c in cases)))
+def test_text_of_a_deposit_reads_as_the_same_deposit(text):
+    for alert in parse_alerts(text):
+        if isinstance(alert, DepositAlert):
+            assert parse_alerts(alert.text) == [alert]
