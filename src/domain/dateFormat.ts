@@ -34,3 +34,8 @@ export function formatSeoulDate(
 export function formatSeoulDateTime(instant: Instant, language: Language): string {
   return `${formatSeoulDate(getSeoulDate(instant), 'short', language)} · ${getSeoulTime(instant)}`;
 }
+
+/** Formats 3 as "3rd" in English and as "3" in Korean, where the sentence supplies "번째". */
+export function formatOrdinal(position: number, language: Language): string {
+  return String(moment.localeData(language).ordinal(position));
+}

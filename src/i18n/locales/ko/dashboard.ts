@@ -1,3 +1,41 @@
 import type { dashboard as en } from '../en/dashboard';
 
-export const dashboard: typeof en = {};
+export const dashboard: typeof en = {
+  newOrder: '새 주문',
+  chooseDate: '날짜 선택',
+  monthButton: '{{month}}, 날짜 선택',
+  previousWeek: '지난주',
+  nextWeek: '다음 주',
+  orderCount_one: '1건',
+  orderCount_other: '{{count}}건',
+  orderCountOfCap: '{{dailyCap}}건 중 {{orderCount}}건',
+  unpaidCount: '미입금 {{unpaidCount}}건',
+  dayState: { closed: '휴무', full: '마감' },
+  inactiveOrders: '취소·거절된 주문 ({{orderCount}})',
+  empty: {
+    title: '이 날은 픽업이 없어요.',
+    message: '주문서 링크를 공유하면 새 주문이 바로 여기에 나타나요.',
+    copyLink: '주문서 링크 복사',
+  },
+  requests: {
+    title: '확정 대기',
+    count_one: '확정을 기다리는 주문 1건',
+    count_other: '확정을 기다리는 주문 {{count}}건',
+    confirm: '확정',
+    confirmFor: '{{name}} 님 주문 확정',
+    confirmed: '{{name}} 님의 예약을 확정했어요',
+    emptyTitle: '기다리는 주문이 없어요.',
+    back: '픽업 일정 보기',
+  },
+  newOrderToast: '{{name}} 님의 새 주문',
+  bankBanner: { message: '손님에게 안내할 입금 계좌가 없어요.', action: '계좌 등록' },
+  checklist: {
+    title: '첫 주문 받을 준비를 해요',
+    progress: '{{stepCount}}개 중 {{doneCount}}개 완료',
+    doneStep: '{{step}}, 완료',
+    menu: '메뉴 추가하기',
+    bank: '입금 계좌 등록하기',
+    share: '주문서 링크 공유하기',
+    channel: '채팅 채널 연결하기',
+  },
+};

@@ -1,0 +1,94 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Order } from '../../api/generated';
+import { formatSeoulDateTime } from '../../domain/dateFormat';
+import { formatWon } from '../../domain/money';
+import { getSeoulTime } from '../../domain/seoulTime';
+import { useLanguage } from '../../i18n';
+import { spacing } from '../../theme';
+import { Card } from '../Card';
+import { ChannelBadge } from '../ChannelBadge';
+import { RemoteImage } from '../RemoteImage';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { describeItems } from './describeItems';
+import { PastNoShowChip, PaymentChip, PendingChip, StatusChip } from './OrderChips';
+
+interface OrderCardProps {
+  order: Order;
+  isSelected?: boolean;
+  /** Shows the pickup date as well as the time, for a list that spans several days. */
+  showDate?: boolean;
+  /** Puts the time in a column of its own and the chips at the end; needs about 560 points. */
+  isWide?: boolean;
+  /** Pass a stable function, so that the card renders only when its own order changes. */
+  onPress(orderId: string): void;
+}
+
+export const OrderCard = memo(function OrderCardContent({
+  order,
+  isSelected,
+  showDate,
+  isWide,
+  onPress,
+}: OrderCardProps) {
+  const language = useLanguage();
+  const time = getSeoulTime(order.pickupAt);
+  const hasTimeColumn = isWide && !showDate;
+
+  const chips = (
+    <Row wrap={!isWide} gap="xs" style={isWide ? styles.trailingChips : styles.chips}>
+      <StatusChip status={order.status} />
+      <PaymentChip order={order} />
+      <PastNoShowChip order={order} />
+      <PendingChip orderId={order.id} />
+    </Row>
+  );
+
+  return (
+    <Row gap="md">
+      {hasTimeColumn && (
+        <Text variant="row" style={styles.time}>
+          {time}
+        </Text>
+      )}
+      <Card isSelected={isSelected} onPress={() => onPress(order.id)} style={styles.card}>
+        <RemoteImage path={order.items[0].photoUrl} size={isWide ? 52 : 64} />
+        <Column fill style={styles.texts}>
+          {showDate && (
+            <Text variant="label" color="accentText">
+              {formatSeoulDateTime(order.pickupAt, language)}
+            </Text>
+          )}
+          <Row>
+            <Row fill gap="xs">
+              <Text variant="row" numberOfLines={1} style={styles.name}>
+                {hasTimeColumn || showDate ? order.customerName : `${time} · ${order.customerName}`}
+              </Text>
+              {order.channel && <ChannelBadge channel={order.channel} />}
+            </Row>
+            <Text variant={isWide ? 'row' : 'bodyStrong'}>{formatWon(order.total, language)}</Text>
+          </Row>
+          <Row>
+            <Text variant="small" color="secondaryText" numberOfLines={1} style={styles.items}>
+              {describeItems(order)}
+            </Text>
+            {isWide && chips}
+          </Row>
+          {!isWide && chips}
+        </Column>
+      </Card>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  time: { minWidth: 44, fontVariant: ['tabular-nums'] },
+  card: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  texts: { gap: 2 },
+  name: { flexShrink: 1 },
+  items: { flex: 1 },
+  chips: { marginTop: 2 },
+  trailingChips: { flexDirection: 'row-reverse', marginTop: 2 },
+});
