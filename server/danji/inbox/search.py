@@ -1,0 +1,62 @@
+from uuid import UUID
+
+from sqlalchemy import null, or_, select
+
+from danji.core.database import db
+from danji.customers.models import Customer
+from danji.customers.search import build_contact_filter
+from danji.inbox.models import Conversation, Message
+from danji.inbox.schemas import ConversationMatch, Page
+from danji.shops.models import Shop
+from danji.shops.service import get_shop_record
+
+CONVERSATION_PAGE_SIZE = 30
+MESSAGE_PAGE_SIZE = 50
+
+
+def list_conversations(shop: Shop, query: str, offset: int) -> Page[ConversationMatch]:
+    """List conversations, newest first, whose customer or any message matches `query`."""
+    matched_text = (
+        select(Message.text)
+        .where(
+            Message.conversation_id == Conversation.id,
+            Message.text.icontains(query, autoescape=True),
+        )
+        .order_by(Message.sequence.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
+    statement = (
+        select(Conversation, matched_text if query else null())
+        .join(Conversation.customer)
+        .where(Conversation.shop_id == shop.id)
+        .order_by(Conversation.last_message_at.desc(), Conversation.id)
+        .offset(offset)
+        .limit(CONVERSATION_PAGE_SIZE + 1)
+    )
+    if query:
+        is_customer_match = build_contact_filter(Customer.name, Customer.phone, query)
+        statement = statement.where(or_(is_customer_match, matched_text.is_not(None)))
+    matches = [ConversationMatch(*row) for row in db.session.execute(statement)]
+    has_more = len(matches) > CONVERSATION_PAGE_SIZE
+    return Page(
+        matches[:CONVERSATION_PAGE_SIZE], offset + CONVERSATION_PAGE_SIZE if has_more else None
+    )
+
+
+def list_messages(shop: Shop, conversation_id: UUID, before_sequence: int | None) -> Page[Message]:
+    """List the newest messages whose sequence is below `before_sequence`, newest first."""
+    conversation = get_shop_record(Conversation, shop, conversation_id)
+    messages = list(
+        db.session.scalars(
+            select(Message)
+            .where(
+                Message.conversation_id == conversation.id,
+                Message.sequence < (before_sequence or conversation.last_sequence + 1),
+            )
+            .order_by(Message.sequence.desc())
+            .limit(MESSAGE_PAGE_SIZE)
+        )
+    )
+    has_more = bool(messages) and messages[-1].sequence > 1
+    return Page(messages, messages[-1].sequence if has_more else None)
