@@ -28,7 +28,10 @@ from danji.core.redis import create_redis_client
 from danji.core.settings import Settings
 from danji.core.tasks import create_celery
 from danji.core.transactions import finish_request_transaction
+from danji.customer_merges import routes as customer_merge_routes
 from danji.customers import routes as customer_routes
+from danji.inbox import routes as inbox_routes
+from danji.inbox import tasks as inbox_tasks
 from danji.media import routes as media_routes
 from danji.menu import routes as menu_routes
 from danji.notifications import routes as notification_routes
@@ -68,6 +71,8 @@ API_BLUEPRINTS = [
     order_draft_routes.blueprint,
     payment_routes.review_blueprint,
     payment_routes.blueprint,
+    customer_merge_routes.blueprint,
+    inbox_routes.blueprint,
     menu_routes.blueprint,
     order_form_routes.blueprint,
     public_order_routes.blueprint,
@@ -89,6 +94,7 @@ PAGE_BLUEPRINTS = [
 
 BEAT_SCHEDULE: dict[str, Any] = {
     **channel_tasks.BEAT_SCHEDULE,
+    **inbox_tasks.BEAT_SCHEDULE,
     **notification_tasks.BEAT_SCHEDULE,
     **owner_alert_tasks.BEAT_SCHEDULE,
     **public_order_tasks.BEAT_SCHEDULE,

@@ -14,6 +14,8 @@ export const addTagTypes = [
   "order_drafts",
   "deposit_review",
   "deposits",
+  "customer_merges",
+  "inbox",
   "menu",
   "order_form",
   "public",
@@ -408,6 +410,135 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["deposits"],
+      }),
+      getMergeSuggestion: build.query<
+        GetMergeSuggestionApiResponse,
+        GetMergeSuggestionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/merge-suggestion`,
+        }),
+        providesTags: ["customer_merges"],
+      }),
+      dismissMergeSuggestion: build.mutation<
+        DismissMergeSuggestionApiResponse,
+        DismissMergeSuggestionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/merge-dismissals`,
+          method: "POST",
+          body: queryArg.mergeDismissal,
+        }),
+        invalidatesTags: ["customer_merges"],
+      }),
+      mergeCustomers: build.mutation<
+        MergeCustomersApiResponse,
+        MergeCustomersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.customerId))}/merge`,
+          method: "POST",
+          body: queryArg.customerMerge,
+        }),
+        invalidatesTags: ["customer_merges"],
+      }),
+      listConversations: build.query<
+        ListConversationsApiResponse,
+        ListConversationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations`,
+          params: {
+            q: queryArg.q,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["inbox"],
+      }),
+      getConversation: build.query<
+        GetConversationApiResponse,
+        GetConversationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
+        }),
+        providesTags: ["inbox"],
+      }),
+      markConversationRead: build.mutation<
+        MarkConversationReadApiResponse,
+        MarkConversationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/read`,
+          method: "POST",
+          body: queryArg.readMarker,
+        }),
+        invalidatesTags: ["inbox"],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["inbox"],
+      }),
+      createReply: build.mutation<CreateReplyApiResponse, CreateReplyApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
+          method: "POST",
+          body: queryArg.newReply,
+        }),
+        invalidatesTags: ["inbox"],
+      }),
+      retryReply: build.mutation<RetryReplyApiResponse, RetryReplyApiArg>({
+        query: (queryArg) => ({
+          url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/retry`,
+          method: "POST",
+        }),
+        invalidatesTags: ["inbox"],
+      }),
+      discardReply: build.mutation<DiscardReplyApiResponse, DiscardReplyApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/discard`,
+            method: "POST",
+          }),
+          invalidatesTags: ["inbox"],
+        },
+      ),
+      createSavedReply: build.mutation<
+        CreateSavedReplyApiResponse,
+        CreateSavedReplyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-replies`,
+          method: "POST",
+          body: queryArg.savedReplyInput,
+        }),
+        invalidatesTags: ["inbox"],
+      }),
+      updateSavedReply: build.mutation<
+        UpdateSavedReplyApiResponse,
+        UpdateSavedReplyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-replies/${encodeURIComponent(String(queryArg.savedReplyId))}`,
+          method: "PUT",
+          body: queryArg.savedReplyInput,
+        }),
+        invalidatesTags: ["inbox"],
+      }),
+      deleteSavedReply: build.mutation<
+        DeleteSavedReplyApiResponse,
+        DeleteSavedReplyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-replies/${encodeURIComponent(String(queryArg.savedReplyId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["inbox"],
       }),
       listMenuItems: build.query<ListMenuItemsApiResponse, ListMenuItemsApiArg>(
         {
@@ -813,6 +944,68 @@ export type ListRecentDepositsApiArg = void;
 export type UndoDepositApiResponse = /** status 200 OK */ Order;
 export type UndoDepositApiArg = {
   depositId: string;
+};
+export type GetMergeSuggestionApiResponse =
+  /** status 200 OK */ MergeSuggestionResult;
+export type GetMergeSuggestionApiArg = {
+  conversationId: string;
+};
+export type DismissMergeSuggestionApiResponse = unknown;
+export type DismissMergeSuggestionApiArg = {
+  conversationId: string;
+  mergeDismissal: MergeDismissal;
+};
+export type MergeCustomersApiResponse = /** status 200 OK */ Customer;
+export type MergeCustomersApiArg = {
+  customerId: string;
+  customerMerge: CustomerMerge;
+};
+export type ListConversationsApiResponse =
+  /** status 200 OK */ ConversationPage;
+export type ListConversationsApiArg = {
+  q?: string;
+  cursor?: number;
+};
+export type GetConversationApiResponse = /** status 200 OK */ Conversation;
+export type GetConversationApiArg = {
+  conversationId: string;
+};
+export type MarkConversationReadApiResponse = /** status 200 OK */ Conversation;
+export type MarkConversationReadApiArg = {
+  conversationId: string;
+  readMarker: ReadMarker;
+};
+export type ListMessagesApiResponse = /** status 200 OK */ MessagePage;
+export type ListMessagesApiArg = {
+  conversationId: string;
+  /** Lists the messages whose sequence is below this value. */
+  cursor?: number | null;
+};
+export type CreateReplyApiResponse = /** status 201 Created */ Conversation;
+export type CreateReplyApiArg = {
+  conversationId: string;
+  newReply: NewReply;
+};
+export type RetryReplyApiResponse = /** status 200 OK */ Conversation;
+export type RetryReplyApiArg = {
+  messageId: string;
+};
+export type DiscardReplyApiResponse = /** status 200 OK */ Conversation;
+export type DiscardReplyApiArg = {
+  messageId: string;
+};
+export type CreateSavedReplyApiResponse = /** status 201 Created */ SavedReply;
+export type CreateSavedReplyApiArg = {
+  savedReplyInput: SavedReplyInput;
+};
+export type UpdateSavedReplyApiResponse = /** status 200 OK */ SavedReply;
+export type UpdateSavedReplyApiArg = {
+  savedReplyId: string;
+  savedReplyInput: SavedReplyInput;
+};
+export type DeleteSavedReplyApiResponse = unknown;
+export type DeleteSavedReplyApiArg = {
+  savedReplyId: string;
 };
 export type ListMenuItemsApiResponse = /** status 200 OK */ MenuItemList;
 export type ListMenuItemsApiArg = void;
@@ -1516,6 +1709,90 @@ export type DepositInput = {
 export type NewDeposits = {
   items: DepositInput[];
 };
+export type MergeSuggestion = {
+  customer: Customer;
+  reason: "order" | "phone";
+};
+export type MergeSuggestionResult = {
+  suggestion: MergeSuggestion | null;
+};
+export type MergeDismissal = {
+  customerId: string;
+};
+export type CustomerMerge = {
+  sourceCustomerId: string;
+};
+export type TextLimit = {
+  maxLength: number;
+  unit: "characters" | "utf8Bytes";
+};
+export type Message = {
+  id: string;
+  conversationId: string;
+  sequence: number;
+  direction: "in" | "out";
+  sentAt: string;
+  text: string;
+  mediaId: string | null;
+  imageUrl: string | null;
+  thumbnailUrl: string | null;
+  hasUnsupportedContent: boolean;
+  isDeleted: boolean;
+  deliveryStatus: "pending" | "sent" | "failed";
+  failureReason:
+    | "windowClosed"
+    | "channelDisconnected"
+    | "providerUnavailable"
+    | "rejected"
+    | "deliveryUnknown"
+    | null;
+};
+export type Conversation = {
+  id: string;
+  revision: number;
+  customerId: string;
+  customerName: string;
+  channel: "kakao" | "instagram" | "naver";
+  chatToken: string;
+  lastMessageAt: string;
+  lastSequence: number;
+  unread: number;
+  replyWindowEndsAt: string | null;
+  textLimit: TextLimit;
+  mentionedPhone: string | null;
+  recentMessages: Message[];
+};
+export type ConversationMatch = {
+  conversation: Conversation;
+  matchedText: string | null;
+};
+export type ConversationPage = {
+  items: ConversationMatch[];
+  nextCursor: number | null;
+};
+export type ReadMarker = {
+  sequence: number;
+};
+export type MessagePage = {
+  items: Message[];
+  nextCursor: number | null;
+};
+export type NewReply = {
+  /** Chosen by the client. */
+  id: string;
+  text?: string;
+  mediaId?: string;
+};
+export type SavedReply = {
+  id: string;
+  revision: number;
+  title: string;
+  body: string;
+};
+export type SavedReplyInput = {
+  title: string;
+  body: string;
+};
 export type OptionChoice = {
   id: string;
   name: string;
@@ -1904,6 +2181,23 @@ export const {
   useListRecentDepositsQuery,
   useLazyListRecentDepositsQuery,
   useUndoDepositMutation,
+  useGetMergeSuggestionQuery,
+  useLazyGetMergeSuggestionQuery,
+  useDismissMergeSuggestionMutation,
+  useMergeCustomersMutation,
+  useListConversationsQuery,
+  useLazyListConversationsQuery,
+  useGetConversationQuery,
+  useLazyGetConversationQuery,
+  useMarkConversationReadMutation,
+  useListMessagesQuery,
+  useLazyListMessagesQuery,
+  useCreateReplyMutation,
+  useRetryReplyMutation,
+  useDiscardReplyMutation,
+  useCreateSavedReplyMutation,
+  useUpdateSavedReplyMutation,
+  useDeleteSavedReplyMutation,
   useListMenuItemsQuery,
   useLazyListMenuItemsQuery,
   useCreateMenuItemMutation,

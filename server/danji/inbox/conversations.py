@@ -19,6 +19,8 @@ def lock_conversation(shop: Shop, conversation_id: UUID) -> Conversation:
 
 
 def find_conversation_by_chat_token(shop: Shop, chat_token: str) -> Conversation | None:
+    if not chat_token.isprintable():
+        return None
     return db.session.scalar(select(Conversation).filter_by(shop_id=shop.id, chat_token=chat_token))
 
 

@@ -3,7 +3,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, and_, text
+from sqlalchemy import ARRAY, ForeignKey, Index, UniqueConstraint, Uuid, and_, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from danji.channels.enums import Channel
@@ -113,8 +113,8 @@ class Conversation(SyncedRecord):
 
     # The last mobile number that the customer typed, in E.164.
     mentioned_phone: Mapped[str | None]
-    # The customer whom the owner declined to merge with this conversation's customer.
-    dismissed_customer_id: Mapped[UUID | None]
+    # Customers whom the owner declined to merge with this conversation's customer.
+    dismissed_customer_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
 
     customer: Mapped[Customer] = relationship(lazy="selectin")
     recent_messages: Mapped[list[Message]] = relationship(

@@ -402,6 +402,24 @@ def upgrade() -> None:
         op.f("ix_push_registrations_shop_id"), "push_registrations", ["shop_id"], unique=False
     )
     op.create_table(
+        "saved_replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_saved_replies_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_replies")),
+    )
+    op.create_index(
+        op.f("ix_saved_replies_shop_id_revision"),
+        "saved_replies",
+        ["shop_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "tombstones",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
@@ -463,6 +481,57 @@ def upgrade() -> None:
         op.f("ix_channel_events_shop_id_sequence"),
         "channel_events",
         ["shop_id", "sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("KAKAO", "INSTAGRAM", "NAVER", name="channel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("external_thread_id", sa.Text(), nullable=False),
+        sa.Column("external_session_id", sa.Text(), nullable=True),
+        sa.Column("chat_token", sa.Text(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("read_sequence", sa.Integer(), nullable=False),
+        sa.Column("unread", sa.Integer(), nullable=False),
+        sa.Column("reply_window_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("mentioned_phone", sa.Text(), nullable=True),
+        sa.Column("dismissed_customer_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_conversations_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_conversations_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("chat_token", name=op.f("uq_conversations_chat_token")),
+        sa.UniqueConstraint(
+            "shop_id",
+            "channel",
+            "external_thread_id",
+            name=op.f("uq_conversations_shop_id_channel_external_thread_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversations_customer_id"), "conversations", ["customer_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_conversations_shop_id_last_message_at"),
+        "conversations",
+        ["shop_id", "last_message_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversations_shop_id_revision"),
+        "conversations",
+        ["shop_id", "revision"],
         unique=False,
     )
     op.create_table(
@@ -613,6 +682,81 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_pending_photos_expires_at"), "pending_photos", ["expires_at"], unique=False
     )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("INBOUND", "OUTBOUND", name="direction", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("part_index", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("external_image_url", sa.Text(), nullable=True),
+        sa.Column("has_unsupported_content", sa.Boolean(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column(
+            "delivery_status",
+            sa.Enum(
+                "PENDING", "SENT", "FAILED", name="deliverystatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "WINDOW_CLOSED",
+                "CHANNEL_DISCONNECTED",
+                "PROVIDER_UNAVAILABLE",
+                "REJECTED",
+                "DELIVERY_UNKNOWN",
+                name="failurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media_files.id"], name=op.f("fk_messages_media_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_messages_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "external_id",
+            "part_index",
+            name=op.f("uq_messages_conversation_id_external_id_part_index"),
+        ),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")
+        ),
+    )
+    op.create_index(op.f("ix_messages_media_id"), "messages", ["media_id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_next_attempt_at"),
+        "messages",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_messages_shop_id"), "messages", ["shop_id"], unique=False)
     op.create_table(
         "notification_logs",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -905,6 +1049,14 @@ def downgrade() -> None:
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.drop_table("notification_logs")
+    op.drop_index(op.f("ix_messages_shop_id"), table_name="messages")
+    op.drop_index(
+        op.f("ix_messages_next_attempt_at"),
+        table_name="messages",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_messages_media_id"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_pending_photos_expires_at"), table_name="pending_photos")
     op.drop_table("pending_photos")
     op.drop_index(op.f("ix_orders_shop_id_revision"), table_name="orders")
@@ -915,10 +1067,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_menu_items_shop_id_revision"), table_name="menu_items")
     op.drop_index(op.f("ix_menu_items_photo_id"), table_name="menu_items")
     op.drop_table("menu_items")
+    op.drop_index(op.f("ix_conversations_shop_id_revision"), table_name="conversations")
+    op.drop_index(op.f("ix_conversations_shop_id_last_message_at"), table_name="conversations")
+    op.drop_index(op.f("ix_conversations_customer_id"), table_name="conversations")
+    op.drop_table("conversations")
     op.drop_index(op.f("ix_channel_events_shop_id_sequence"), table_name="channel_events")
     op.drop_table("channel_events")
     op.drop_index(op.f("ix_tombstones_shop_id_revision"), table_name="tombstones")
     op.drop_table("tombstones")
+    op.drop_index(op.f("ix_saved_replies_shop_id_revision"), table_name="saved_replies")
+    op.drop_table("saved_replies")
     op.drop_index(op.f("ix_push_registrations_shop_id"), table_name="push_registrations")
     op.drop_table("push_registrations")
     op.drop_index(op.f("ix_owner_alerts_shop_id_email_due_at"), table_name="owner_alerts")
