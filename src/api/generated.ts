@@ -1278,6 +1278,7 @@ export type ChannelConnection = {
   externalAccountId: string;
   accountName: string | null;
   connectedAt: string;
+  disconnectedAt: string | null;
   lastEventAt: string | null;
 };
 export type ChannelKey = {
@@ -2122,6 +2123,7 @@ export type Changes = {
   shop: Shop;
   deletions: Deletion[];
   menuItems: MenuItem[];
+  channelConnections: ChannelConnection[];
   orders: Order[];
   customers: Customer[];
 };

@@ -1,3 +1,4 @@
+export { selectChannelConnections } from './cache/channelConnections';
 export { selectCustomerById, selectCustomers } from './cache/customers';
 export { getFirstCachedDate } from './cache/eviction';
 export { selectMenuItemById, selectMenuItems } from './cache/menuItems';

@@ -33,6 +33,7 @@ class ChannelConnection(SyncedRecord):
     # Authenticates the webhooks of the providers that do not sign them.
     encrypted_webhook_secret: Mapped[bytes | None]
     connected_at: Mapped[datetime]
+    disconnected_at: Mapped[datetime | None]
     # None until a webhook arrives at the current URL.
     last_event_at: Mapped[datetime | None]
 

@@ -5,7 +5,7 @@ PAGE_TEXT = {
     Language.KOREAN: {
         "connected": (
             "인스타그램을 연결했어요",
-            "이 창을 닫고 단지 앱으로 돌아가세요. 새 DM이 채팅함에 도착해요.",
+            "이 창을 닫고 단지 앱으로 돌아가세요. 새 DM은 채팅에서 볼 수 있어요.",
         ),
         "channel_authorization_denied": (
             "연결을 취소했어요",

@@ -16,6 +16,7 @@ class ChannelConnectionSchema(ResponseSchema):
     external_account_id = fields.String()
     account_name = fields.String(allow_none=True)
     connected_at = Timestamp()
+    disconnected_at = Timestamp(allow_none=True)
     last_event_at = Timestamp(allow_none=True)
 
 

@@ -50,7 +50,6 @@ def connect_channel(shop_id: UUID, channel: Channel, credential: str) -> Channel
     account = adapter.connect(credential, previous.external_account_id if previous else None)
 
     lock_shop(shop_id)
-    now = get_now()
     connection = get_connection(shop_id, channel) or ChannelConnection(
         shop_id=shop_id, channel=channel
     )
@@ -58,7 +57,8 @@ def connect_channel(shop_id: UUID, channel: Channel, credential: str) -> Channel
     connection.external_account_id = account.external_id
     connection.account_name = account.name
     connection.encrypted_credential = encrypt_secret(account.credential)
-    connection.connected_at = now
+    connection.connected_at = get_now()
+    connection.disconnected_at = None
     if not isinstance(adapter, OAuthChannelAdapter):
         # Replacing an expired key keeps the URL that the provider already has.
         set_webhook_secret(connection, decrypt_secret(connection.encrypted_webhook_secret))
@@ -78,6 +78,7 @@ def disconnect_channel(connection: ChannelConnection) -> ChannelConnection:
 
     lock_connection(connection)
     connection.status = ConnectionStatus.DISCONNECTED
+    connection.disconnected_at = get_now()
     connection.encrypted_credential = None
     connection.encrypted_webhook_secret = None
     connection.last_event_at = None

@@ -6,6 +6,7 @@ from datetime import datetime
 
 from sqlalchemy import ColumnElement, exists, true
 
+from danji.channels.models import ChannelConnection
 from danji.core.models import SyncedRecord
 from danji.customers.models import Customer
 from danji.menu.models import MenuItem
@@ -25,6 +26,7 @@ def has_recent_order(since: datetime) -> ColumnElement[bool]:
 
 COLLECTIONS = [
     Collection(MenuItem),
+    Collection(ChannelConnection),
     Collection(Order, lambda since: Order.pickup_at >= since),
     Collection(Customer, has_recent_order),
 ]

@@ -2,6 +2,7 @@ from typing import Any
 
 from marshmallow import fields
 
+from danji.channels.schemas import ChannelConnectionSchema
 from danji.core.schemas import RequestSchema, ResponseSchema, Timestamp, convert_to_camel_case
 from danji.customers.schemas import CustomerSchema
 from danji.menu.schemas import MenuItemSchema
@@ -34,5 +35,6 @@ class ChangesSchema(ResponseSchema):
 
     # One field for each entry of COLLECTIONS, named as its table.
     menu_items = fields.List(fields.Nested(MenuItemSchema))
+    channel_connections = fields.List(fields.Nested(ChannelConnectionSchema))
     orders = fields.List(fields.Nested(OrderSchema))
     customers = fields.List(fields.Nested(CustomerSchema))

@@ -172,6 +172,7 @@ def upgrade() -> None:
         sa.Column("encrypted_credential", sa.LargeBinary(), nullable=True),
         sa.Column("encrypted_webhook_secret", sa.LargeBinary(), nullable=True),
         sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("disconnected_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_event_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(

@@ -5,6 +5,8 @@ import { EmptyState } from '../../../components/EmptyState';
 import { GradientHeader } from '../../../components/GradientHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { SplitView } from '../../../navigation/SplitView';
+import { ChannelLinks } from '../../channels/components/ChannelLinks';
+import { ChannelPane } from '../../channels/components/ChannelPane';
 import { AvailabilityLinks } from '../../availability/components/AvailabilityLinks';
 import { PickupRulesPane } from '../../availability/components/PickupRulesPane';
 import { ShopCalendarPane } from '../../availability/components/ShopCalendarPane';
@@ -24,6 +26,9 @@ const PANES: Record<string, ComponentType> = {
   seller: SellerDetailsPane,
   pickupRules: PickupRulesPane,
   calendar: ShopCalendarPane,
+  kakao: () => <ChannelPane channel="kakao" />,
+  instagram: () => <ChannelPane channel="instagram" />,
+  naver: () => <ChannelPane channel="naver" />,
   language: LanguagePane,
   password: ChangePasswordPane,
   deleteAccount: DeleteAccountPane,
@@ -44,6 +49,9 @@ export function SettingsScreen() {
         <SettingsGroup title={t('groups.shop')}>
           <ShopLinks />
           <AvailabilityLinks />
+        </SettingsGroup>
+        <SettingsGroup title={t('groups.connections')}>
+          <ChannelLinks />
         </SettingsGroup>
         <SettingsGroup title={t('groups.account')}>
           <AccountLinks />

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { useGetChannelConfigurationQuery } from '../../../api/generated';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { Skeleton } from '../../../components/Skeleton';
+import type { Channel } from '../connectionState';
+import { InstagramSignInCard } from './InstagramSignInCard';
+import { KeyFormCard } from './KeyFormCard';
+
+export function ConnectGuide({ channel, isExpired }: { channel: Channel; isExpired: boolean }) {
+  const { t } = useTranslation('channels');
+  const { data, error, refetch } = useGetChannelConfigurationQuery();
+
+  if (!data) {
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton rowCount={2} />;
+  }
+  if (!data.configuredChannels.includes(channel)) {
+    return (
+      <EmptyState
+        icon="construct-outline"
+        tone="neutral"
+        title={t('notConfigured.title')}
+        message={t('notConfigured.message')}
+      />
+    );
+  }
+
+  const title = t(isExpired ? 'howToReconnect' : 'howToConnect');
+  return channel === 'instagram' ? (
+    <InstagramSignInCard title={title} />
+  ) : (
+    <KeyFormCard channel={channel} title={title} />
+  );
+}
