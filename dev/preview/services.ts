@@ -1,6 +1,7 @@
 import type { Connectivity, KeyValueStorage, Services } from '../../src/services';
 import { DateTimePicker, Gradient } from './components';
 import { imagePicker } from './imagePicker';
+import { push } from './push';
 
 const DEFAULT_API_URL = 'http://localhost:8000';
 const TOKEN_KEY = 'sessionToken';
@@ -49,6 +50,7 @@ export const previewServices: Services = {
       window.prompt('Share', text);
     },
   },
+  push,
   getDeviceLocale: () => navigator.language,
   Gradient,
   DateTimePicker,

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { ViewProps } from 'react-native';
 
+import type { PushService } from './push';
+
 export interface AppConfig {
   /** Origin of the API, without a trailing slash. */
   apiUrl: string;
@@ -82,6 +84,7 @@ export interface Services {
   imagePicker: ImagePicker;
   clipboard: Clipboard;
   shareSheet: ShareSheet;
+  push: PushService;
   /** Returns a language tag such as `ko-KR`. */
   getDeviceLocale(): string;
   Gradient: ComponentType<GradientProps>;

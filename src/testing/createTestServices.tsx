@@ -1,6 +1,7 @@
 import { Pressable, TextInput, View } from 'react-native';
 
 import type { DateTimePickerProps, KeyValueStorage, Services } from '../services';
+import { createTestPush } from './createTestPush';
 
 export function createMemoryStorage(): KeyValueStorage {
   const values = new Map<string, string>();
@@ -73,6 +74,7 @@ export function createTestServices(overrides: Partial<Services> = {}): TestServi
       },
     },
     shareSheet: { shareText: jest.fn(async () => {}) },
+    push: createTestPush(),
     getDeviceLocale: () => 'en-US',
     Gradient: View,
     DateTimePicker: TestDateTimePicker,

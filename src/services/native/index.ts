@@ -9,15 +9,17 @@ import { createConnectivity } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
 import { Gradient } from './Gradient';
 import { imagePicker } from './imagePicker';
+import { createPush } from './push';
 import { tokenStore } from './tokenStore';
 
 export function createNativeServices(): Services {
   const apiUrl = resolveApiUrl(Config.API_URL, { requiresHttps: !__DEV__ });
+  const storage = createAsyncStorage('danji');
 
   return {
     config: { apiUrl },
     tokenStore,
-    storage: createAsyncStorage('danji'),
+    storage,
     connectivity: createConnectivity(),
     imagePicker,
     clipboard: {
@@ -29,6 +31,7 @@ export function createNativeServices(): Services {
         await Share.share({ message });
       },
     },
+    push: createPush(storage),
     getDeviceLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
     Gradient,
     DateTimePicker,

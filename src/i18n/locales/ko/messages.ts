@@ -1,3 +1,88 @@
 import type { messages as en } from '../en/messages';
 
-export const messages: typeof en = {};
+export const messages: typeof en = {
+  title: '자동 알림',
+  triggersHeading: '고객에게 보내는 알림톡',
+  providerMissing:
+    '발송 설정이 아직 안 되어 고객에게 알림이 가지 않아요. 운영 담당자에게 문의해 주세요.',
+  trigger: {
+    orderReceived: '주문 접수',
+    confirmed: '예약 확정',
+    paymentReminder: '입금 요청',
+    pickupReminder: '픽업 안내',
+    ready: '준비 완료',
+    cancelled: '주문 취소',
+  },
+  timing: {
+    orderReceived: '주문이 들어왔을 때',
+    confirmed: '예약을 확정했을 때',
+    paymentReminder: '확정 {{hours}}시간 뒤에도 미입금일 때',
+    pickupReminder: '픽업 {{hours}}시간 전',
+    ready: '준비 완료로 바꿨을 때',
+    cancelled: '취소하거나 거절했을 때',
+  },
+  review: { approved: '승인됨', inReview: '검수 중', rejected: '반려됨' },
+  placeholder: {
+    customerName: '고객 이름',
+    shopName: '가게 이름',
+    pickupAt: '픽업 일시',
+    total: '주문 금액',
+    bankInfo: '입금 계좌',
+    orderLink: '주문 링크',
+  },
+  editor: {
+    body: '알림 문구',
+    bodyHint: '문구를 바꾸면 카카오 검수를 받아요. 광고나 쿠폰 안내는 넣을 수 없어요.',
+    insert: '눌러서 넣기',
+    unknownPlaceholder: '쓸 수 없는 항목이에요: {{names}}. 지우거나 아래에서 골라 주세요.',
+    offset: {
+      paymentReminder: '확정 몇 시간 뒤',
+      pickupReminder: '픽업 몇 시간 전',
+    },
+    offsetHint: '이미 예약된 알림도 함께 바뀌어요.',
+    preview: '예시 주문으로 미리 보기',
+    previewTooLong:
+      '내용을 채우면 1,000자가 넘어요. 문자로 대신 보내고, 문자로도 너무 길면 실패해요.',
+    bubbleHeader: '알림톡 도착',
+    approvedBody: '지금 고객이 받는 문구',
+    inReview:
+      '카카오에서 검수 중이에요. 영업일 기준 최대 2일이 걸리고, 그동안은 이전 문구로 보내요.',
+    rejected: '카카오 검수에서 반려됐어요. 고객에게는 이전 문구로 보내고 있어요.',
+    submitted: '저장하고 검수를 요청했어요',
+    disabled: '이 알림은 꺼져 있어요.',
+    enable: '켜기',
+    restoreDefault: '기본 문구로',
+  },
+  status: {
+    scheduled: '발송 예정',
+    queued: '발송 중',
+    sent: '발송 완료',
+    fallbackSms: '문자 발송',
+    failed: '발송 실패',
+    skipped: '보내지 않음',
+  },
+  log: {
+    title: '발송 내역',
+    description: '보낸 알림, 예정된 알림, 실패한 알림',
+    statusFilter: '발송 상태',
+    filter: { all: '최근', queued: '예정', sent: '완료', failed: '실패', skipped: '보내지 않음' },
+    triggerFilter: '알림 종류',
+    allTriggers: '모든 종류',
+    empty: '아직 보낸 알림이 없어요',
+    emptyHint: '첫 주문이 들어오면 고객에게 자동으로 알림을 보내요.',
+    noMatch: '조건에 맞는 알림이 없어요',
+    clearFilters: '필터 지우기',
+    openOrder: '주문 보기',
+    resend: '다시 보내기',
+  },
+  order: {
+    title: '자동 알림',
+    none: '이 주문에 보낸 알림이 없어요.',
+    unavailable: '지금은 알림 내역을 불러올 수 없어요.',
+    pickupMoved: '픽업 안내가 변경 전 시간으로 나갔어요: {{pickupAt}}',
+    tellInChat: '채팅으로 알리기',
+    tellCustomer: '고객에게 알리기',
+    pickupMovedText:
+      '{{customerName}}님, {{shopName}}입니다. 픽업 시간 변경 안내드려요: {{pickupAt}}',
+  },
+};

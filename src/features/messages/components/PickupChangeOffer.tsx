@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Order } from '../../../api/generated';
+import { Banner } from '../../../components/Banner';
+import { formatSeoulDateTime } from '../../../domain/dateFormat';
+import { useLanguage } from '../../../i18n';
+import { useServices } from '../../../services';
+import { useShop } from '../../../store';
+
+interface PickupChangeOfferProps {
+  order: Order;
+  previousPickupAt: string;
+}
+
+/** A reminder is sent only once, so a later change of the pickup time is the owner's to announce. */
+export function PickupChangeOffer({ order, previousPickupAt }: PickupChangeOfferProps) {
+  const { t } = useTranslation('messages');
+  const language = useLanguage();
+  const { shareSheet } = useServices();
+  const shop = useShop();
+
+  const text = t('order.pickupMovedText', {
+    lng: shop.language,
+    customerName: order.customerName,
+    shopName: shop.name,
+    pickupAt: formatSeoulDateTime(order.pickupAt, shop.language),
+  });
+
+  return (
+    <Banner
+      isInset
+      tone="warning"
+      message={t('order.pickupMoved', {
+        pickupAt: formatSeoulDateTime(previousPickupAt, language),
+      })}
+      action={{ label: t('order.tellCustomer'), onPress: () => shareSheet.shareText(text) }}
+    />
+  );
+}

@@ -1,0 +1,137 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import {
+  useUpdateNotificationTemplateMutation,
+  type NotificationTemplate,
+} from '../../../api/generated';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { StepperField } from '../../../components/form/fields';
+import { Form } from '../../../components/form/Form';
+import { FormActionBar } from '../../../components/form/FormActions';
+import { createTextSchema } from '../../../components/form/validation';
+import { PaneHeader } from '../../../components/PaneHeader';
+import { ScrollPane } from '../../../components/ScrollPane';
+import { showToast } from '../../../components/Toast';
+import { countCharacters } from '../../../domain/text';
+import { i18n } from '../../../i18n';
+import { useToggleTemplate } from '../hooks/useTemplates';
+import {
+  findUnknownPlaceholders,
+  MAX_BODY_LENGTH,
+  MAX_OFFSET_HOURS,
+  renderBody,
+} from '../placeholders';
+import { BodyField } from './BodyField';
+import { MessageBubble } from './MessageBubble';
+import { ReviewChip } from './ReviewChip';
+
+const templateSchema = z.object({
+  body: createTextSchema(MAX_BODY_LENGTH).superRefine((body, context) => {
+    const names = findUnknownPlaceholders(body).join(', ');
+    if (names) {
+      context.addIssue(i18n.t('editor.unknownPlaceholder', { ns: 'messages', names }));
+    }
+  }),
+  offsetHours: z.int().min(1).max(MAX_OFFSET_HOURS).optional(),
+});
+
+interface TemplateEditorProps {
+  template: NotificationTemplate;
+  sampleValues: Record<string, string>;
+}
+
+export function TemplateEditor({ template, sampleValues }: TemplateEditorProps) {
+  const { t } = useTranslation(['messages', 'common']);
+  const [updateTemplate] = useUpdateNotificationTemplateMutation();
+  const toggleTemplate = useToggleTemplate();
+  const { id, trigger, body, offsetHours, reviewStatus, reviewComment } = template;
+
+  const handleSubmit = async (changes: z.output<typeof templateSchema>) => {
+    const saved = await updateTemplate({
+      notificationTemplateId: id,
+      notificationTemplateChanges: changes,
+    }).unwrap();
+    const isSubmitted = saved.reviewStatus === 'inReview' && saved.body !== body;
+    showToast({ message: isSubmitted ? t('editor.submitted') : t('common:saved') });
+  };
+
+  return (
+    <Form
+      initialValues={{ body, offsetHours: offsetHours ?? undefined }}
+      schema={templateSchema}
+      onSubmit={handleSubmit}
+    >
+      {({ values, setFieldValue }) => {
+        const previewText = renderBody(values.body, sampleValues);
+        return (
+          <>
+            <PaneHeader
+              title={t(`trigger.${trigger}`)}
+              subtitle={t(`timing.${trigger}`, { hours: values.offsetHours })}
+              actions={<ReviewChip status={reviewStatus} />}
+            />
+            <ScrollPane>
+              {!template.enabled && (
+                <Banner
+                  isInset
+                  icon="notifications-off-outline"
+                  message={t('editor.disabled')}
+                  action={{ label: t('editor.enable'), onPress: () => toggleTemplate(id, true) }}
+                />
+              )}
+              {reviewStatus === 'inReview' && (
+                <Banner isInset tone="warning" icon="hourglass" message={t('editor.inReview')} />
+              )}
+              {reviewStatus === 'rejected' && (
+                <Banner
+                  isInset
+                  tone="danger"
+                  message={[t('editor.rejected'), reviewComment].filter(Boolean).join('\n')}
+                />
+              )}
+              {(trigger === 'paymentReminder' || trigger === 'pickupReminder') && (
+                <Card>
+                  <StepperField
+                    name="offsetHours"
+                    label={t(`editor.offset.${trigger}`)}
+                    hint={t('editor.offsetHint')}
+                    min={1}
+                    max={MAX_OFFSET_HOURS}
+                  />
+                </Card>
+              )}
+              <Card>
+                <BodyField />
+              </Card>
+              <Card title={t('editor.preview')}>
+                <MessageBubble text={previewText} />
+                {countCharacters(previewText) > MAX_BODY_LENGTH && (
+                  <Banner isInset tone="warning" message={t('editor.previewTooLong')} />
+                )}
+              </Card>
+              {reviewStatus !== 'approved' && (
+                <Card title={t('editor.approvedBody')}>
+                  <MessageBubble text={renderBody(template.approvedBody, sampleValues)} />
+                </Card>
+              )}
+            </ScrollPane>
+            <FormActionBar
+              leading={
+                values.body !== template.defaultBody && (
+                  <Button
+                    variant="link"
+                    label={t('editor.restoreDefault')}
+                    onPress={() => setFieldValue('body', template.defaultBody)}
+                  />
+                )
+              }
+            />
+          </>
+        );
+      }}
+    </Form>
+  );
+}

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../../../components/Banner';
+import { ErrorState } from '../../../components/ErrorState';
+import { GradientHeader } from '../../../components/GradientHeader';
+import { ScrollPane } from '../../../components/ScrollPane';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { Skeleton } from '../../../components/Skeleton';
+import { Switch } from '../../../components/Switch';
+import { Text } from '../../../components/Text';
+import { useLayout } from '../../../hooks/useLayout';
+import { useSelection } from '../../../navigation/useSelection';
+import { spacing } from '../../../theme';
+import { useTemplates, useToggleTemplate } from '../hooks/useTemplates';
+import { TRIGGER_ICONS } from '../triggers';
+import { ReviewChip } from './ReviewChip';
+
+export const SEND_LOG_ID = 'log';
+
+export function TriggerList() {
+  const { t } = useTranslation('messages');
+  const { isSplit } = useLayout();
+  const { selectedId = SEND_LOG_ID, select } = useSelection();
+  const { data: templates, error, refetch } = useTemplates();
+  const toggleTemplate = useToggleTemplate();
+
+  return (
+    <>
+      <GradientHeader title={t('title')} />
+      {templates?.isProviderConfigured === false && (
+        <Banner tone="warning" message={t('providerMissing')} />
+      )}
+      <ScrollPane>
+        <SettingsRow
+          icon="paper-plane-outline"
+          title={t('log.title')}
+          subtitle={t('log.description')}
+          isSelected={isSplit && selectedId === SEND_LOG_ID}
+          onPress={() => select(SEND_LOG_ID)}
+        />
+        <Text role="heading" variant="label" color="secondaryText" style={styles.heading}>
+          {t('triggersHeading')}
+        </Text>
+        {templates?.items.map(({ id, trigger, enabled, offsetHours, reviewStatus }) => (
+          <SettingsRow
+            key={id}
+            icon={TRIGGER_ICONS[trigger]}
+            tone={enabled ? undefined : 'neutral'}
+            title={t(`trigger.${trigger}`)}
+            subtitle={t(`timing.${trigger}`, { hours: offsetHours })}
+            status={reviewStatus !== 'approved' && <ReviewChip status={reviewStatus} />}
+            control={
+              <Switch
+                label={t(`trigger.${trigger}`)}
+                value={enabled}
+                onChange={value => toggleTemplate(id, value)}
+              />
+            }
+            isSelected={selectedId === trigger}
+            onPress={() => select(trigger)}
+          />
+        ))}
+        {!templates &&
+          (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton rowCount={6} />)}
+      </ScrollPane>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.sm, marginLeft: spacing.xs },
+});
