@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import { defineConfig } from 'vite';
 
-const MAX_GZIPPED_SCRIPT_BYTES = 130_000;
+const MAX_GZIPPED_SCRIPT_BYTES = 130000;
 
 function enforceScriptBudget() {
   return {

@@ -47,6 +47,8 @@ from danji.payments import routes as payment_routes
 from danji.public_orders import page_routes
 from danji.public_orders import routes as public_order_routes
 from danji.public_orders import tasks as public_order_tasks
+from danji.reports import document_routes
+from danji.reports import routes as report_routes
 from danji.shops import routes as shop_routes
 from danji.shops import schedule_routes
 from danji.shops.sockets import register_socket_handlers
@@ -76,6 +78,7 @@ API_BLUEPRINTS = [
     menu_routes.blueprint,
     order_form_routes.blueprint,
     public_order_routes.blueprint,
+    report_routes.blueprint,
     notification_routes.template_blueprint,
     notification_routes.log_blueprint,
     owner_alert_routes.blueprint,
@@ -88,6 +91,7 @@ PAGE_BLUEPRINTS = [
     reset_page.blueprint,
     media_routes.file_blueprint,
     page_routes.blueprint,
+    document_routes.blueprint,
     oauth_routes.blueprint,
     webhook_routes.blueprint,
 ]

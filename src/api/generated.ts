@@ -19,6 +19,7 @@ export const addTagTypes = [
   "menu",
   "order_form",
   "public",
+  "reports",
   "notification_templates",
   "notification_logs",
   "owner_alerts",
@@ -671,6 +672,30 @@ const injectedRtkApi = api
         }),
         providesTags: ["public"],
       }),
+      getSalesReport: build.query<
+        GetSalesReportApiResponse,
+        GetSalesReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/sales`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      createDocumentLink: build.mutation<
+        CreateDocumentLinkApiResponse,
+        CreateDocumentLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/document-links`,
+          method: "POST",
+          body: queryArg.documentRequest,
+        }),
+        invalidatesTags: ["reports"],
+      }),
       listNotificationTemplates: build.query<
         ListNotificationTemplatesApiResponse,
         ListNotificationTemplatesApiArg
@@ -1061,6 +1086,16 @@ export type UploadPublicPhotoApiArg = {
 export type GetPublicOrderApiResponse = /** status 200 OK */ PublicOrder;
 export type GetPublicOrderApiArg = {
   linkToken: string;
+};
+export type GetSalesReportApiResponse = /** status 200 OK */ SalesReport;
+export type GetSalesReportApiArg = {
+  from: string;
+  to: string;
+};
+export type CreateDocumentLinkApiResponse =
+  /** status 201 Created */ DocumentLink;
+export type CreateDocumentLinkApiArg = {
+  documentRequest: DocumentRequest;
 };
 export type ListNotificationTemplatesApiResponse =
   /** status 200 OK */ NotificationTemplateList;
@@ -2021,6 +2056,47 @@ export type PublicOrderRequest = {
   expectedTotal?: number;
   formVersion?: number;
 };
+export type PeriodSales = {
+  date: string;
+  orderCount: number;
+  revenue: number;
+};
+export type ItemSales = {
+  menuItemId: string;
+  name: string;
+  photoUrl: string | null;
+  quantity: number;
+  revenue: number;
+};
+export type ChannelSales = {
+  channel: "kakao" | "instagram" | "naver" | "form" | "chat" | "manual";
+  orderCount: number;
+  revenue: number;
+};
+export type Ratio = {
+  count: number;
+  total: number;
+};
+export type SalesReport = {
+  orderCount: number;
+  revenue: number;
+  days: PeriodSales[];
+  months: PeriodSales[];
+  bestSellers: ItemSales[];
+  channels: ChannelSales[];
+  noShows: Ratio;
+  repeatCustomers: Ratio;
+};
+export type DocumentLink = {
+  url: string;
+  expiresAt: string;
+};
+export type DocumentRequest = {
+  type: "prepSheet" | "boxLabels" | "orderExport";
+  language: "ko" | "en";
+  from: string;
+  to: string;
+};
 export type NotificationTemplate = {
   id: string;
   trigger:
@@ -2218,6 +2294,9 @@ export const {
   useUploadPublicPhotoMutation,
   useGetPublicOrderQuery,
   useLazyGetPublicOrderQuery,
+  useGetSalesReportQuery,
+  useLazyGetSalesReportQuery,
+  useCreateDocumentLinkMutation,
   useListNotificationTemplatesQuery,
   useLazyListNotificationTemplatesQuery,
   useUpdateNotificationTemplateMutation,

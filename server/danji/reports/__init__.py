@@ -1,0 +1,1 @@
+"""Sales figures, the order export and printable prep documents."""
