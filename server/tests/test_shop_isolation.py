@@ -7,6 +7,7 @@ PUBLIC_BLUEPRINTS = {
     "auth",
     "channel_oauth",
     "channel_webhooks",
+    "documents",
     "health",
     "media_files",
     "order_pages",
