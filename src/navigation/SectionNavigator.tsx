@@ -1,7 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { useOwnerAlerts } from '../features/alerts/hooks/useOwnerAlerts';
 import { MenuScreen } from '../features/menu/screens/MenuScreen';
+import { MessagesScreen } from '../features/messages/screens/MessagesScreen';
 import { OrderFormScreen } from '../features/orderForm/screens/OrderFormScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { useLayout } from '../hooks/useLayout';
@@ -22,6 +24,7 @@ const renderFrame = ({ children }: { children: ReactNode }) => (
 /** The sidebar and the tabs list the sections in this order; the first one opens at launch. */
 export function SectionNavigator() {
   const { isPhone } = useLayout();
+  useOwnerAlerts();
 
   return (
     <Tab.Navigator
@@ -32,6 +35,7 @@ export function SectionNavigator() {
     >
       <Tab.Screen name="Menu" component={MenuScreen} />
       <Tab.Screen name="OrderForm" component={OrderFormScreen} />
+      <Tab.Screen name="Messages" component={MessagesScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>

@@ -1,5 +1,6 @@
 from danji.shops.service import find_shop_by_slug
 from dev.demo.menus import create_demo_menu
+from dev.demo.messages import create_demo_messages
 from dev.demo.order_forms import publish_demo_form
 from dev.demo.orders import create_demo_orders
 from dev.demo.profiles import add_demo_overrides, add_demo_profile
@@ -15,3 +16,4 @@ def seed_demo_shops() -> None:
         add_demo_overrides(shop)
         menu = create_demo_menu(shop)
         create_demo_orders(shop, menu, publish_demo_form(shop, menu))
+        create_demo_messages(shop)

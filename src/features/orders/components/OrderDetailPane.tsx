@@ -12,6 +12,7 @@ import { ScrollPane } from '../../../components/ScrollPane';
 import { Skeleton } from '../../../components/Skeleton';
 import { selectOrderById, useAppSelector } from '../../../store';
 import { palette, spacing } from '../../../theme';
+import { OrderMessages } from '../../messages/components/OrderMessages';
 import { useOrderMenu } from '../hooks/useOrderMenu';
 import { CustomerHeader } from './detail/CustomerHeader';
 import { OrderActionBar } from './detail/OrderActionBar';
@@ -87,6 +88,8 @@ function OrderDetail({ order }: { order: Order }) {
         <Divider />
         <PaymentSummary order={order} onOpenDialog={setDialog} />
         <OrderAnswers order={order} />
+        <Divider />
+        <OrderMessages order={order} />
         <Divider />
         <OrderHistory order={order} />
       </ScrollPane>

@@ -5,6 +5,8 @@ import { EmptyState } from '../../../components/EmptyState';
 import { GradientHeader } from '../../../components/GradientHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { SplitView } from '../../../navigation/SplitView';
+import { AlertSettingsLink } from '../../alerts/components/AlertSettingsLink';
+import { AlertSettingsPane } from '../../alerts/components/AlertSettingsPane';
 import { ChannelLinks } from '../../channels/components/ChannelLinks';
 import { ChannelPane } from '../../channels/components/ChannelPane';
 import { AvailabilityLinks } from '../../availability/components/AvailabilityLinks';
@@ -29,6 +31,7 @@ const PANES: Record<string, ComponentType> = {
   kakao: () => <ChannelPane channel="kakao" />,
   instagram: () => <ChannelPane channel="instagram" />,
   naver: () => <ChannelPane channel="naver" />,
+  alerts: AlertSettingsPane,
   language: LanguagePane,
   password: ChangePasswordPane,
   deleteAccount: DeleteAccountPane,
@@ -52,6 +55,7 @@ export function SettingsScreen() {
         </SettingsGroup>
         <SettingsGroup title={t('groups.connections')}>
           <ChannelLinks />
+          <AlertSettingsLink />
         </SettingsGroup>
         <SettingsGroup title={t('groups.account')}>
           <AccountLinks />
