@@ -2053,6 +2053,7 @@ export type PublicOrderRequest = {
   privacyConsent: true;
   refundPolicyConsent?: boolean;
   expectedRefundPolicy?: string;
+  chatToken?: string | null;
   expectedTotal?: number;
   formVersion?: number;
 };

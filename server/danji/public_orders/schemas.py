@@ -33,6 +33,8 @@ class PublicOrderRequest(NewOrder):
     refund_policy_consent: bool = False
     # The text that the customer saw. None means the current text.
     expected_refund_policy: str | None = None
+    # From a link that was sent in a chat.
+    chat_token: str | None = None
 
 
 class StrictBoolean(fields.Boolean):
@@ -53,6 +55,7 @@ class PublicOrderRequestSchema(OrderFieldsSchema):
     )
     refund_policy_consent = StrictBoolean()
     expected_refund_policy = fields.String()
+    chat_token = fields.String(allow_none=True)
     expected_total = Money()
     form_version = BoundedInteger(1, MAX_FORM_VERSION)
 

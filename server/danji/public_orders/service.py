@@ -9,6 +9,7 @@ from sqlalchemy import select
 from danji.core.clock import get_now
 from danji.core.database import db
 from danji.core.errors import ConflictError, FieldError, InvalidFieldsError, NotFoundError
+from danji.inbox.conversations import find_conversation_by_chat_token
 from danji.media.service import MAX_UPLOAD_BYTES
 from danji.menu.models import MenuItem
 from danji.menu.service import list_menu_items
@@ -66,12 +67,22 @@ def place_order(shop: Shop, order_request: PublicOrderRequest) -> LinkedOrder:
     shop = lock_shop(shop.id)
     require_accepting_orders(shop)
     require_refund_policy_consent(shop, order_request)
+    order_request = link_conversation(shop, order_request)
     order = create_order(
         shop,
         replace(order_request, source=OrderSource.FORM, accepted_refund_policy=shop.refund_policy),
     )
     retain_photos(chain(order.answers, *(item["answers"] for item in order.items)))
     return LinkedOrder(order, shop)
+
+
+def link_conversation(shop: Shop, order_request: PublicOrderRequest) -> PublicOrderRequest:
+    """Record the chat that the link came from. An unknown token must not cost the order."""
+    chat_token = order_request.chat_token
+    conversation = find_conversation_by_chat_token(shop, chat_token) if chat_token else None
+    if conversation is None:
+        return order_request
+    return replace(order_request, conversation_id=conversation.id, channel=conversation.channel)
 
 
 def require_refund_policy_consent(shop: Shop, order_request: PublicOrderRequest) -> None:

@@ -25,5 +25,6 @@ export function buildOrderRequest(page: PublicPage, draft: Draft): PublicOrderRe
     expectedRefundPolicy: page.shop.refundPolicy,
     expectedTotal: calculateCartTotal(page, draft.lines),
     formVersion: page.form.version,
+    chatToken: new URLSearchParams(location.search).get('chat'),
   };
 }
