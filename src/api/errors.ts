@@ -18,7 +18,8 @@ export type ApiError = z.infer<typeof apiErrorSchema>;
 export type FieldError = ApiError['fieldErrors'][number];
 
 export function isApiError(error: unknown): error is ApiError {
-  return apiErrorSchema.safeParse(error).success;
+  // An AxiosError also has `code`, `message` and `status`.
+  return !isAxiosError(error) && apiErrorSchema.safeParse(error).success;
 }
 
 /** Converts any thrown value, including the rejection of `unwrap()`, to an ApiError. */

@@ -43,7 +43,13 @@ export function createFakeServer({ defaultResponse = new Promise(() => {}) as un
     }
     const defaults = { status: 200, statusText: '', headers: {}, config };
     if (result instanceof ErrorResponse) {
-      throw new AxiosError('Request failed', undefined, config, {}, { ...defaults, ...result });
+      throw new AxiosError(
+        'Request failed',
+        AxiosError.ERR_BAD_REQUEST,
+        config,
+        {},
+        { ...defaults, ...result },
+      );
     }
     return { ...defaults, data: result };
   };
