@@ -4,6 +4,7 @@ import { ForgotPasswordScreen } from '../features/auth/screens/ForgotPasswordScr
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { SignUpScreen } from '../features/auth/screens/SignUpScreen';
 import { StartupScreen } from '../features/auth/screens/StartupScreen';
+import { CustomerScreen } from '../features/customers/screens/CustomerScreen';
 import { OrderEditorScreen } from '../features/orders/screens/OrderEditorScreen';
 import { ShopSetupScreen } from '../features/shopSetup/screens/ShopSetupScreen';
 import { selectSessionStatus, useAppSelector } from '../store';
@@ -34,6 +35,7 @@ export function RootNavigator() {
       {sessionStatus === 'signedIn' && (
         <Stack.Group>
           <Stack.Screen name="Sections" component={SectionNavigator} />
+          <Stack.Screen name="Customer" component={CustomerScreen} />
           <Stack.Screen name="OrderEditor" component={OrderEditorScreen} />
         </Stack.Group>
       )}

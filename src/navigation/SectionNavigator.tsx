@@ -5,6 +5,7 @@ import { useOwnerAlerts } from '../features/alerts/hooks/useOwnerAlerts';
 import { MenuScreen } from '../features/menu/screens/MenuScreen';
 import { MessagesScreen } from '../features/messages/screens/MessagesScreen';
 import { OrderFormScreen } from '../features/orderForm/screens/OrderFormScreen';
+import { OrderListScreen } from '../features/orders/screens/OrderListScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { useLayout } from '../hooks/useLayout';
 import { MoreScreen } from './MoreScreen';
@@ -33,6 +34,7 @@ export function SectionNavigator() {
       screenLayout={renderFrame}
       screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}
     >
+      <Tab.Screen name="Orders" component={OrderListScreen} />
       <Tab.Screen name="Menu" component={MenuScreen} />
       <Tab.Screen name="OrderForm" component={OrderFormScreen} />
       <Tab.Screen name="Messages" component={MessagesScreen} />

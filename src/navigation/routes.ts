@@ -45,6 +45,7 @@ export type RootStackParamList = {
   ForgotPassword: { email: string };
   ShopSetup: undefined;
   Sections: NavigatorScreenParams<SectionParamList> | undefined;
+  Customer: { customerId: string };
   OrderEditor: { orderId?: string; prefill?: OrderPrefill } | undefined;
 };
 

@@ -1,6 +1,7 @@
+import { selectRequestedCount, useAppSelector } from '../store';
 import type { SectionName } from './routes';
 
 /** The count shown on each section's sidebar row or tab. */
 export function useSectionBadges(): Partial<Record<SectionName, number>> {
-  return {};
+  return { Orders: useAppSelector(selectRequestedCount) };
 }

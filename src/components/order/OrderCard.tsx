@@ -20,6 +20,7 @@ interface OrderCardProps {
   isSelected?: boolean;
   /** Shows the pickup date as well as the time, for a list that spans several days. */
   showDate?: boolean;
+  showNumber?: boolean;
   /** Puts the time in a column of its own and the chips at the end; needs about 560 points. */
   isWide?: boolean;
   /** Pass a stable function, so that the card renders only when its own order changes. */
@@ -30,6 +31,7 @@ export const OrderCard = memo(function OrderCardContent({
   order,
   isSelected,
   showDate,
+  showNumber,
   isWide,
   onPress,
 }: OrderCardProps) {
@@ -72,6 +74,7 @@ export const OrderCard = memo(function OrderCardContent({
           </Row>
           <Row>
             <Text variant="small" color="secondaryText" numberOfLines={1} style={styles.items}>
+              {showNumber && `#${order.number} · `}
               {describeItems(order)}
             </Text>
             {isWide && chips}

@@ -3,26 +3,24 @@ import { z } from 'zod';
 import type { Answer, MenuItem, Question } from '../../api/generated';
 import { createTextSchema } from '../../components/form/validation';
 import { getOptionError } from '../../domain/optionRules';
-import { parseMobilePhone } from '../../domain/phone';
 import {
   listQuestions,
   toAnswerValues,
   validateAnswer,
   type AnswerValues,
 } from '../../domain/questions';
+import {
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  optionalMobileSchema,
+} from '../customers/customerSchemas';
 import type { FormBlocks, OrderValues } from './orderForm';
 import { priceOrder, type EditorLine } from './pricedLines';
 
-export const MAX_NAME_LENGTH = 40;
 export const MAX_LABEL_LENGTH = 40;
-export const MAX_NOTE_LENGTH = 1000;
 const MAX_AMOUNT = 99_999_999;
 
 type Issue = { path: (string | number)[]; message: string };
-
-export const optionalMobileSchema = z
-  .string()
-  .refine(text => text.trim() === '' || parseMobilePhone(text) !== null, 'invalid_mobile_phone');
 
 const fieldsSchema = z.object({
   customerName: createTextSchema(MAX_NAME_LENGTH),

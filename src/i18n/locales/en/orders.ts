@@ -23,8 +23,6 @@ export const orders = {
     clearFilters: 'Clear search and filters',
     olderOffline: 'Pickups more than 30 days ago need a connection.',
     olderFailed: "Couldn't load older orders.",
-    placeholderTitle: 'No order selected',
-    placeholderMessage: 'Tap an order to see its details.',
   },
   editor: {
     editTitle: 'Edit order #{{number}}',
@@ -120,6 +118,7 @@ export const orders = {
     call: 'Call',
     callFailed: "This device can't make calls.",
     edit: 'Edit customer',
+    editHint: 'Existing orders keep the name and number they were placed under.',
     orderCount_one: '{{count}} order',
     orderCount_other: '{{count}} orders',
     noShowCount_one: '{{count}} no-show',
@@ -130,6 +129,6 @@ export const orders = {
     note: 'Note',
     noteExample: 'Allergies, favourites, anniversaries',
     addNote: 'Add a note',
-    noOrders: 'No orders yet.',
+    noOrders: 'No orders yet',
   },
 };

@@ -25,8 +25,6 @@ export const orders: typeof en = {
     clearFilters: '검색 조건 지우기',
     olderOffline: '30일이 지난 주문은 인터넷에 연결되면 볼 수 있어요.',
     olderFailed: '지난 주문을 불러오지 못했어요.',
-    placeholderTitle: '선택한 주문이 없어요',
-    placeholderMessage: '주문을 누르면 자세한 내용이 보여요.',
   },
   editor: {
     editTitle: '주문 #{{number}} 수정',
@@ -121,6 +119,7 @@ export const orders: typeof en = {
     call: '전화',
     callFailed: '이 기기에서는 전화를 걸 수 없어요.',
     edit: '고객 정보 수정',
+    editHint: '이미 받은 주문의 이름과 번호는 바뀌지 않아요.',
     orderCount_one: '주문 {{count}}건',
     orderCount_other: '주문 {{count}}건',
     noShowCount_one: '노쇼 {{count}}회',
@@ -131,6 +130,6 @@ export const orders: typeof en = {
     note: '메모',
     noteExample: '알레르기, 취향, 기념일',
     addNote: '메모 남기기',
-    noOrders: '아직 주문이 없어요.',
+    noOrders: '아직 주문이 없어요',
   },
 };

@@ -14,9 +14,9 @@ import { formatPhone, parseMobilePhone } from '../../../../domain/phone';
 import { selectCustomerById, useAppSelector } from '../../../../store';
 import { palette, radii, sizes, spacing } from '../../../../theme';
 import { CustomerRow } from '../../../customers/components/CustomerRow';
+import { MAX_NAME_LENGTH } from '../../../customers/customerSchemas';
 import { useCustomerSearch } from '../../../customers/hooks/useCustomerSearch';
 import type { OrderValues } from '../../orderForm';
-import { MAX_NAME_LENGTH } from '../../orderSchema';
 import { editorStyles } from './editorStyles';
 
 const MAX_SUGGESTION_COUNT = 4;

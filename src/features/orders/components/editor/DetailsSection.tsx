@@ -7,8 +7,8 @@ import { useFormField } from '../../../../components/form/useFormField';
 import { PhotoAnswerInput } from '../../../../components/questions/PhotoAnswerInput';
 import { Row } from '../../../../components/Stack';
 import { listQuestions } from '../../../../domain/questions';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../customers/customerSchemas';
 import { MAX_ORDER_PHOTO_COUNT, type FormBlocks, type OrderValues } from '../../orderForm';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../orderSchema';
 import { AnswerFields } from './AnswerFields';
 import { editorStyles } from './editorStyles';
 

@@ -11,34 +11,9 @@ import { formatPriceDelta, formatWon } from '../../../../domain/money';
 import { parseMobilePhone } from '../../../../domain/phone';
 import { calculateBalance, calculateLineTotal } from '../../../../domain/pricing';
 import { useLanguage } from '../../../../i18n';
-import type { ColorName } from '../../../../theme';
 import { usePricedOrder } from '../../hooks/usePricedOrder';
 import type { OrderValues } from '../../orderForm';
-
-interface AmountRowProps {
-  label: string;
-  detail?: string;
-  amount: string;
-  color?: ColorName;
-}
-
-function AmountRow({ label, detail, amount, color }: AmountRowProps) {
-  return (
-    <Row gap="md" align="flex-start">
-      <Column fill>
-        <Text color={color}>{label}</Text>
-        {detail ? (
-          <Text variant="footnote" color="secondaryText">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
-      <Text variant="bodyStrong" color={color}>
-        {amount}
-      </Text>
-    </Row>
-  );
-}
+import { AmountRow } from '../detail/AmountRow';
 
 /** What the edited total means for the money that has already been received. */
 function BalanceRows({ total, amountPaid }: { total: number; amountPaid: number }) {
@@ -52,7 +27,7 @@ function BalanceRows({ total, amountPaid }: { total: number; amountPaid: number 
       <AmountRow label={t('editor.amountPaid')} amount={formatWon(amountPaid, language)} />
       {total !== amountPaid && (
         <AmountRow
-          color="danger"
+          isDue
           label={t(refundDue ? 'editor.refundDue' : 'editor.balanceDue')}
           amount={formatWon(refundDue || balanceDue, language)}
         />
@@ -85,12 +60,19 @@ export function OrderSummary() {
       )}
       {lines.length === 0 && <Text color="secondaryText">{t('editor.noItems')}</Text>}
       {lines.map(line => (
-        <AmountRow
-          key={line.key}
-          label={`${line.name} × ${line.qty}`}
-          detail={line.choiceNames.join(' · ')}
-          amount={formatWon(calculateLineTotal(line), language)}
-        />
+        <Column key={line.key}>
+          <Row align="flex-start">
+            <Column fill>
+              <Text variant="bodyStrong">{`${line.name} × ${line.qty}`}</Text>
+            </Column>
+            <Text variant="bodyStrong">{formatWon(calculateLineTotal(line), language)}</Text>
+          </Row>
+          {line.choiceNames.length > 0 && (
+            <Text variant="footnote" color="secondaryText">
+              {line.choiceNames.join(' · ')}
+            </Text>
+          )}
+        </Column>
       ))}
       {adjustment?.amount ? (
         <AmountRow

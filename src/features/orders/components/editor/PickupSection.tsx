@@ -14,20 +14,11 @@ import { FieldMessage } from '../../../../components/form/FieldFrame';
 import { useFormField } from '../../../../components/form/useFormField';
 import { Column, Row } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
-import {
-  addDays,
-  addMonths,
-  getMonth,
-  type SeoulDate,
-  type SeoulMonth,
-} from '../../../../domain/seoulTime';
+import { getMonth, type SeoulDate, type SeoulMonth } from '../../../../domain/seoulTime';
 import { useToday } from '../../../../store';
+import { getMonthRange } from '../../dateRanges';
 import { editorStyles } from './editorStyles';
 import { PickupTimeField } from './PickupTimeField';
-
-function getMonthRange(month: SeoulMonth) {
-  return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
-}
 
 function usePickupDays(month: SeoulMonth | null): PickupDay[] {
   return useListPickupDaysQuery(month ? getMonthRange(month) : skipToken).currentData?.items ?? [];

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../../components/Button';
+import { Calendar } from '../../../../components/Calendar';
+import { Sheet } from '../../../../components/dialog/Dialog';
+import { Pill } from '../../../../components/Pill';
+import { Row } from '../../../../components/Stack';
+import { Text } from '../../../../components/Text';
+import { addMonths, getMonth, listWeekDates, type SeoulDate } from '../../../../domain/seoulTime';
+import { useToday } from '../../../../store';
+import { getMonthRange, type DateRange } from '../../dateRanges';
+
+interface DateRangeSheetProps {
+  isVisible: boolean;
+  range: Partial<DateRange>;
+  /** Both ends are undefined for all dates. */
+  onApply(range: Partial<DateRange>): void;
+  onClose(): void;
+}
+
+export function DateRangeSheet({ range, onApply, ...sheetProps }: DateRangeSheetProps) {
+  const { t } = useTranslation(['orders', 'common']);
+  const today = useToday();
+  const [month, setMonth] = useState(getMonth(range.from ?? today));
+  const [pickedRange, setPickedRange] = useState<Partial<DateRange>>();
+  const { from, to } = pickedRange ?? range;
+  const weekDates = listWeekDates(today);
+  const presets = [
+    { label: t('common:today'), range: { from: today, to: today } },
+    { label: t('list.thisWeek'), range: { from: weekDates[0], to: weekDates.at(-1) } },
+    { label: t('list.thisMonth'), range: getMonthRange(getMonth(today)) },
+    { label: t('list.lastMonth'), range: getMonthRange(addMonths(getMonth(today), -1)) },
+  ];
+
+  const handleSelectDate = (date: SeoulDate) =>
+    setPickedRange(from && !to && date >= from ? { from, to: date } : { from: date });
+
+  return (
+    <Sheet
+      title={t('list.dateRange')}
+      onHidden={() => setPickedRange(undefined)}
+      footer={
+        <>
+          <Button
+            fill
+            variant="secondary"
+            label={t('list.allDates')}
+            onPress={() => onApply({ from: undefined, to: undefined })}
+          />
+          <Button
+            fill
+            label={t('list.apply')}
+            disabled={!from}
+            onPress={() => onApply({ from, to: to ?? from })}
+          />
+        </>
+      }
+      {...sheetProps}
+    >
+      <Row wrap>
+        {presets.map(preset => (
+          <Pill
+            key={preset.label}
+            isTinted
+            label={preset.label}
+            onPress={() => onApply(preset.range)}
+          />
+        ))}
+      </Row>
+      <Calendar
+        month={month}
+        onMonthChange={setMonth}
+        today={today}
+        selectedDate={from}
+        rangeEndDate={to}
+        onSelectDate={handleSelectDate}
+      />
+      <Text variant="footnote" color="secondaryText" align="center">
+        {t(from && !to ? 'list.pickRangeEnd' : 'list.pickRangeStart')}
+      </Text>
+    </Sheet>
+  );
+}

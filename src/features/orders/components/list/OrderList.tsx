@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../../components/Button';
+import { EmptyState } from '../../../../components/EmptyState';
+import { GradientHeader } from '../../../../components/GradientHeader';
+import { SearchField } from '../../../../components/SearchField';
+import { useSelection } from '../../../../navigation/useSelection';
+import { useOrderSearch } from '../../hooks/useOrderSearch';
+import { hasFilters, type OrderFilters } from '../../orderFilters';
+import { FilterBar } from './FilterBar';
+import { OrderResults } from './OrderResults';
+
+export function OrderList() {
+  const { t } = useTranslation(['orders', 'common']);
+  const navigation = useNavigation();
+  const { selectedId, select } = useSelection();
+  const [filters, setFilters] = useState<OrderFilters>({});
+  const search = useOrderSearch(filters);
+  const changeFilters = (changes: OrderFilters) => setFilters({ ...filters, ...changes });
+  const openEditor = () => navigation.navigate('OrderEditor');
+
+  const emptyState = hasFilters(filters) ? (
+    <EmptyState
+      icon="search-outline"
+      title={t('list.noResultsTitle')}
+      message={t('list.noResultsMessage')}
+      action={{ label: t('list.clearFilters'), variant: 'tinted', onPress: () => setFilters({}) }}
+    />
+  ) : (
+    <EmptyState
+      icon="receipt-outline"
+      title={t('list.emptyTitle')}
+      message={t('list.emptyMessage')}
+      action={{ label: t('list.emptyAction'), icon: 'add', onPress: openEditor }}
+    />
+  );
+
+  return (
+    <>
+      <GradientHeader
+        title={t('common:sections.Orders')}
+        actions={
+          <Button
+            isCompact
+            variant="onGradient"
+            icon="add"
+            label={t('newOrder')}
+            onPress={openEditor}
+          />
+        }
+      >
+        <SearchField
+          placeholder={t('list.search')}
+          value={filters.q ?? ''}
+          onChangeText={q => changeFilters({ q })}
+        />
+      </GradientHeader>
+      <FilterBar filters={filters} onChange={changeFilters} />
+      <OrderResults
+        search={search}
+        selectedId={selectedId}
+        onSelect={select}
+        emptyState={emptyState}
+      />
+    </>
+  );
+}

@@ -1,0 +1,126 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Order } from '../../../../api/generated';
+import { Banner } from '../../../../components/Banner';
+import { OrderCard } from '../../../../components/order/OrderCard';
+import { Skeleton } from '../../../../components/Skeleton';
+import { getSeoulDate, type SeoulDate } from '../../../../domain/seoulTime';
+import { useLayout } from '../../../../hooks/useLayout';
+import { selectHasFirstSync, useAppSelector, usePullToRefresh, useToday } from '../../../../store';
+import { palette, spacing } from '../../../../theme';
+import type { OrderSearch } from '../../hooks/useOrderSearch';
+import { DateHeading } from './DateHeading';
+
+type ListRow = Order | { id: SeoulDate; isFirstPastDate: boolean };
+
+const getRowKey = (row: ListRow) => row.id;
+const getRowType = (row: ListRow) => ('number' in row ? 'order' : 'heading');
+
+function insertDateHeadings(orders: Order[], today: SeoulDate): ListRow[] {
+  const rows: ListRow[] = [];
+  let previousDate: SeoulDate | undefined;
+  for (const order of orders) {
+    const date = getSeoulDate(order.pickupAt);
+    if (date !== previousDate) {
+      const isFirstPastDate = date < today && previousDate !== undefined && previousDate >= today;
+      rows.push({ id: date, isFirstPastDate });
+      previousDate = date;
+    }
+    rows.push(order);
+  }
+  return rows;
+}
+
+function OlderOrdersFooter({ state, retry }: OrderSearch['olderOrders']) {
+  const { t } = useTranslation(['orders', 'common']);
+  return (
+    <View style={styles.footer}>
+      {state === 'loading' && (
+        <ActivityIndicator aria-label={t('common:loading')} color={palette.accent} />
+      )}
+      {state === 'offline' && (
+        <Banner isInset icon="cloud-offline-outline" message={t('list.olderOffline')} />
+      )}
+      {state === 'failed' && (
+        <Banner
+          isInset
+          tone="warning"
+          message={t('list.olderFailed')}
+          action={{ label: t('common:retry'), onPress: retry }}
+        />
+      )}
+    </View>
+  );
+}
+
+interface OrderResultsProps {
+  search: OrderSearch;
+  selectedId?: string;
+  onSelect(orderId: string): void;
+  header?: ReactElement;
+  emptyState: ReactElement;
+}
+
+/** A virtualized list of orders under date headings. */
+export function OrderResults({
+  search: { orders, olderOrders },
+  selectedId,
+  onSelect,
+  header,
+  emptyState,
+}: OrderResultsProps) {
+  const today = useToday();
+  const { hasSidebar } = useLayout();
+  const insets = useSafeAreaInsets();
+  const hasFirstSync = useAppSelector(selectHasFirstSync);
+  const refreshProps = usePullToRefresh();
+  const rows = useMemo(() => insertDateHeadings(orders, today), [orders, today]);
+  const isLoadingFirstRows =
+    rows.length === 0 && (!hasFirstSync || olderOrders.state === 'loading');
+
+  const renderRow = ({ item: row }: { item: ListRow }) => (
+    <View style={styles.row}>
+      {'number' in row ? (
+        <OrderCard
+          order={row}
+          showNumber
+          isSelected={row.id === selectedId}
+          isWide={hasSidebar}
+          onPress={onSelect}
+        />
+      ) : (
+        <DateHeading date={row.id} today={today} isFirstPastDate={row.isFirstPastDate} />
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={rows}
+      extraData={selectedId}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      renderItem={renderRow}
+      onEndReached={olderOrders.loadMore}
+      onEndReachedThreshold={1}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        <RefreshControl tintColor={palette.accent} colors={[palette.accent]} {...refreshProps} />
+      }
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={isLoadingFirstRows ? <Skeleton /> : emptyState}
+      ListFooterComponent={isLoadingFirstRows ? null : <OlderOrdersFooter {...olderOrders} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: 5 },
+  footer: { padding: spacing.lg },
+});

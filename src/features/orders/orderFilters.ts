@@ -1,0 +1,54 @@
+/** Search and ordering of cached orders. server/danji/orders/search.py applies the same filters. */
+import type { Order } from '../../api/generated';
+import type { OrderStatus } from '../../domain/orderStatus';
+import { getSeoulDate, toSeoulTimestamp, type SeoulDate } from '../../domain/seoulTime';
+import { containsText, normalizeText } from '../../domain/text';
+import { matchesContact } from '../customers/matchesContact';
+import type { DateRange } from './dateRanges';
+
+export interface OrderFilters extends Partial<DateRange> {
+  q?: string;
+  status?: OrderStatus;
+  unpaid?: boolean;
+  customerId?: string;
+}
+
+export function hasFilters(filters: OrderFilters): boolean {
+  return Object.values(filters).some(Boolean);
+}
+
+function matchesText(order: Order, query: string): boolean {
+  return (
+    matchesContact(order.customerName, order.phone, query) ||
+    containsText(order.depositorName, query) ||
+    query.normalize('NFKC').replace(/^#/, '') === String(order.number)
+  );
+}
+
+export function filterOrders(orders: Order[], filters: OrderFilters): Order[] {
+  const { status, unpaid, customerId, from, to } = filters;
+  const query = normalizeText(filters.q ?? '');
+  return orders.filter(
+    order =>
+      (!status || order.status === status) &&
+      (!unpaid || order.balanceDue > 0) &&
+      (!customerId || order.customerId === customerId) &&
+      (!from || getSeoulDate(order.pickupAt) >= from) &&
+      (!to || getSeoulDate(order.pickupAt) <= to) &&
+      (!query || matchesText(order, query)),
+  );
+}
+
+/** Sorts today's and later pickups soonest first, followed by past ones, latest first. */
+export function sortOrders(orders: Order[], today: SeoulDate): Order[] {
+  const todayStartMs = Date.parse(toSeoulTimestamp(today, '00:00'));
+  const entries = orders
+    .map(order => ({ order, pickupMs: Date.parse(order.pickupAt) }))
+    .sort(
+      (first, second) =>
+        first.pickupMs - second.pickupMs || first.order.number - second.order.number,
+    );
+  const upcomingEntries = entries.filter(entry => entry.pickupMs >= todayStartMs);
+  const pastEntries = entries.filter(entry => entry.pickupMs < todayStartMs).reverse();
+  return [...upcomingEntries, ...pastEntries].map(entry => entry.order);
+}
