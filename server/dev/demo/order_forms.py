@@ -19,7 +19,7 @@ def publish_demo_form(shop: Shop, menu: dict[str, MenuItem]) -> dict[str, Questi
             **build_question(QuestionType.SHORT_TEXT, text("Lettering", "레터링 문구")),
             "help_text": text("We pipe it exactly as you type it.", "적어 주신 그대로 써 드려요."),
             "required": True,
-            "max_length": 30,
+            "max_length": 40,
             "menu_item_ids": lettering_cake_ids,
         },
         "photo": {
