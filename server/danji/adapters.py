@@ -8,6 +8,7 @@ from pydantic import ValidationError
 from danji.app import Adapters, AsyncMode, create_app
 from danji.channels.providers.factory import create_channel_adapters
 from danji.core.clock import SystemClock
+from danji.core.logs import configure_logging
 from danji.core.mail import SmtpMailSender
 from danji.core.settings import Settings
 from danji.notifications.bizmessage.provider import create_bizmessage_provider
@@ -28,5 +29,6 @@ def create_production_app(async_mode: AsyncMode = "threading") -> Flask:
         adapters = create_adapters(settings)
     except ValidationError as error:
         problems = (f"{str(item['loc'][0]).upper()} ({item['msg']})" for item in error.errors())
-        sys.exit(f"invalid configuration: {', '.join(problems)}")
+        sys.exit(f"invalid {error.title}: {', '.join(problems)}")
+    configure_logging(settings.log_level)
     return create_app(settings, adapters, async_mode)

@@ -16,6 +16,7 @@ from danji.channels import routes as channel_routes
 from danji.channels import tasks as channel_tasks
 from danji.channels.adapter import ChannelAdapter
 from danji.channels.enums import Channel
+from danji.cleanup import tasks as cleanup_tasks
 from danji.core import health
 from danji.core.api import OPENAPI_CONFIG, DanjiApi
 from danji.core.clock import Clock
@@ -25,6 +26,8 @@ from danji.core.mail import MailSender, configure_mail
 from danji.core.rate_limits import configure_rate_limits
 from danji.core.realtime import socketio
 from danji.core.redis import create_redis_client
+from danji.core.request_log import register_request_log
+from danji.core.security_headers import add_security_headers
 from danji.core.settings import Settings
 from danji.core.tasks import create_celery
 from danji.core.transactions import finish_request_transaction
@@ -55,7 +58,10 @@ from danji.shops.sockets import register_socket_handlers
 from danji.sync import routes as sync_routes
 
 MAX_JSON_BYTES = 256 * 1024
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+# The wheel has the migrations inside the package, and a checkout has them beside it.
+MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+if not MIGRATIONS_DIRECTORY.is_dir():
+    MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 # Described in openapi.json.
 API_BLUEPRINTS = [
@@ -98,6 +104,7 @@ PAGE_BLUEPRINTS = [
 
 BEAT_SCHEDULE: dict[str, Any] = {
     **channel_tasks.BEAT_SCHEDULE,
+    **cleanup_tasks.BEAT_SCHEDULE,
     **inbox_tasks.BEAT_SCHEDULE,
     **notification_tasks.BEAT_SCHEDULE,
     **owner_alert_tasks.BEAT_SCHEDULE,
@@ -135,6 +142,8 @@ def create_app(
         message_provider=adapters.message_provider,
         channel_adapters=adapters.channels,
     )
+    register_request_log(app)
+    app.after_request(add_security_headers)
     JWTManager(app)
     configure_database(app, settings)
     configure_mail(app, settings, adapters.mail_sender)

@@ -6,6 +6,7 @@ from flask import Blueprint, Response, jsonify, render_template
 from sqlalchemy import select
 
 from danji.core.database import db
+from danji.core.security_headers import STATIC_PAGE_HEADERS
 from danji.shops.models import Shop
 from dev import clock, messages
 from dev.channels import control as channel_control
@@ -17,6 +18,12 @@ blueprint = Blueprint("dev", __name__, url_prefix="/dev", template_folder="templ
 blueprint.register_blueprint(clock.blueprint)
 blueprint.register_blueprint(messages.blueprint)
 blueprint.register_blueprint(channel_control.blueprint)
+
+
+@blueprint.after_request
+def allow_inline_styles(response: Response) -> Response:
+    response.headers.update(STATIC_PAGE_HEADERS)
+    return response
 
 
 @blueprint.get("")

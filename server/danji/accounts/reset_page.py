@@ -8,16 +8,9 @@ from marshmallow import ValidationError
 from danji.accounts import passwords
 from danji.accounts.reset_text import RESET_TEXT
 from danji.accounts.schemas import Password
+from danji.core.security_headers import STATIC_PAGE_HEADERS
 
 PAGE_RULE = "/reset-password/<any(ko, en):language>/<token>"
-HEADERS = {
-    "Cache-Control": "no-store",
-    "Content-Security-Policy": (
-        "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
-    ),
-    "Referrer-Policy": "no-referrer",
-    "X-Robots-Tag": "noindex",
-}
 
 blueprint = Blueprint("password_reset", __name__, template_folder="templates")
 
@@ -66,4 +59,4 @@ def render_page(
         translations=RESET_TEXT,
         **context,
     )
-    return make_response(html, status_code, HEADERS)
+    return make_response(html, status_code, STATIC_PAGE_HEADERS)

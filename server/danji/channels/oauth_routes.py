@@ -9,6 +9,7 @@ from danji.channels.enums import Channel
 from danji.channels.errors import AuthorizationDeniedError
 from danji.channels.oauth_text import PAGE_TEXT
 from danji.core.errors import ApiError
+from danji.core.security_headers import STATIC_PAGE_HEADERS
 from danji.shops.models import Language
 
 blueprint = Blueprint("channel_oauth", __name__, template_folder="templates")
@@ -43,4 +44,4 @@ def render_result(result: str, status_code: int, summary: str | None = None) -> 
         summary=summary,
         instruction=instruction,
     )
-    return Response(html, status_code, {"Cache-Control": "no-store"})
+    return Response(html, status_code, STATIC_PAGE_HEADERS)

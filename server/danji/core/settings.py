@@ -1,4 +1,4 @@
-from typing import cast
+from typing import Literal, cast
 
 from flask import current_app
 from pydantic import Field, SecretStr
@@ -18,6 +18,7 @@ class Settings(BaseSettings):
     # A directory or any fsspec URL.
     media_storage_url: str = "var/media"
     redis_key_prefix: str = "danji"
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     ratelimit_enabled: bool = True
     # Number of reverse proxies whose X-Forwarded-For and X-Forwarded-Proto values are trusted.
     trusted_proxy_count: int = 0

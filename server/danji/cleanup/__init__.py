@@ -1,0 +1,1 @@
+"""Nightly deletion of records and files that nothing needs any more."""

@@ -1,0 +1,110 @@
+import pytest
+from sqlalchemy import select
+
+from danji.channels.enums import Channel
+from danji.cleanup.tasks import delete_expired_idempotency_records, delete_unused_uploads
+from danji.core.database import db
+from danji.core.models import IdempotencyRecord
+from danji.media.models import MediaFile
+from danji.orders.inputs import LineInput
+from tests.fixtures.order_forms import build_question
+
+
+@pytest.fixture
+def photo(shop, create_media):
+    return create_media(shop)
+
+
+@pytest.fixture
+def clean_up_after(clock, run_queued_tasks):
+    """Return a function that runs the cleanup `days` later and returns the remaining uploads."""
+
+    def clean_up(days):
+        clock.advance(days=days)
+        delete_unused_uploads.delay()
+        delete_expired_idempotency_records.delay()
+        run_queued_tasks()
+        return db.session.scalars(select(MediaFile)).all()
+
+    return clean_up
+
+
+def test_only_expired_idempotency_records_are_deleted(owner_client, clock, clean_up_after):
+    owner_client.patch("/shop", json={"leadDays": 1}, headers={"Idempotency-Key": "older"})
+    clock.advance(days=1)
+    owner_client.patch("/shop", json={"leadDays": 3}, headers={"Idempotency-Key": "newer"})
+
+    clean_up_after(days=29)
+
+    assert db.session.scalars(select(IdempotencyRecord.key)).all() == ["newer"]
+
+
+def test_unused_upload_is_deleted_with_its_files(client, photo, clean_up_after):
+    urls = [photo.url, photo.thumbnail_url]
+
+    assert clean_up_after(days=7) == []
+    assert [client.get(url).status_code for url in urls] == [404, 404]
+
+
+def test_recent_upload_is_kept(photo, clean_up_after):
+    assert clean_up_after(days=6) == [photo]
+
+
+def test_shop_photo_is_kept(shop, photo, clean_up_after):
+    shop.photo_id = photo.id
+
+    assert clean_up_after(days=7) == [photo]
+
+
+def test_menu_photo_is_kept(shop, photo, create_menu_item, clean_up_after):
+    create_menu_item(shop, photo_id=photo.id)
+
+    assert clean_up_after(days=7) == [photo]
+
+
+def test_photo_of_deleted_menu_item_is_kept_for_its_order(
+    shop, owner_client, photo, create_menu_item, create_order, clean_up_after
+):
+    menu_item = create_menu_item(shop, photo_id=photo.id)
+    create_order(shop, items=[LineInput(menu_item.id, qty=1)])
+    owner_client.delete(f"/menu-items/{menu_item.id}")
+
+    assert clean_up_after(days=7) == [photo]
+
+
+def test_photo_attached_to_order_is_kept(shop, photo, create_order, clean_up_after):
+    create_order(shop, photo_ids=[photo.id])
+
+    assert clean_up_after(days=7) == [photo]
+
+
+def test_photo_answer_is_kept(shop, photo, publish_questions, create_order, clean_up_after):
+    question = build_question(type="photo")
+    publish_questions(shop, question)
+    create_order(shop, answers={question["id"]: [str(photo.id)]})
+
+    assert clean_up_after(days=7) == [photo]
+
+
+def test_chat_photo_is_kept(shop, photo, create_conversation, post_reply, clean_up_after):
+    post_reply(create_conversation(shop, channel=Channel.NAVER), mediaId=str(photo.id))
+
+    assert clean_up_after(days=7) == [photo]
+
+
+def test_url_in_customer_text_does_not_stop_cleanup(
+    shop, photo, publish_questions, create_order, clean_up_after
+):
+    question = build_question(type="longText")
+    publish_questions(shop, question)
+    create_order(shop, answers={question["id"]: f"/media/{'-' * 36}/{'-' * 36}.jpg"})
+
+    assert clean_up_after(days=7) == []
+
+
+def test_cleanup_without_work_does_not_make_devices_sync(shop, photo, clean_up_after):
+    revision = shop.revision
+
+    clean_up_after(days=1)
+
+    assert shop.revision == revision
