@@ -2,11 +2,14 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactNode } from 'react';
 
 import { useOwnerAlerts } from '../features/alerts/hooks/useOwnerAlerts';
+import { useNewOrderToasts } from '../features/dashboard/hooks/useNewOrderToasts';
+import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
 import { MenuScreen } from '../features/menu/screens/MenuScreen';
 import { MessagesScreen } from '../features/messages/screens/MessagesScreen';
 import { OrderFormScreen } from '../features/orderForm/screens/OrderFormScreen';
 import { OrderListScreen } from '../features/orders/screens/OrderListScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { ConflictAlerts } from '../features/sync/components/ConflictAlerts';
 import { useLayout } from '../hooks/useLayout';
 import { MoreScreen } from './MoreScreen';
 import { PhoneTabs } from './PhoneTabs';
@@ -26,20 +29,25 @@ const renderFrame = ({ children }: { children: ReactNode }) => (
 export function SectionNavigator() {
   const { isPhone } = useLayout();
   useOwnerAlerts();
+  useNewOrderToasts();
 
   return (
-    <Tab.Navigator
-      backBehavior="history"
-      tabBar={isPhone ? renderPhoneTabs : renderSidebar}
-      screenLayout={renderFrame}
-      screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}
-    >
-      <Tab.Screen name="Orders" component={OrderListScreen} />
-      <Tab.Screen name="Menu" component={MenuScreen} />
-      <Tab.Screen name="OrderForm" component={OrderFormScreen} />
-      <Tab.Screen name="Messages" component={MessagesScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
-      <Tab.Screen name="More" component={MoreScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        backBehavior="history"
+        tabBar={isPhone ? renderPhoneTabs : renderSidebar}
+        screenLayout={renderFrame}
+        screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}
+      >
+        <Tab.Screen name="Dashboard" component={DashboardScreen} />
+        <Tab.Screen name="Orders" component={OrderListScreen} />
+        <Tab.Screen name="Menu" component={MenuScreen} />
+        <Tab.Screen name="OrderForm" component={OrderFormScreen} />
+        <Tab.Screen name="Messages" component={MessagesScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+        <Tab.Screen name="More" component={MoreScreen} />
+      </Tab.Navigator>
+      <ConflictAlerts />
+    </>
   );
 }

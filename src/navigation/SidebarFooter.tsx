@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../components/Avatar';
 import { Column, Row } from '../components/Stack';
 import { Text } from '../components/Text';
+import { ConnectionIndicator } from '../features/sync/components/ConnectionIndicator';
 import { selectShop, useAppSelector } from '../store';
 import { spacing } from '../theme';
 
@@ -16,11 +17,16 @@ export function SidebarFooter({ isCompact }: { isCompact: boolean }) {
   return (
     <Row justify="center" style={styles.footer}>
       <Avatar name={shop.name} imagePath={shop.thumbnailUrl} size={36} />
-      {!isCompact && (
+      {isCompact ? (
+        <View style={styles.railIndicator}>
+          <ConnectionIndicator isCompact />
+        </View>
+      ) : (
         <Column fill>
           <Text variant="smallStrong" numberOfLines={1}>
             {shop.name}
           </Text>
+          <ConnectionIndicator />
         </Column>
       )}
     </Row>
@@ -29,4 +35,5 @@ export function SidebarFooter({ isCompact }: { isCompact: boolean }) {
 
 const styles = StyleSheet.create({
   footer: { gap: 10, padding: spacing.xl },
+  railIndicator: { position: 'absolute', bottom: spacing.sm },
 });

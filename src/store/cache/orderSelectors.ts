@@ -55,3 +55,6 @@ export const selectOrders = createSelector(
   (cachedOrders, entriesByOrderId) =>
     cachedOrders.map(order => applyEntries(order, entriesByOrderId[order.id])),
 );
+
+export const selectHasOrders = (state: RootState) =>
+  Object.values(state.collections[orders.name].index).some(ids => ids.length > 0);

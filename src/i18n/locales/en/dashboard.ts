@@ -6,6 +6,7 @@ export const dashboard = {
   nextWeek: 'Next week',
   orderCount_one: '1 order',
   orderCount_other: '{{count}} orders',
+  shortCount: '{{orderCount}}',
   orderCountOfCap: '{{orderCount}} of {{dailyCap}} orders',
   unpaidCount: '{{unpaidCount}} unpaid',
   dayState: { closed: 'Closed', full: 'Full' },

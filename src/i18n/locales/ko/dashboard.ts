@@ -8,6 +8,7 @@ export const dashboard: typeof en = {
   nextWeek: '다음 주',
   orderCount_one: '1건',
   orderCount_other: '{{count}}건',
+  shortCount: '{{orderCount}}건',
   orderCountOfCap: '{{dailyCap}}건 중 {{orderCount}}건',
   unpaidCount: '미입금 {{unpaidCount}}건',
   dayState: { closed: '휴무', full: '마감' },

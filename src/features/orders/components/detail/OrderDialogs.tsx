@@ -22,9 +22,9 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../../../store';
+import { MAX_NOTE_LENGTH } from '../../orderSchema';
 
 const MAX_REASON_LENGTH = 200;
-const MAX_NOTE_LENGTH = 1000;
 
 const rejectionSchema = z.object({ reason: createTextSchema(MAX_REASON_LENGTH) });
 const noteSchema = z.object({ note: createTextSchema(MAX_NOTE_LENGTH, { isOptional: true }) });

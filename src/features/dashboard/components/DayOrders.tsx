@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Disclosure } from '../../../components/Disclosure';
+import { ErrorState } from '../../../components/ErrorState';
+import { Skeleton } from '../../../components/Skeleton';
+import { isActiveStatus } from '../../../domain/orderStatus';
+import { useDayOrders } from '../hooks/useDayOrders';
+import type { DaySummary } from '../hooks/useDaySummaries';
+import { DayHeading } from './DayHeading';
+import { EmptyDay } from './EmptyDay';
+import { OrderCardList } from './OrderCardList';
+
+/** The pickups of one day by time, then its cancelled and rejected orders, collapsed. */
+export function DayOrders({ day, isWide }: { day: DaySummary; isWide: boolean }) {
+  const { t } = useTranslation('dashboard');
+  const { orders, isLoading, error, refetch } = useDayOrders(day.date);
+  const [showsInactive, setShowsInactive] = useState(false);
+
+  if (orders.length === 0 && isLoading) {
+    return <Skeleton />;
+  }
+  if (orders.length === 0 && error) {
+    return <ErrorState error={error} onRetry={refetch} />;
+  }
+
+  const activeOrders = orders.filter(order => isActiveStatus(order.status));
+  const inactiveOrders = orders.filter(order => !isActiveStatus(order.status));
+  const inactiveRows = [
+    <Disclosure
+      key="inactiveOrders"
+      label={t('inactiveOrders', { orderCount: inactiveOrders.length })}
+      isExpanded={showsInactive}
+      onChange={setShowsInactive}
+    />,
+    ...(showsInactive ? inactiveOrders : []),
+  ];
+
+  return (
+    <OrderCardList
+      isWide={isWide}
+      rows={inactiveOrders.length > 0 ? [...activeOrders, ...inactiveRows] : activeOrders}
+      header={orders.length > 0 ? <DayHeading day={day} orders={activeOrders} /> : undefined}
+      empty={<EmptyDay />}
+    />
+  );
+}

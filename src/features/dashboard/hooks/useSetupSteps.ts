@@ -1,0 +1,46 @@
+import { countDaysBetween, getSeoulDate } from '../../../domain/seoulTime';
+import { useCopyText } from '../../../hooks/useCopyText';
+import { openSection } from '../../../navigation/openSection';
+import {
+  selectHasOrders,
+  selectMenuItems,
+  useAppSelector,
+  useShop,
+  useToday,
+} from '../../../store';
+import { useChannelConnections } from '../../channels/hooks/useChannelConnections';
+
+const NEW_SHOP_DAY_COUNT = 14;
+
+export interface SetupStep {
+  name: 'menu' | 'bank' | 'share' | 'channel';
+  isDone: boolean;
+  start(): void;
+}
+
+/** Returns the steps of a new shop, or null once they are done or the shop is established. */
+export function useSetupSteps(): SetupStep[] | null {
+  const shop = useShop();
+  const copyText = useCopyText();
+  const shopAgeDays = countDaysBetween(getSeoulDate(shop.createdAt), useToday());
+  const hasMenu = useAppSelector(selectMenuItems).length > 0;
+  const hasOrders = useAppSelector(selectHasOrders);
+  const hasChannel = useChannelConnections().some(({ status }) => status !== 'disconnected');
+
+  const steps: SetupStep[] = [
+    { name: 'menu', isDone: hasMenu, start: () => openSection('Menu') },
+    {
+      name: 'bank',
+      isDone: shop.bankInfo !== '',
+      start: () => openSection('Settings', { selectedId: 'bank' }),
+    },
+    { name: 'share', isDone: hasOrders, start: () => copyText(shop.formUrl) },
+    {
+      name: 'channel',
+      isDone: hasChannel,
+      start: () => openSection('Settings', { selectedId: undefined }),
+    },
+  ];
+  const isEstablished = hasOrders && shopAgeDays > NEW_SHOP_DAY_COUNT;
+  return isEstablished || steps.every(step => step.isDone) ? null : steps;
+}

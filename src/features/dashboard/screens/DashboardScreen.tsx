@@ -1,0 +1,74 @@
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { listWeekDates, type SeoulDate } from '../../../domain/seoulTime';
+import { useLayout } from '../../../hooks/useLayout';
+import type { SectionParamList } from '../../../navigation/routes';
+import { SplitView } from '../../../navigation/SplitView';
+import { useToday } from '../../../store';
+import { OrderDetailPane, OrderDetailPlaceholder } from '../../orders/components/OrderDetailPane';
+import { OfflineBanner } from '../../sync/components/OfflineBanner';
+import { BankDetailsBanner } from '../components/BankDetailsBanner';
+import { DashboardHeader } from '../components/DashboardHeader';
+import { DayOrders } from '../components/DayOrders';
+import { RequestedOrders } from '../components/RequestedOrders';
+import { RequestsPanel } from '../components/RequestsPanel';
+import { useDaySummaries } from '../hooks/useDaySummaries';
+
+const WIDE_LIST_MIN_WIDTH = 560;
+
+function DashboardList() {
+  const navigation = useNavigation<NavigationProp<SectionParamList, 'Dashboard'>>();
+  const { params } = useRoute<RouteProp<SectionParamList, 'Dashboard'>>();
+  const today = useToday();
+  const [isWide, setIsWide] = useState(useLayout().hasSidebar);
+  const [showsRequests, setShowsRequests] = useState(false);
+  const date = params?.date ?? today;
+  const days = useDaySummaries(listWeekDates(date));
+
+  const selectDate = (newDate: SeoulDate) => {
+    setShowsRequests(false);
+    // Without a date the Dashboard follows today, also on a tablet left on overnight.
+    navigation.setParams({ date: newDate === today ? undefined : newDate, selectedId: undefined });
+  };
+
+  return (
+    <View
+      style={styles.list}
+      onLayout={event => setIsWide(event.nativeEvent.layout.width >= WIDE_LIST_MIN_WIDTH)}
+    >
+      <DashboardHeader date={date} days={days} isWide={isWide} onSelectDate={selectDate} />
+      <OfflineBanner />
+      <BankDetailsBanner />
+      {showsRequests ? (
+        <RequestedOrders isWide={isWide} onClose={() => setShowsRequests(false)} />
+      ) : (
+        <>
+          <DayOrders key={date} day={days.find(day => day.date === date)!} isWide={isWide} />
+          <RequestsPanel onShowAll={() => setShowsRequests(true)} />
+        </>
+      )}
+    </View>
+  );
+}
+
+export function DashboardScreen() {
+  return (
+    <SplitView
+      widePane="list"
+      list={<DashboardList />}
+      renderDetail={orderId => <OrderDetailPane orderId={orderId} />}
+      placeholder={<OrderDetailPlaceholder />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+});
