@@ -2203,6 +2203,8 @@ export type Changes = {
   channelConnections: ChannelConnection[];
   orders: Order[];
   customers: Customer[];
+  conversations: Conversation[];
+  savedReplies: SavedReply[];
 };
 export const {
   useGetHealthQuery,

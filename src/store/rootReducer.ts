@@ -4,6 +4,7 @@ import { api } from '../api/generated';
 import { collections } from './cache/collections';
 import { shopSlice } from './cache/shopSlice';
 import { outboxSlice } from './outbox/outboxSlice';
+import { replyDraftsSlice } from './replyDrafts';
 import { sessionEnded, sessionSlice } from './session/sessionSlice';
 import { syncSlice } from './sync/syncSlice';
 
@@ -12,6 +13,7 @@ const combinedReducer = combineReducers({
   session: sessionSlice.reducer,
   sync: syncSlice.reducer,
   outbox: outboxSlice.reducer,
+  replyDrafts: replyDraftsSlice.reducer,
   shop: shopSlice.reducer,
   collections: combineReducers(
     Object.fromEntries(collections.map(({ name, reducer }) => [name, reducer])),

@@ -5,6 +5,7 @@ from marshmallow import fields
 from danji.channels.schemas import ChannelConnectionSchema
 from danji.core.schemas import RequestSchema, ResponseSchema, Timestamp, convert_to_camel_case
 from danji.customers.schemas import CustomerSchema
+from danji.inbox.schemas import ConversationSchema, SavedReplySchema
 from danji.menu.schemas import MenuItemSchema
 from danji.orders.schemas import OrderSchema
 from danji.shops.schemas import ShopSchema
@@ -38,3 +39,5 @@ class ChangesSchema(ResponseSchema):
     channel_connections = fields.List(fields.Nested(ChannelConnectionSchema))
     orders = fields.List(fields.Nested(OrderSchema))
     customers = fields.List(fields.Nested(CustomerSchema))
+    conversations = fields.List(fields.Nested(ConversationSchema))
+    saved_replies = fields.List(fields.Nested(SavedReplySchema))

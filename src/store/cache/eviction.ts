@@ -2,6 +2,7 @@ import { addDays, getSeoulDate, type SeoulDate } from '../../domain/seoulTime';
 import { selectOrderEntries } from '../outbox/outboxSelectors';
 import { getServerNow } from '../sync/syncSelectors';
 import type { AppThunk } from '../types';
+import { conversations, conversationsEvicted } from './conversations';
 import { orders, ordersEvicted } from './orders';
 
 // Equal to RECENT_DAY_COUNT in server/danji/sync.
@@ -13,7 +14,7 @@ export function getFirstCachedDate(today: SeoulDate): SeoulDate {
 }
 
 /** Bounds the cache of a device that stays signed in for years. */
-export const evictOldOrders = (): AppThunk => (dispatch, getState) => {
+export const evictOldRecords = (): AppThunk => (dispatch, getState) => {
   const state = getState();
   // The margin keeps the cached range complete if the clock was ahead at launch.
   const oldestDate = addDays(getFirstCachedDate(getSeoulDate(getServerNow(state))), -7);
@@ -22,4 +23,10 @@ export const evictOldOrders = (): AppThunk => (dispatch, getState) => {
     .selectAll(state)
     .filter(order => getSeoulDate(order.pickupAt) < oldestDate && !queuedIds.has(order.id));
   dispatch(ordersEvicted(oldOrders.map(order => order.id)));
+  const oldConversations = conversations
+    .selectAll(state)
+    .filter(
+      ({ lastMessageAt, unread }) => getSeoulDate(lastMessageAt) < oldestDate && unread === 0,
+    );
+  dispatch(conversationsEvicted(oldConversations.map(conversation => conversation.id)));
 };

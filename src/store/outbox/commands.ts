@@ -19,8 +19,27 @@ const orderPaidCommand = z.object({
   paid: z.boolean(),
 });
 
+/** Has either `text` or an uploaded `image`. The entry's id becomes the message's id. */
+const replyCommand = z.object({
+  type: z.literal('createReply'),
+  conversationId: z.string(),
+  text: z.string().optional(),
+  image: z.object({ id: z.string(), url: z.string(), thumbnailUrl: z.string() }).optional(),
+});
+
+const readMarkerCommand = z.object({
+  type: z.literal('markConversationRead'),
+  conversationId: z.string(),
+  sequence: z.int(),
+});
+
 /** Every write that can be queued. To add one, add its schema here and its case to `toRequest`. */
-const commandSchema = z.discriminatedUnion('type', [orderStatusCommand, orderPaidCommand]);
+const commandSchema = z.discriminatedUnion('type', [
+  orderStatusCommand,
+  orderPaidCommand,
+  replyCommand,
+  readMarkerCommand,
+]);
 
 export const outboxEntrySchema = z.object({
   /** Also the request's idempotency key. */
@@ -41,12 +60,17 @@ export type Command = z.infer<typeof commandSchema>;
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
 export type OrderCommand = z.infer<typeof orderStatusCommand | typeof orderPaidCommand>;
 export type OrderEntry = OutboxEntry & { command: OrderCommand };
+export type ReplyEntry = OutboxEntry & { command: z.infer<typeof replyCommand> };
 
 export function isOrderEntry(entry: OutboxEntry): entry is OrderEntry {
   return entry.command.type === 'changeOrderStatus' || entry.command.type === 'changeOrderPaid';
 }
 
-export function toRequest({ command, actedAt, deviceId }: OutboxEntry): ApiRequest {
+export function isReplyEntry(entry: OutboxEntry): entry is ReplyEntry {
+  return entry.command.type === 'createReply';
+}
+
+export function toRequest({ id, command, actedAt, deviceId }: OutboxEntry): ApiRequest {
   switch (command.type) {
     case 'changeOrderStatus': {
       const { orderId, baseRevision, status, reason, sendMessage } = command;
@@ -57,6 +81,14 @@ export function toRequest({ command, actedAt, deviceId }: OutboxEntry): ApiReque
       const { orderId, baseRevision, paid } = command;
       const body = { paid, baseRevision, actedAt, deviceId };
       return { method: 'POST', url: `/orders/${orderId}/paid`, body };
+    }
+    case 'createReply': {
+      const body = { id, text: command.text, mediaId: command.image?.id };
+      return { method: 'POST', url: `/conversations/${command.conversationId}/messages`, body };
+    }
+    case 'markConversationRead': {
+      const body = { sequence: command.sequence };
+      return { method: 'POST', url: `/conversations/${command.conversationId}/read`, body };
     }
   }
 }

@@ -12,7 +12,10 @@ export const selectPendingEntries = createSelector(selectOutboxEntries, entries 
   entries.filter(entry => entry.state === 'pending'),
 );
 
-export const selectPendingCount = (state: OutboxState) => selectPendingEntries(state).length;
+/** Counts the owner's unsent changes. Having read a chat is not one. */
+export const selectPendingCount = (state: OutboxState) =>
+  selectPendingEntries(state).filter(({ command }) => command.type !== 'markConversationRead')
+    .length;
 
 export const selectOrderEntries = createSelector(selectOutboxEntries, entries =>
   entries.filter(isOrderEntry),

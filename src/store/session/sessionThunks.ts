@@ -1,6 +1,6 @@
 import type { ApiError } from '../../api/errors';
 import { api } from '../../api/generated';
-import { evictOldOrders } from '../cache/eviction';
+import { evictOldRecords } from '../cache/eviction';
 import { startOutboxSender } from '../outbox/outboxSender';
 import {
   eraseAccount,
@@ -36,7 +36,7 @@ const startSession =
         return stopPersister();
       },
     };
-    dispatch(evictOldOrders());
+    dispatch(evictOldRecords());
   };
 
 /** Aborts open requests, whose results would otherwise reach the next account's cache. */
