@@ -89,6 +89,7 @@ export function buildCustomer(values: Partial<Customer> = {}): Customer {
     name: 'Kim Seoyeon',
     phone: '+821055500142',
     note: '',
+    handles: {},
     orderCount: 1,
     totalSpent: 0,
     noShowCount: 0,
