@@ -1,24 +1,8 @@
 import { Pressable, TextInput, View } from 'react-native';
 
-import type { DateTimePickerProps, KeyValueStorage, Services } from '../services';
+import type { DateTimePickerProps, Services } from '../services';
+import { createMemoryStorage } from './createMemoryStorage';
 import { createTestPush } from './createTestPush';
-
-export function createMemoryStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: async key => values.get(key) ?? null,
-    setItem: async (key, value) => {
-      values.set(key, value);
-    },
-    removeItem: async key => {
-      values.delete(key);
-    },
-    getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
-    setMany: async entries => Object.entries(entries).forEach(entry => values.set(...entry)),
-    removeMany: async keys => keys.forEach(key => values.delete(key)),
-    getAllKeys: async () => [...values.keys()],
-  };
-}
 
 /** Pick a value with `fireEvent.changeText(screen.getByLabelText('Picker'), '14:30')`. */
 function TestDateTimePicker({ isVisible, value, onConfirm, onCancel }: DateTimePickerProps) {

@@ -34,6 +34,7 @@ export function DayTile({ day, isSelected, isToday, isWide, ...props }: DayTileP
 
   return (
     <Touchable
+      role="tab"
       aria-label={`${formatSeoulDate(date, 'long', language)}, ${describeDay(day)}`}
       aria-selected={isSelected}
       style={[styles.tile, isToday && styles.today, isSelected && styles.selected]}

@@ -54,6 +54,7 @@ export function WeekStrip({ selectedDate, days, isWide, onSelectDate }: WeekStri
   return (
     <GestureDetector gesture={swipe}>
       <Animated.View
+        role="tablist"
         style={[styles.strip, isWide && styles.wide, { opacity, transform: [{ translateX }] }]}
       >
         {days.map(day => (

@@ -22,7 +22,7 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../../../store';
-import { MAX_NOTE_LENGTH } from '../../orderSchema';
+import { MAX_NOTE_LENGTH } from '../../../customers/customerSchemas';
 
 const MAX_REASON_LENGTH = 200;
 
