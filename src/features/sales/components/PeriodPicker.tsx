@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../components/IconButton';
+import { PillGroup } from '../../../components/Pill';
+import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { formatSeoulDate } from '../../../domain/dateFormat';
+import { useLanguage } from '../../../i18n';
+import { shiftPeriod, type Period } from '../period';
+
+const UNITS = ['month', 'year'] as const;
+
+export function PeriodPicker({ period, onChange }: { period: Period; onChange(period: Period): void }) {
+  const { t } = useTranslation('sales');
+  const language = useLanguage();
+  const { unit, month } = period;
+
+  return (
+    <Row wrap justify="space-between">
+      <Row gap="xs">
+        <IconButton
+          icon="chevron-back"
+          label={t(`period.${unit}.previous`)}
+          onPress={() => onChange(shiftPeriod(period, -1))}
+        />
+        <Text role="heading" variant="section">
+          {unit === 'year'
+            ? t('period.yearTitle', { year: month.slice(0, 4) })
+            : formatSeoulDate(month, 'yearMonth', language)}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={t(`period.${unit}.next`)}
+          onPress={() => onChange(shiftPeriod(period, 1))}
+        />
+      </Row>
+      <Row>
+        <PillGroup
+          label={t('period.label')}
+          options={UNITS.map(value => ({ value, label: t(`period.${value}.label`) }))}
+          value={unit}
+          onChange={value => onChange({ unit: value, month })}
+        />
+      </Row>
+    </Row>
+  );
+}

@@ -1,0 +1,23 @@
+export const prepList = {
+  view: 'Dashboard view',
+  pickups: 'Pickups',
+  title: 'Prep list',
+  range: 'Days to prepare',
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  quantities: 'Quantities',
+  includesUnconfirmed_one: 'Includes {{count}} order that you have not confirmed.',
+  includesUnconfirmed_other: 'Includes {{count}} orders that you have not confirmed.',
+  noOptions: 'No options',
+  remaining: '{{remainingQuantity}} to make',
+  allReady: 'All made',
+  openOrder: 'Open the order for {{title}}',
+  markReady: 'Mark ready: {{title}}',
+  print: 'Print',
+  prepSheet: 'Prep sheet (A4)',
+  boxLabels: 'Box labels',
+  empty: {
+    title: 'Nothing to prepare',
+    message: 'Pick another date, or look further ahead with more days.',
+  },
+};
