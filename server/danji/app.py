@@ -49,7 +49,6 @@ from danji.owner_alerts import tasks as owner_alert_tasks
 from danji.payments import routes as payment_routes
 from danji.public_orders import page_routes
 from danji.public_orders import routes as public_order_routes
-from danji.public_orders import tasks as public_order_tasks
 from danji.reports import document_routes
 from danji.reports import routes as report_routes
 from danji.shops import routes as shop_routes
@@ -108,7 +107,6 @@ BEAT_SCHEDULE: dict[str, Any] = {
     **inbox_tasks.BEAT_SCHEDULE,
     **notification_tasks.BEAT_SCHEDULE,
     **owner_alert_tasks.BEAT_SCHEDULE,
-    **public_order_tasks.BEAT_SCHEDULE,
 }
 
 # "gevent" under gunicorn; "threading" in every other process.

@@ -46,6 +46,7 @@ export type RootStackParamList = {
   ShopSetup: undefined;
   Sections: NavigatorScreenParams<SectionParamList> | undefined;
   Customer: { customerId: string };
+  Sales: undefined;
   OrderEditor: { orderId?: string; prefill?: OrderPrefill } | undefined;
 };
 

@@ -17,14 +17,10 @@ blueprint = Blueprint("order_pages", __name__, template_folder="templates")
 
 ASSET_LIFETIME_SECONDS = 365 * 24 * 60 * 60
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": (
         "default-src 'self'; img-src 'self' data:; object-src 'none'; base-uri 'none'; "
         "form-action 'self'; frame-ancestors 'none'"
     ),
-    # An order link and a chat token are credentials.
-    "Referrer-Policy": "no-referrer",
-    "X-Content-Type-Options": "nosniff",
 }
 PRIVATE_HEADERS = PAGE_HEADERS | {"X-Robots-Tag": "noindex"}
 

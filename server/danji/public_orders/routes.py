@@ -10,7 +10,7 @@ from danji.core.rate_limits import limiter
 from danji.media.models import MediaFile
 from danji.media.schemas import ImageUploadSchema, MediaFileSchema
 from danji.media.service import MAX_UPLOAD_BYTES
-from danji.public_orders import limits, photos, service
+from danji.public_orders import limits, service
 from danji.public_orders.schemas import (
     PublicOrderRequest,
     PublicOrderRequestSchema,
@@ -33,12 +33,6 @@ def prepare_write() -> Response | None:
         request.get_data()
         return claim_idempotency_key(service.get_public_shop(request.view_args["slug"]).owner_id)
     return None
-
-
-@blueprint.after_request
-def forbid_caching(response: Response) -> Response:
-    response.cache_control.no_store = True
-    return response
 
 
 @blueprint.get("/public/<slug>")
@@ -69,7 +63,7 @@ def create_public_order(order_request: PublicOrderRequest, slug: str) -> service
 @blueprint.arguments(ImageUploadSchema, location="files")
 @blueprint.response(201, MediaFileSchema)
 def upload_public_photo(files: dict[str, FileStorage], slug: str) -> MediaFile:
-    return photos.store_pending_photo(service.get_public_shop(slug), files["file"].stream)
+    return service.store_customer_photo(service.get_public_shop(slug), files["file"].stream)
 
 
 @blueprint.get("/order-links/<link_token>")

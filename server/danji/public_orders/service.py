@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from dataclasses import dataclass, replace
 from datetime import timedelta
-from itertools import chain
+from typing import IO
 from uuid import UUID
 
 from sqlalchemy import select
@@ -10,14 +10,20 @@ from danji.core.clock import get_now
 from danji.core.database import db
 from danji.core.errors import ConflictError, FieldError, InvalidFieldsError, NotFoundError
 from danji.inbox.conversations import find_conversation_by_chat_token
-from danji.media.service import MAX_UPLOAD_BYTES
+from danji.media.models import MediaFile
+from danji.media.service import MAX_UPLOAD_BYTES, store_image
 from danji.menu.models import MenuItem
 from danji.menu.service import list_menu_items
-from danji.order_forms.service import PublishedForm, get_published_form, require_accepting_orders
+from danji.order_forms.blocks import QuestionType
+from danji.order_forms.service import (
+    PublishedForm,
+    get_form_version,
+    get_published_form,
+    require_accepting_orders,
+)
 from danji.orders.capacity import count_orders_by_pickup_time
 from danji.orders.creation import create_order
 from danji.orders.models import Order, OrderSource
-from danji.public_orders.photos import retain_photos
 from danji.public_orders.schemas import PublicOrderRequest
 from danji.shops.availability import BOOKING_WINDOW_DAYS, DayStatus, PickupDay, list_days
 from danji.shops.models import Shop
@@ -72,7 +78,6 @@ def place_order(shop: Shop, order_request: PublicOrderRequest) -> LinkedOrder:
         shop,
         replace(order_request, source=OrderSource.FORM, accepted_refund_policy=shop.refund_policy),
     )
-    retain_photos(chain(order.answers, *(item["answers"] for item in order.items)))
     return LinkedOrder(order, shop)
 
 
@@ -95,6 +100,15 @@ def require_refund_policy_consent(shop: Shop, order_request: PublicOrderRequest)
         raise ConflictError(message, change, code="form_changed")
     if not order_request.refund_policy_consent:
         raise InvalidFieldsError(FieldError(path, "consent_required", "must be true"))
+
+
+def store_customer_photo(shop: Shop, stream: IO[bytes]) -> MediaFile:
+    """Store a photo for an answer. The nightly cleanup deletes it unless an order contains it."""
+    require_accepting_orders(shop)
+    questions = [block["question"] for block in get_form_version(shop).blocks if block["question"]]
+    if not any(question["type"] == QuestionType.PHOTO for question in questions):
+        raise ConflictError(f"the form of {shop.slug} asks for no photo", code="photos_disabled")
+    return store_image(shop.id, stream)
 
 
 def find_linked_order(link_token: str) -> LinkedOrder | None:

@@ -669,21 +669,6 @@ def upgrade() -> None:
         op.f("ix_orders_shop_id_revision"), "orders", ["shop_id", "revision"], unique=False
     )
     op.create_table(
-        "pending_photos",
-        sa.Column("media_id", sa.Uuid(), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["media_id"],
-            ["media_files.id"],
-            name=op.f("fk_pending_photos_media_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("media_id", name=op.f("pk_pending_photos")),
-    )
-    op.create_index(
-        op.f("ix_pending_photos_expires_at"), "pending_photos", ["expires_at"], unique=False
-    )
-    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
@@ -1058,8 +1043,6 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_messages_media_id"), table_name="messages")
     op.drop_table("messages")
-    op.drop_index(op.f("ix_pending_photos_expires_at"), table_name="pending_photos")
-    op.drop_table("pending_photos")
     op.drop_index(op.f("ix_orders_shop_id_revision"), table_name="orders")
     op.drop_index(op.f("ix_orders_shop_id_pickup_at_number"), table_name="orders")
     op.drop_index(op.f("ix_orders_customer_id"), table_name="orders")

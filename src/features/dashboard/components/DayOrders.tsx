@@ -1,20 +1,29 @@
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Disclosure } from '../../../components/Disclosure';
 import { ErrorState } from '../../../components/ErrorState';
 import { Skeleton } from '../../../components/Skeleton';
+import { Row } from '../../../components/Stack';
 import { isActiveStatus } from '../../../domain/orderStatus';
+import { selectHasOrders, useAppSelector } from '../../../store';
 import { useDayOrders } from '../hooks/useDayOrders';
 import type { DaySummary } from '../hooks/useDaySummaries';
 import { DayHeading } from './DayHeading';
 import { EmptyDay } from './EmptyDay';
 import { OrderCardList } from './OrderCardList';
 
+interface DayOrdersProps {
+  day: DaySummary;
+  isWide: boolean;
+  viewPicker: ReactElement;
+}
+
 /** The pickups of one day by time, then its cancelled and rejected orders, collapsed. */
-export function DayOrders({ day, isWide }: { day: DaySummary; isWide: boolean }) {
+export function DayOrders({ day, isWide, viewPicker }: DayOrdersProps) {
   const { t } = useTranslation('dashboard');
   const { orders, isLoading, error, refetch } = useDayOrders(day.date);
+  const hasOrders = useAppSelector(selectHasOrders);
   const [showsInactive, setShowsInactive] = useState(false);
 
   if (orders.length === 0 && isLoading) {
@@ -40,7 +49,14 @@ export function DayOrders({ day, isWide }: { day: DaySummary; isWide: boolean })
     <OrderCardList
       isWide={isWide}
       rows={inactiveOrders.length > 0 ? [...activeOrders, ...inactiveRows] : activeOrders}
-      header={orders.length > 0 ? <DayHeading day={day} orders={activeOrders} /> : undefined}
+      header={
+        hasOrders ? (
+          <Row wrap justify="space-between">
+            <DayHeading day={day} orders={activeOrders} />
+            {viewPicker}
+          </Row>
+        ) : undefined
+      }
       empty={<EmptyDay />}
     />
   );

@@ -2,7 +2,7 @@ import { shallowEqual } from 'react-redux';
 
 import type { ApiError } from '../../../api/errors';
 import { api, type ListOrdersApiResponse } from '../../../api/generated';
-import type { SeoulDate } from '../../../domain/seoulTime';
+import { addDays, type SeoulDate } from '../../../domain/seoulTime';
 import {
   getFirstCachedDate,
   ordersReceived,
@@ -12,14 +12,14 @@ import {
   useToday,
 } from '../../../store';
 
-const { useCacheOrdersOnDateQuery } = api.injectEndpoints({
+const { useCacheOrdersInRangeQuery } = api.injectEndpoints({
   endpoints: build => ({
-    /** Copies every page of a date's orders into the cache. */
-    cacheOrdersOnDate: build.query<null, SeoulDate>({
-      async queryFn(date, { dispatch }, _options, sendRequest) {
+    /** Copies every page of a date range's orders into the cache. */
+    cacheOrdersInRange: build.query<null, { from: SeoulDate; to: SeoulDate }>({
+      async queryFn(range, { dispatch }, _options, sendRequest) {
         let cursor: string | null = null;
         do {
-          const params = { from: date, to: date, cursor };
+          const params = { ...range, cursor };
           const result: { data?: unknown; error?: ApiError } = await sendRequest({
             url: '/orders',
             params,
@@ -37,12 +37,19 @@ const { useCacheOrdersOnDateQuery } = api.injectEndpoints({
   }),
 });
 
-/** Returns the orders of `date`, and fetches them when the date is older than the cache. */
-export function useDayOrders(date: SeoulDate) {
+/** Returns the orders of `dayCount` days from `date`, fetched if `date` is older than the cache. */
+export function useDayOrders(date: SeoulDate, dayCount = 1) {
+  const dates = Array.from({ length: dayCount }, (_, index) => addDays(date, index));
   const isCached = date >= getFirstCachedDate(useToday());
   const hasFirstSync = useAppSelector(selectHasFirstSync);
-  const orders = useAppSelector(state => selectOrdersOnDate(state, date), shallowEqual);
-  const { isFetching, error, refetch } = useCacheOrdersOnDateQuery(date, { skip: isCached });
+  const orders = useAppSelector(
+    state => dates.flatMap(day => selectOrdersOnDate(state, day)),
+    shallowEqual,
+  );
+  const { isFetching, error, refetch } = useCacheOrdersInRangeQuery(
+    { from: date, to: dates[dayCount - 1] },
+    { skip: isCached },
+  );
 
   return { orders, isLoading: isCached ? !hasFirstSync : isFetching, error, refetch };
 }

@@ -13,6 +13,11 @@ import type { SectionParamList } from '../../../navigation/routes';
 import { SplitView } from '../../../navigation/SplitView';
 import { useToday } from '../../../store';
 import { OrderDetailPane, OrderDetailPlaceholder } from '../../orders/components/OrderDetailPane';
+import {
+  DashboardViewPicker,
+  type DashboardView,
+} from '../../prepList/components/DashboardViewPicker';
+import { PrepList } from '../../prepList/components/PrepList';
 import { OfflineBanner } from '../../sync/components/OfflineBanner';
 import { BankDetailsBanner } from '../components/BankDetailsBanner';
 import { DashboardHeader } from '../components/DashboardHeader';
@@ -29,6 +34,8 @@ function DashboardList() {
   const today = useToday();
   const [isWide, setIsWide] = useState(useLayout().hasSidebar);
   const [showsRequests, setShowsRequests] = useState(false);
+  const [view, setView] = useState<DashboardView>('pickups');
+  const viewPicker = <DashboardViewPicker view={view} onChange={setView} />;
   const date = params?.date ?? today;
   const days = useDaySummaries(listWeekDates(date));
 
@@ -50,7 +57,16 @@ function DashboardList() {
         <RequestedOrders isWide={isWide} onClose={() => setShowsRequests(false)} />
       ) : (
         <>
-          <DayOrders key={date} day={days.find(day => day.date === date)!} isWide={isWide} />
+          {view === 'prepList' ? (
+            <PrepList date={date} viewPicker={viewPicker} />
+          ) : (
+            <DayOrders
+              key={date}
+              day={days.find(day => day.date === date)!}
+              isWide={isWide}
+              viewPicker={viewPicker}
+            />
+          )}
           <RequestsPanel onShowAll={() => setShowsRequests(true)} />
         </>
       )}

@@ -17,7 +17,11 @@ function QuantityRow({ entry, isItem }: { entry: Quantity; isItem?: boolean }) {
   const isStarted = remainingQuantity < quantity;
 
   return (
-    <Row accessible role="group" aria-label={[name, quantity, ...(isStarted ? [progress] : [])].join(', ')}>
+    <Row
+      accessible
+      role="group"
+      aria-label={[name, quantity, ...(isStarted ? [progress] : [])].join(', ')}
+    >
       <Text
         variant={isItem ? 'row' : 'small'}
         color={isItem ? 'text' : 'secondaryText'}

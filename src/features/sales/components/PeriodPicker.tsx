@@ -10,7 +10,13 @@ import { shiftPeriod, type Period } from '../period';
 
 const UNITS = ['month', 'year'] as const;
 
-export function PeriodPicker({ period, onChange }: { period: Period; onChange(period: Period): void }) {
+export function PeriodPicker({
+  period,
+  onChange,
+}: {
+  period: Period;
+  onChange(period: Period): void;
+}) {
   const { t } = useTranslation('sales');
   const language = useLanguage();
   const { unit, month } = period;

@@ -55,7 +55,13 @@ function RankingRow({ picture, name, countText, revenue, fraction }: RankingRowP
   );
 }
 
-export function BestSellersCard({ items, style }: { items: ItemSales[]; style: StyleProp<ViewStyle> }) {
+export function BestSellersCard({
+  items,
+  style,
+}: {
+  items: ItemSales[];
+  style: StyleProp<ViewStyle>;
+}) {
   const { t } = useTranslation('sales');
   return (
     <Card title={t('bestSellers')} style={style}>
@@ -77,7 +83,13 @@ function isSource(channel: ChannelSales['channel']): channel is keyof typeof SOU
   return channel in SOURCE_ICONS;
 }
 
-export function ChannelsCard({ report, style }: { report: SalesReport; style: StyleProp<ViewStyle> }) {
+export function ChannelsCard({
+  report,
+  style,
+}: {
+  report: SalesReport;
+  style: StyleProp<ViewStyle>;
+}) {
   const { t } = useTranslation(['sales', 'common']);
   return (
     <Card title={t('channels')} style={style}>

@@ -16,6 +16,7 @@ import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
 import { normalizeText } from '../../../domain/text';
 import { signOut, useAppDispatch, useShop } from '../../../store';
+import { ExportAllOrdersCard } from '../../sales/components/ExportAllOrdersCard';
 
 const CONSEQUENCES = [
   { key: 'orders', icon: 'receipt-outline' },
@@ -62,6 +63,7 @@ export function DeleteAccountPane() {
                 </Row>
               ))}
             </Card>
+            <ExportAllOrdersCard />
             <Card>
               <TextField
                 name="confirmation"

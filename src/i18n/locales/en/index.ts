@@ -13,6 +13,8 @@ export { orderDetail } from './orderDetail';
 export { orderForm } from './orderForm';
 export { orders } from './orders';
 export { payments } from './payments';
+export { prepList } from './prepList';
+export { sales } from './sales';
 export { settings } from './settings';
 export { shopSetup } from './shopSetup';
 export { sync } from './sync';

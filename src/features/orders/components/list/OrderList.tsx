@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button';
 import { EmptyState } from '../../../../components/EmptyState';
 import { GradientHeader } from '../../../../components/GradientHeader';
+import { IconButton } from '../../../../components/IconButton';
 import { SearchField } from '../../../../components/SearchField';
 import { useSelection } from '../../../../navigation/useSelection';
 import { useOrderSearch } from '../../hooks/useOrderSearch';
@@ -13,7 +14,7 @@ import { FilterBar } from './FilterBar';
 import { OrderResults } from './OrderResults';
 
 export function OrderList() {
-  const { t } = useTranslation(['orders', 'common']);
+  const { t } = useTranslation(['orders', 'common', 'sales']);
   const navigation = useNavigation();
   const { selectedId, select } = useSelection();
   const [filters, setFilters] = useState<OrderFilters>({});
@@ -42,13 +43,21 @@ export function OrderList() {
       <GradientHeader
         title={t('common:sections.Orders')}
         actions={
-          <Button
-            isCompact
-            variant="onGradient"
-            icon="add"
-            label={t('newOrder')}
-            onPress={openEditor}
-          />
+          <>
+            <IconButton
+              icon="bar-chart-outline"
+              variant="gradientTile"
+              label={t('sales:title')}
+              onPress={() => navigation.navigate('Sales')}
+            />
+            <Button
+              isCompact
+              variant="onGradient"
+              icon="add"
+              label={t('newOrder')}
+              onPress={openEditor}
+            />
+          </>
         }
       >
         <SearchField
