@@ -14,6 +14,7 @@ function renderPage(scriptUrl) {
   @font-face { font-family: Ionicons; src: url(data:font/ttf;base64,${iconFont}); }
   html, body, #root { height: 100%; margin: 0; overflow: hidden; word-break: keep-all; }
   #root { display: flex; }
+  textarea { field-sizing: content; } /* A multiline input grows with its text on a device. */
 </style>
 <div id="root"></div>
 <script src="${scriptUrl}"></script>

@@ -17,6 +17,11 @@ PUBLIC_BLUEPRINTS = {
 
 # A body that passes validation, for each route with an id for which {} does not.
 VALID_BODIES = {
+    "customer_merges.dismiss_merge_suggestion": {"customerId": str(uuid4())},
+    "customer_merges.merge_customers": {"sourceCustomerId": str(uuid4())},
+    "inbox.create_reply": {"id": str(uuid4()), "text": "Yes"},
+    "inbox.mark_conversation_read": {"sequence": 1},
+    "inbox.update_saved_reply": {"title": "Parking", "body": "Level 2"},
     "orders.change_order_paid": {"paid": True},
     "orders.change_order_status": {"status": "confirmed"},
     "orders.record_order_payment": {"amount": 1000},

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useOwnerAlerts } from '../features/alerts/hooks/useOwnerAlerts';
 import { useNewOrderToasts } from '../features/dashboard/hooks/useNewOrderToasts';
 import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
+import { InboxScreen } from '../features/inbox/screens/InboxScreen';
 import { MenuScreen } from '../features/menu/screens/MenuScreen';
 import { MessagesScreen } from '../features/messages/screens/MessagesScreen';
 import { OrderFormScreen } from '../features/orderForm/screens/OrderFormScreen';
@@ -40,6 +41,7 @@ export function SectionNavigator() {
         screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}
       >
         <Tab.Screen name="Dashboard" component={DashboardScreen} />
+        <Tab.Screen name="Inbox" component={InboxScreen} />
         <Tab.Screen name="Orders" component={OrderListScreen} />
         <Tab.Screen name="Menu" component={MenuScreen} />
         <Tab.Screen name="OrderForm" component={OrderFormScreen} />

@@ -1,7 +1,10 @@
-import { selectRequestedCount, useAppSelector } from '../store';
+import { selectRequestedCount, selectUnreadMessageCount, useAppSelector } from '../store';
 import type { SectionName } from './routes';
 
 /** The count shown on each section's sidebar row or tab. */
 export function useSectionBadges(): Partial<Record<SectionName, number>> {
-  return { Orders: useAppSelector(selectRequestedCount) };
+  return {
+    Inbox: useAppSelector(selectUnreadMessageCount),
+    Orders: useAppSelector(selectRequestedCount),
+  };
 }

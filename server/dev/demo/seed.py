@@ -1,4 +1,5 @@
 from danji.shops.service import find_shop_by_slug
+from dev.demo.conversations import create_demo_conversations
 from dev.demo.menus import create_demo_menu
 from dev.demo.messages import create_demo_messages
 from dev.demo.order_forms import publish_demo_form
@@ -17,3 +18,4 @@ def seed_demo_shops() -> None:
         menu = create_demo_menu(shop)
         create_demo_orders(shop, menu, publish_demo_form(shop, menu))
         create_demo_messages(shop)
+        create_demo_conversations(shop)

@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import type { Conversation } from '../../api/generated';
+import type { Conversation, Order } from '../../api/generated';
 import { isReplyEntry, type ReplyEntry } from '../outbox/commands';
 import { selectOutboxEntries, selectPendingEntries } from '../outbox/outboxSelectors';
 import type { RootState } from '../rootReducer';
@@ -39,6 +39,14 @@ export const selectConversations = createSelector(
   (cachedConversations, sequences) =>
     cachedConversations.map(item => applyReadSequence(item, sequences[item.id])),
 );
+
+/** Returns the chat that `order` came from, or else its customer's most recent chat. */
+export function selectConversationIdForOrder(state: RootState, order: Order): string | undefined {
+  const [newestConversation] = selectConversations(state)
+    .filter(conversation => conversation.customerId === order.customerId)
+    .sort((first, second) => Date.parse(second.lastMessageAt) - Date.parse(first.lastMessageAt));
+  return order.conversationId ?? newestConversation?.id;
+}
 
 export const selectUnreadMessageCount = createSelector(selectConversations, items =>
   items.reduce((count, item) => count + item.unread, 0),

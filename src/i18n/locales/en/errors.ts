@@ -67,4 +67,6 @@ export const errors = {
   resend_not_allowed: "This message can't be sent again.",
   phone_taken: 'Another customer has this number.',
   password_too_short: 'Use at least 8 characters.',
+  reply_not_failed: 'This reply has already been sent again or deleted.',
+  too_many_saved_replies: 'You can keep up to 50 saved replies. Delete one first.',
 };

@@ -12,6 +12,7 @@ import { Touchable } from '../../../../components/Touchable';
 import { formatOrdinal } from '../../../../domain/dateFormat';
 import { formatPhone } from '../../../../domain/phone';
 import { useLanguage } from '../../../../i18n';
+import { OpenChatButton } from '../../../inbox/components/OpenChatButton';
 
 export function CustomerHeader({ order, onShowMenu }: { order: Order; onShowMenu(): void }) {
   const { t } = useTranslation(['orderDetail', 'orders', 'common']);
@@ -40,6 +41,7 @@ export function CustomerHeader({ order, onShowMenu }: { order: Order; onShowMenu
           </Touchable>
         </Column>
       </Row>
+      <OpenChatButton order={order} />
       <IconButton
         icon="ellipsis-horizontal"
         label={t('common:moreActions')}

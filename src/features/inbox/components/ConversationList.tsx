@@ -1,0 +1,116 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Banner } from '../../../components/Banner';
+import { ChannelBadge } from '../../../components/ChannelBadge';
+import { GradientHeader } from '../../../components/GradientHeader';
+import { PillGroup, type PillOption } from '../../../components/Pill';
+import { SearchField } from '../../../components/SearchField';
+import { Skeleton } from '../../../components/Skeleton';
+import { Column } from '../../../components/Stack';
+import { useLayout } from '../../../hooks/useLayout';
+import { useSelection } from '../../../navigation/useSelection';
+import { selectHasFirstSync, useAppSelector, usePullToRefresh, useToday } from '../../../store';
+import { palette, spacing } from '../../../theme';
+import { ReconnectBanner } from '../../channels/components/ReconnectBanner';
+import { OfflineBanner } from '../../sync/components/OfflineBanner';
+import { useConversationList, type ConversationFilter } from '../hooks/useConversationList';
+import { ConversationRow } from './ConversationRow';
+import { EmptyInbox } from './EmptyInbox';
+
+const CHANNELS = ['kakao', 'instagram', 'naver'] as const;
+// While the list is at its top, a conversation that moves to the top must become visible.
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: spacing.xxxl };
+
+export function ConversationList() {
+  const { t } = useTranslation(['inbox', 'common']);
+  const { isSplit } = useLayout();
+  const { selectedId, select } = useSelection();
+  const today = useToday();
+  const hasFirstSync = useAppSelector(selectHasFirstSync);
+  const pullToRefresh = usePullToRefresh();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<ConversationFilter>('all');
+  const list = useConversationList(searchText, filter, selectedId);
+
+  const filterOptions: PillOption<ConversationFilter>[] = [
+    { value: 'all', label: t('list.all') },
+    { value: 'unread', label: t('list.unread') },
+    ...CHANNELS.map(channel => ({
+      value: channel,
+      label: t(`common:channel.${channel}`),
+      content: <ChannelBadge channel={channel} />,
+    })),
+  ];
+
+  const emptyState = hasFirstSync ? (
+    <EmptyInbox
+      hasConversations={list.hasConversations}
+      isSearching={searchText.trim() !== ''}
+      filter={filter}
+      onShowAll={() => {
+        setSearchText('');
+        setFilter('all');
+      }}
+    />
+  ) : (
+    <Skeleton />
+  );
+
+  return (
+    <Column fill style={styles.pane}>
+      <GradientHeader title={t('common:sections.Inbox')}>
+        <SearchField
+          placeholder={t('list.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </GradientHeader>
+      <OfflineBanner />
+      {!(isSplit && selectedId) && <ReconnectBanner />}
+      {list.isSearchPartial && <Banner message={t('list.partialSearch')} />}
+      <PillGroup
+        label={t('list.filter')}
+        options={filterOptions}
+        value={filter}
+        onChange={setFilter}
+        contentStyle={styles.filters}
+      />
+      <FlashList
+        data={list.matches}
+        keyExtractor={match => match.conversation.id}
+        renderItem={({ item }) => (
+          <ConversationRow
+            {...item}
+            today={today}
+            isSelected={item.conversation.id === selectedId}
+            onSelect={select}
+          />
+        )}
+        ListEmptyComponent={list.isLoading ? null : emptyState}
+        ListFooterComponent={
+          list.isLoading ? (
+            <ActivityIndicator
+              aria-label={t('common:loading')}
+              color={palette.accent}
+              style={styles.spinner}
+            />
+          ) : null
+        }
+        onEndReached={list.loadMore}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        {...pullToRefresh}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { backgroundColor: palette.card },
+  filters: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  spinner: { padding: spacing.lg },
+});

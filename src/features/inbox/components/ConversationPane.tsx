@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+
+import { useGetConversationQuery, type Conversation } from '../../../api/generated';
+import { ErrorState } from '../../../components/ErrorState';
+import { PaneHeader } from '../../../components/PaneHeader';
+import { Skeleton } from '../../../components/Skeleton';
+import { Column } from '../../../components/Stack';
+import { useLayout } from '../../../hooks/useLayout';
+import { selectConversationById, useAppSelector } from '../../../store';
+import { palette } from '../../../theme';
+import { ReconnectBanner } from '../../channels/components/ReconnectBanner';
+import { OfflineBanner } from '../../sync/components/OfflineBanner';
+import { useChatOrders } from '../hooks/useChatOrders';
+import { useMarkAsRead } from '../hooks/useMarkAsRead';
+import { useThreadMessages } from '../hooks/useThreadMessages';
+import { Composer } from './Composer';
+import { ConversationHeader } from './ConversationHeader';
+import { MergeSuggestion } from './MergeSuggestion';
+import { MessageList } from './MessageList';
+import { OpenOrders } from './OpenOrders';
+
+export function ConversationPane({ conversationId }: { conversationId: string }) {
+  const conversation = useAppSelector(state => selectConversationById(state, conversationId));
+  const { error, refetch } = useGetConversationQuery(
+    { conversationId },
+    { skip: conversation !== undefined },
+  );
+
+  if (conversation) {
+    return <ConversationThread conversation={conversation} />;
+  }
+  return (
+    <>
+      <PaneHeader title="" isHiddenInSplit />
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+    </>
+  );
+}
+
+function ConversationThread({ conversation }: { conversation: Conversation }) {
+  const { isSplit } = useLayout();
+  const thread = useThreadMessages(conversation);
+  const { linkedOrders, openOrders } = useChatOrders(conversation);
+  useMarkAsRead(conversation);
+
+  return (
+    <Column fill style={styles.pane}>
+      <ConversationHeader conversation={conversation} />
+      {!isSplit && <OfflineBanner />}
+      <ReconnectBanner channel={conversation.channel} />
+      <OpenOrders orders={openOrders} />
+      <MergeSuggestion conversation={conversation} linkedOrders={linkedOrders} />
+      <MessageList thread={thread} orders={linkedOrders} />
+      <Composer conversation={conversation} messages={thread.messages} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { backgroundColor: palette.page },
+});

@@ -1,0 +1,117 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '../../../components/Icon';
+import { RemoteImage } from '../../../components/RemoteImage';
+import { Column, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { getSeoulTime } from '../../../domain/seoulTime';
+import { palette, radii, shadows, spacing } from '../../../theme';
+import type { ThreadMessage } from '../thread';
+import { FailedReplyActions } from './FailedReplyActions';
+import { LinkedText } from './LinkedText';
+
+const IMAGE_SIZE = 160;
+
+interface MessageBubbleProps {
+  message: ThreadMessage;
+  isLastOfGroup: boolean;
+  onOpenImage(url: string): void;
+}
+
+export const MessageBubble = memo(function MessageBubbleContent({
+  message,
+  isLastOfGroup,
+  onOpenImage,
+}: MessageBubbleProps) {
+  const { t } = useTranslation(['inbox', 'common']);
+  const { text, imageUrl, deliveryStatus } = message;
+  const isOutbound = message.direction === 'out';
+  const isFailed = deliveryStatus === 'failed';
+  const isFilled = isOutbound && !isFailed;
+  const shape = [styles.bubble, isOutbound ? styles.outboundCorner : styles.inboundCorner];
+  const status = t(deliveryStatus === 'pending' ? 'common:pending' : 'message.sent');
+
+  return (
+    <Column
+      gap="xs"
+      align={isOutbound ? 'flex-end' : 'flex-start'}
+      style={isLastOfGroup || isFailed ? styles.lastOfGroup : styles.insideGroup}
+    >
+      {imageUrl && (
+        <Touchable
+          aria-label={t('message.openPhoto')}
+          onPress={() => onOpenImage(imageUrl)}
+          style={[shape, styles.imageFrame]}
+        >
+          <RemoteImage
+            path={message.thumbnailUrl}
+            size={IMAGE_SIZE}
+            placeholderIcon="image-outline"
+            style={styles.image}
+          />
+        </Touchable>
+      )}
+      {text !== '' && (
+        <View style={[shape, isFilled && styles.filled, isFailed && styles.failed]}>
+          <LinkedText text={text} color={isFilled ? 'inverseText' : 'text'} />
+        </View>
+      )}
+      {message.hasUnsupportedContent && <Notice icon="attach" text={t('message.unsupported')} />}
+      {message.isDeleted && <Notice icon="ban-outline" text={t('message.deleted')} />}
+      {isFailed && <FailedReplyActions message={message} />}
+      {isLastOfGroup && !isFailed && (
+        <Row gap="xs">
+          {deliveryStatus === 'pending' && (
+            <Icon name="time-outline" size={14} color="secondaryText" />
+          )}
+          <Text variant="caption" color="secondaryText">
+            {getSeoulTime(message.sentAt) + (isOutbound ? ` · ${status}` : '')}
+          </Text>
+        </Row>
+      )}
+    </Column>
+  );
+});
+
+function Notice({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <Row style={styles.notice}>
+      <Icon name={icon} size={18} color="secondaryText" />
+      <Text variant="small" color="secondaryText" style={styles.noticeText}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  insideGroup: { marginBottom: spacing.xs },
+  lastOfGroup: { marginBottom: spacing.md },
+  bubble: {
+    maxWidth: '80%',
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radii.lg,
+    backgroundColor: palette.card,
+    ...shadows.card,
+  },
+  inboundCorner: { borderBottomLeftRadius: spacing.xs },
+  outboundCorner: { borderBottomRightRadius: spacing.xs },
+  filled: { backgroundColor: palette.accentFill },
+  failed: { borderWidth: 1, borderColor: palette.danger },
+  imageFrame: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
+  image: { borderRadius: radii.md },
+  notice: {
+    maxWidth: '80%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.inactive,
+  },
+  noticeText: { flexShrink: 1 },
+});

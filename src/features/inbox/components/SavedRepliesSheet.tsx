@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import type { Conversation, SavedReply } from '../../../api/generated';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/dialog/Dialog';
+import type { IconName } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { selectSavedReplies, useAppSelector, useShop } from '../../../store';
+import { palette } from '../../../theme';
+import { useFillSavedReply } from '../hooks/useFillSavedReply';
+import { useSheetResult } from '../hooks/useSheetResult';
+import { fillPlaceholders } from '../savedReplyText';
+import { SavedReplyEditor } from './SavedReplyEditor';
+
+const BUILT_IN_REPLIES = [
+  { name: 'freeDates', icon: 'calendar-outline' },
+  { name: 'bankInfo', icon: 'card-outline' },
+] as const satisfies { name: string; icon: IconName }[];
+
+interface SavedRepliesSheetProps {
+  isVisible: boolean;
+  conversation: Conversation;
+  onInsert(text: string): void;
+  onClose(): void;
+}
+
+export function SavedRepliesSheet({
+  isVisible,
+  conversation,
+  onInsert,
+  onClose,
+}: SavedRepliesSheetProps) {
+  const { t } = useTranslation('inbox');
+  const { language } = useShop();
+  const savedReplies = useAppSelector(selectSavedReplies);
+  const fillSavedReply = useFillSavedReply(conversation);
+  const { closeWithResult, onHidden } = useSheetResult(onClose, onInsert);
+  const [editedReply, setEditedReply] = useState<SavedReply | 'new'>();
+  const [loadingBody, setLoadingBody] = useState<string>();
+  const [error, setError] = useState<string>();
+
+  const insertReply = async (body: string) => {
+    setLoadingBody(body);
+    const result = await fillSavedReply(body);
+    setLoadingBody(undefined);
+    if ('error' in result) {
+      setError(result.error);
+    } else {
+      closeWithResult(result.text);
+    }
+  };
+
+  const getRowProps = (body: string) => ({
+    subtitle: fillPlaceholders(body, name => `[${t(`placeholders.${name}`)}]`).replace(/\n/g, ' '),
+    status: body === loadingBody && <ActivityIndicator color={palette.accent} />,
+    onPress: () => insertReply(body),
+  });
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('savedReplies.title')}
+      onClose={onClose}
+      onHidden={() => {
+        setError(undefined);
+        onHidden();
+      }}
+      footer={
+        <Button
+          fill
+          variant="dashed"
+          icon="add"
+          label={t('savedReplies.add')}
+          onPress={() => setEditedReply('new')}
+        />
+      }
+    >
+      {error && <Banner isInset tone="danger" message={error} />}
+      {BUILT_IN_REPLIES.map(({ name, icon }) => (
+        <SettingsRow
+          key={name}
+          icon={icon}
+          title={t(`savedReplies.${name}`)}
+          {...getRowProps(t(`customerText.${name}`, { lng: language }))}
+        />
+      ))}
+      {savedReplies.map(reply => (
+        <SettingsRow
+          key={reply.id}
+          icon="flash-outline"
+          title={reply.title}
+          control={
+            <IconButton
+              icon="pencil-outline"
+              color="secondaryText"
+              label={t('savedReplies.editNamed', { title: reply.title })}
+              onPress={() => setEditedReply(reply)}
+            />
+          }
+          {...getRowProps(reply.body)}
+        />
+      ))}
+      <SavedReplyEditor
+        isVisible={editedReply !== undefined}
+        reply={editedReply === 'new' ? undefined : editedReply}
+        onClose={() => setEditedReply(undefined)}
+      />
+    </Sheet>
+  );
+}

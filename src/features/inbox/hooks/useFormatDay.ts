@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatSeoulDate, type DateStyle } from '../../../domain/dateFormat';
+import { addDays, type SeoulDate } from '../../../domain/seoulTime';
+import { useLanguage } from '../../../i18n';
+
+const getYear = (date: SeoulDate) => date.slice(0, 4);
+
+/** Returns a function that names a past day: Today, Yesterday, or its date in `style`. */
+export function useFormatDay(today: SeoulDate) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (date: SeoulDate, style: DateStyle) => {
+    if (date === today) {
+      return t('today');
+    }
+    if (date === addDays(today, -1)) {
+      return t('yesterday');
+    }
+    return formatSeoulDate(date, getYear(date) === getYear(today) ? style : 'full', language);
+  };
+}
