@@ -45,6 +45,7 @@ export function ReorderableList<Item>({
 
   const handleDrop = (fromIndex: number, offset: number) => {
     const toIndex = findDropIndex(listRowPitches(), fromIndex, offset);
+    dragOffset.setValue(0);
     setDrag(null);
     if (toIndex !== fromIndex) {
       onMove(fromIndex, toIndex);

@@ -1,31 +1,54 @@
-import { useNavigationState } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { Avatar } from '../components/Avatar';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
 import { GradientHeader } from '../components/GradientHeader';
 import { ScrollPane } from '../components/ScrollPane';
 import { SettingsRow } from '../components/SettingsRow';
+import { Column, Row } from '../components/Stack';
+import { Text } from '../components/Text';
+import { ConnectionIndicator } from '../features/sync/components/ConnectionIndicator';
+import { useCopyText } from '../hooks/useCopyText';
+import { useShop } from '../store';
 import { openSection } from './openSection';
-import type { SectionName } from './routes';
-import { isUnderMore, SECTION_ICONS } from './sections';
-import { SidebarFooter } from './SidebarFooter';
+import { SECTION_ICONS, SECTIONS_UNDER_MORE } from './sections';
 
 export function MoreScreen() {
   const { t } = useTranslation();
-  const names = useNavigationState(state => state.routeNames as SectionName[]);
+  const shop = useShop();
+  const copyText = useCopyText();
 
   return (
     <>
       <GradientHeader title={t('sections.More')} />
       <ScrollPane>
-        {names.filter(isUnderMore).map(name => (
+        <Card>
+          <Row gap="md">
+            <Avatar name={shop.name} imagePath={shop.thumbnailUrl} size={56} />
+            <Column fill>
+              <Text variant="section" numberOfLines={2}>
+                {shop.name}
+              </Text>
+              <ConnectionIndicator />
+            </Column>
+          </Row>
+          <Button
+            variant="tinted"
+            icon="link"
+            label={t('more.copyFormLink')}
+            onPress={() => copyText(shop.formUrl)}
+          />
+        </Card>
+        {SECTIONS_UNDER_MORE.map(name => (
           <SettingsRow
             key={name}
             icon={SECTION_ICONS[name].inactive}
             title={t(`sections.${name}`)}
+            subtitle={t(`more.${name}`)}
             onPress={() => openSection(name, { selectedId: undefined })}
           />
         ))}
-        <SidebarFooter isCompact={false} />
       </ScrollPane>
     </>
   );

@@ -22,7 +22,7 @@ test('a phone reaches Settings through More', async () => {
   expect(screen.queryByRole('tab', { name: 'Settings' })).toBeNull();
 
   await press('tab', 'More');
-  await press('button', 'Settings');
+  await press('button', /^Settings/);
 
   expect(await screen.findByText('Shop profile')).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'More' })).toBeSelected();

@@ -1,4 +1,5 @@
 import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 
 import type { RootStackParamList, SectionName, SectionParamList } from './routes';
 import { confirmLeave } from './unsavedChanges';
@@ -11,6 +12,7 @@ export async function openSection<Name extends SectionName>(
   params?: SectionParamList[Name],
 ): Promise<void> {
   if ((await confirmLeave()) && navigationRef.isReady()) {
+    Keyboard.dismiss();
     navigationRef.dispatch(
       CommonActions.navigate('Sections', { screen: name, params, merge: true }, { pop: true }),
     );

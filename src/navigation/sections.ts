@@ -12,9 +12,9 @@ export const SECTION_ICONS: Record<SectionName, { active: IconName; inactive: Ic
   More: { active: 'ellipsis-horizontal', inactive: 'ellipsis-horizontal-outline' },
 };
 
-const SECTIONS_UNDER_MORE: string[] = ['OrderForm', 'Messages', 'Settings'] satisfies SectionName[];
+export const SECTIONS_UNDER_MORE = ['OrderForm', 'Messages', 'Settings'] as const;
 
 /** Tests whether a phone lists the section under More instead of giving it a tab. */
 export function isUnderMore(name: string): boolean {
-  return SECTIONS_UNDER_MORE.includes(name);
+  return SECTIONS_UNDER_MORE.some(section => section === name);
 }

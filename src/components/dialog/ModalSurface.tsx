@@ -1,5 +1,5 @@
 import { useEffect, useId, useRef, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -56,6 +56,8 @@ export function ModalSurface({
 
   useEffect(() => {
     if (canPresent) {
+      // The modal's own KeyboardAvoider learns only of keyboards that open after it mounts.
+      Keyboard.dismiss();
       dispatch({ type: 'present', id });
     }
   }, [canPresent, id, dispatch]);
@@ -88,12 +90,18 @@ export function ModalSurface({
       deviceHeight={height + windowInsets.top + windowInsets.bottom}
       statusBarTranslucent
       useNativeDriver
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={handleHidden}
       style={styles.modal}
     >
-      <GestureHandlerRootView style={styles.layer}>
+      <GestureHandlerRootView>
+        {/* The gesture root covers the library's backdrop, so it receives the backdrop's taps. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <SafeAreaInsetsContext value={windowInsets}>
           <KeyboardAvoider style={[styles.layer, styles[placement]]}>
             {lastChildren.current}
@@ -107,7 +115,7 @@ export function ModalSurface({
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
-  layer: { flex: 1, pointerEvents: 'box-none' },
+  layer: { pointerEvents: 'box-none' },
   center: { alignItems: 'center', justifyContent: 'center' },
   bottom: { justifyContent: 'flex-end' },
   fullScreen: { alignItems: 'stretch' },

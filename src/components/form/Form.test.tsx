@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { renderWithProviders } from '../../testing/renderWithProviders';
@@ -81,4 +81,16 @@ test('keeps unsaved edits when a live update arrives', async () => {
   screen.rerender(<NameForm name="Tart" />);
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Cakes');
+});
+
+test('reports a failure that arrives after the form was left', async () => {
+  let rejectSubmission;
+  const onSubmit = () => new Promise((_, reject) => (rejectSubmission = reject));
+  renderWithProviders(<NameForm onSubmit={onSubmit} />);
+  await submitName('Tart');
+
+  screen.rerender(<></>);
+  await act(async () => rejectSubmission({ code: 'network_error' }));
+
+  expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
 });

@@ -9,8 +9,10 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { z } from 'zod';
 
 import { toApiError } from '../../api/errors';
+import { useIsMountedRef } from '../../hooks/useIsMountedRef';
 import { getErrorMessage } from '../../i18n';
 import { useUnsavedChangesGuard } from '../../navigation/unsavedChanges';
+import { showErrorToast } from '../Toast';
 import { FocusOrderContext, type InputRef } from './focusOrder';
 import { mapFieldErrors, validateValues } from './validation';
 
@@ -34,6 +36,7 @@ export function Form<Values extends FormikValues, Output>({
   warnsBeforeDiscard = true,
   children,
 }: FormProps<Values, Output>) {
+  const isMounted = useIsMountedRef();
   const [inputRefs] = useState<InputRef[]>([]);
 
   const form = useFormik<Values>({
@@ -49,6 +52,10 @@ export function Form<Values extends FormikValues, Output>({
           helpers.resetForm({ values });
         }
       } catch (error) {
+        if (!isMounted.current) {
+          showErrorToast(error);
+          return;
+        }
         const { fieldErrors } = toApiError(error);
         const errors = mapFieldErrors(fieldErrors, values);
         helpers.setErrors(errors);

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useGetSlugAvailabilityQuery } from '../../api/generated';
+import { useGetSlugAvailabilityQuery, type Shop } from '../../api/generated';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { translateErrorCode } from '../../i18n';
 import { useServices } from '../../services';
@@ -13,12 +13,12 @@ import { useFormField } from '../form/useFormField';
 import { slugSchema } from './shopSchemas';
 
 /** The form's `slug` value, checked against other shops as it is typed. */
-export function SlugField({ currentSlug }: { currentSlug?: string }) {
+export function SlugField({ shop }: { shop?: Shop }) {
   const { t } = useTranslation('shopSetup');
   const { apiUrl } = useServices().config;
   const { value } = useFormField<string>('slug');
   const slug = slugSchema.safeParse(value).data;
-  const needsCheck = slug !== undefined && slug !== currentSlug;
+  const needsCheck = slug !== undefined && slug !== shop?.slug;
 
   const debouncedSlug = useDebouncedValue(slug);
   const isTyping = slug !== debouncedSlug;
@@ -28,8 +28,9 @@ export function SlugField({ currentSlug }: { currentSlug?: string }) {
   const isChecking = needsCheck && (isTyping || isFetching);
   const isAvailable = needsCheck && !isChecking ? currentData?.available : undefined;
 
-  const link = `${apiUrl.replace(/^https?:\/\//, '')}/s/${slug ?? t('slugPlaceholder')}`;
-  const breaksOldLink = needsCheck && currentSlug !== undefined;
+  const host = (shop?.formUrl ?? apiUrl).split('/')[2];
+  const link = `${host}/s/${slug ?? t('slugPlaceholder')}`;
+  const breaksOldLink = needsCheck && shop !== undefined;
 
   return (
     <TextField

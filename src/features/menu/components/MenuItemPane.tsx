@@ -16,6 +16,7 @@ import { FormActionBar } from '../../../components/form/FormActions';
 import { PaneHeader } from '../../../components/PaneHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { showErrorToast, showToast } from '../../../components/Toast';
+import { useIsMountedRef } from '../../../hooks/useIsMountedRef';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSelection } from '../../../navigation/useSelection';
 import { selectMenuItemById, useAppSelector } from '../../../store';
@@ -62,6 +63,7 @@ export function MenuItemPane({ itemId }: { itemId: string | undefined }) {
   const item = useAppSelector(state => (itemId ? selectMenuItemById(state, itemId) : undefined));
   const [createMenuItem] = useCreateMenuItemMutation();
   const [updateMenuItem] = useUpdateMenuItemMutation();
+  const isMounted = useIsMountedRef();
   const [isUploading, setIsUploading] = useState(false);
 
   if (itemId && !item) {
@@ -79,7 +81,9 @@ export function MenuItemPane({ itemId }: { itemId: string | undefined }) {
       : createMenuItem({ menuItemInput: input });
     const savedItem = await request.unwrap();
     showToast({ message: t('common:saved') });
-    replaceSelection(isSplit ? savedItem.id : undefined);
+    if (isMounted.current) {
+      replaceSelection(isSplit ? savedItem.id : undefined);
+    }
   };
 
   return (

@@ -35,7 +35,8 @@ const schema = z.object({
 export function ShopProfilePane() {
   const { t } = useTranslation(['settings', 'shopSetup']);
   const { hasSidebar } = useLayout();
-  const { name, phone, slug, photoId, photoUrl, address, introduction, notice } = useShop();
+  const shop = useShop();
+  const { name, phone, slug, photoId, photoUrl, address, introduction, notice } = shop;
   const [isUploading, setIsUploading] = useState(false);
 
   return (
@@ -72,7 +73,7 @@ export function ShopProfilePane() {
           characterLimit={ADDRESS_LIMIT}
           autoComplete="street-address"
         />
-        <SlugField currentSlug={slug} />
+        <SlugField shop={shop} />
       </Card>
       <Card title={t('profile.orderPageSection')}>
         <TextField

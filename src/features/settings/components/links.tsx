@@ -27,7 +27,7 @@ export function ShopLinks() {
         id="bank"
         icon="card-outline"
         title={t('bank.title')}
-        subtitle={shop.bankInfo || t('bank.summary')}
+        subtitle={shop.bankInfo.split('\n')[0] || t('bank.summary')}
         status={!shop.bankInfo && missingChip}
       />
       <SettingsLink

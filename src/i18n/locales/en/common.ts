@@ -60,5 +60,11 @@ export const common = {
     Settings: 'Settings',
     More: 'More',
   },
+  more: {
+    copyFormLink: 'Copy order form link',
+    OrderForm: 'Questions, preview and QR code',
+    Messages: 'Reminders and the send log',
+    Settings: 'Shop, hours, channels and account',
+  },
   sectionWithBadge: '{{section}}, {{badgeCount}} new',
 };
