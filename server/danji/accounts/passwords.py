@@ -30,6 +30,7 @@ def change_password(claims: TokenClaims, change: PasswordChange) -> None:
 
 
 def create_reset_token(account_id: UUID) -> str:
+    db.session.execute(delete(PasswordResetToken).where(PasswordResetToken.expires_at <= get_now()))
     token = secrets.token_urlsafe(32)
     db.session.add(
         PasswordResetToken(

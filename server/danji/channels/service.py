@@ -66,7 +66,8 @@ def connect_channel(shop_id: UUID, channel: Channel, credential: str) -> Channel
     return connection
 
 
-def disconnect_channel(connection: ChannelConnection) -> ChannelConnection:
+def unsubscribe_channel(connection: ChannelConnection) -> None:
+    """Ask the provider to stop its webhooks. Call it before locking the shop."""
     adapter = get_adapters().get(connection.channel)
     account = decrypt_account(connection)
     if account and isinstance(adapter, OAuthChannelAdapter):
@@ -76,6 +77,9 @@ def disconnect_channel(connection: ChannelConnection) -> ChannelConnection:
             # The account's webhooks continue, match no connection and are ignored.
             logger.warning("connection %s was not unsubscribed: %s", connection.id, error.reason)
 
+
+def disconnect_channel(connection: ChannelConnection) -> ChannelConnection:
+    unsubscribe_channel(connection)
     lock_connection(connection)
     connection.status = ConnectionStatus.DISCONNECTED
     connection.disconnected_at = get_now()

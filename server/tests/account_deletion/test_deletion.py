@@ -8,6 +8,7 @@ import pytest
 from sqlalchemy import JSON, insert, select
 
 from danji.account_deletion import service
+from danji.channels.enums import Channel
 from danji.core.database import Base, db
 from danji.media.service import get_storage_url
 from tests.fixtures.app import NOW
@@ -135,3 +136,12 @@ def test_account_without_a_shop_can_be_deleted(sign_in, create_account):
     new_owner_client.delete("/account")
 
     assert new_owner_client.get("/account").json["code"] == "account_deleted"
+
+
+def test_instagram_webhooks_are_unsubscribed(owner_client, connect_real_channel, instagram_mock):
+    connect_real_channel(Channel.INSTAGRAM)
+    assert instagram_mock.subscribed_account_ids
+
+    owner_client.delete("/account")
+
+    assert instagram_mock.subscribed_account_ids == set()

@@ -19,7 +19,7 @@
   <title>{{ text[state ~ "_title"] }} · {{ text.app_name }}</title>
   <style>
     * { box-sizing: border-box; margin: 0; }
-    body { background: #f8f9fa; color: #1e2329; font: 15px/1.5 system-ui, Roboto, sans-serif;
+    body { background: #f8f9fa; color: #1e2329; font: 15px/1.5 -apple-system, Roboto, sans-serif;
       word-break: keep-all; }
     header { background: linear-gradient(to right, #e65c00, #dd2476); color: #fff;
       font-size: 32px; font-weight: 800; padding: 48px 16px 80px; text-align: center; }

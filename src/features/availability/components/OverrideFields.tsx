@@ -22,7 +22,7 @@ export function OverrideFields({ allowedRange }: { allowedRange: DateRange }) {
 
   return (
     <>
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <DateTimeInput
           mode="date"
           label={t('editor.from')}
@@ -30,7 +30,7 @@ export function OverrideFields({ allowedRange }: { allowedRange: DateRange }) {
           minimumDate={allowedRange.from}
           maximumDate={allowedRange.to}
           onChange={changeFirstDate}
-          style={styles.half}
+          style={styles.date}
         />
         <DateTimeField
           name="to"
@@ -38,7 +38,7 @@ export function OverrideFields({ allowedRange }: { allowedRange: DateRange }) {
           label={t('editor.to')}
           minimumDate={values.from}
           maximumDate={allowedRange.to}
-          style={styles.half}
+          style={styles.date}
         />
       </Row>
       <PillGroup
@@ -100,4 +100,5 @@ function OpenDayFields({ hasHours }: { hasHours: boolean }) {
 
 const styles = StyleSheet.create({
   half: { flex: 1 },
+  date: { flexGrow: 1, flexBasis: 172 },
 });

@@ -1,7 +1,7 @@
+import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useListPickupDaysQuery } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
@@ -16,12 +16,11 @@ import { WeeklyHoursField } from '../../../components/shop/WeeklyHoursField';
 import { Row } from '../../../components/Stack';
 import { SwitchRow } from '../../../components/Switch';
 import { formatSeoulDateTime } from '../../../domain/dateFormat';
-import { addDays } from '../../../domain/seoulTime';
 import { useLanguage } from '../../../i18n';
-import { useShop, useToday } from '../../../store';
+import { useShop } from '../../../store';
 import { ShopForm } from '../../settings/components/ShopForm';
+import { useOpenDays } from '../hooks/useOpenDays';
 
-const BOOKING_WINDOW_DAYS = 60;
 const SLOT_LENGTHS = [10, 15, 20, 30, 60, 120] as const;
 const DEFAULT_CUTOFF_TIME = '18:00';
 
@@ -36,7 +35,7 @@ const schema = z.object({
 
 export function PickupRulesPane() {
   const { t } = useTranslation(['availability', 'shopSetup']);
-  const { hours, slotMinutes, leadDays, cutoffTime, dailyCap, slotCap, revision } = useShop();
+  const { hours, slotMinutes, leadDays, cutoffTime, dailyCap, slotCap } = useShop();
 
   return (
     <ShopForm
@@ -67,7 +66,7 @@ export function PickupRulesPane() {
           max={MAX_CAP}
         />
       </Card>
-      <EarliestPickup key={revision} />
+      <EarliestPickup />
     </ShopForm>
   );
 }
@@ -106,26 +105,23 @@ function CutoffField() {
         onChange={isOn => onChange(isOn ? DEFAULT_CUTOFF_TIME : null)}
       />
       {value !== null && (
-        <DateTimeField isLabelHidden name="cutoffTime" mode="time" label={t('rules.cutoffTime')} />
+        <DateTimeField name="cutoffTime" mode="time" label={t('rules.cutoffTime')} />
       )}
     </>
   );
 }
 
-/** The effect of the saved rules, as the server computes it. */
+/** The effect of the saved rules, as the server computes it. Hidden during an edit. */
 function EarliestPickup() {
   const { t } = useTranslation('availability');
   const language = useLanguage();
-  const today = useToday();
-  const { data: days, isFetching } = useListPickupDaysQuery({
-    from: today,
-    to: addDays(today, BOOKING_WINDOW_DAYS),
-  });
-  if (!days || isFetching) {
+  const { dirty } = useFormikContext();
+  const openDays = useOpenDays();
+  if (!openDays || dirty) {
     return null;
   }
 
-  const slot = days.items.flatMap(day => day.slots).find(({ isAvailable }) => isAvailable);
+  const slot = openDays.at(0)?.slots[0];
   const dateTime = slot && formatSeoulDateTime(slot.pickupAt, language);
   return dateTime ? (
     <Banner isInset tone="info" message={t('rules.earliest', { dateTime })} />

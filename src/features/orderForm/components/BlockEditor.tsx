@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { FormBlock, Question } from '../../../api/generated';
+import type { FormBlock } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { ReorderableList } from '../../../components/ReorderableList';
 import { moveItem } from '../../../components/reordering';
@@ -11,32 +10,23 @@ import { Text } from '../../../components/Text';
 import { showErrorToast } from '../../../components/Toast';
 import { selectMenuItems, useAppSelector } from '../../../store';
 import { spacing } from '../../../theme';
-import { getBlockKey, isItemBlock, putQuestion, removeQuestion } from '../blocks';
+import { getBlockKey, isItemBlock } from '../blocks';
 import type { FormDraft } from '../hooks/useFormDraft';
-import {
-  createQuestionValues,
-  LIMITS,
-  toQuestionValues,
-  type QuestionValues,
-} from '../questionForm';
+import type { QuestionEditor } from '../hooks/useQuestionEditor';
+import { LIMITS } from '../questionForm';
 import { BlockRow, useBlockLabel } from './BlockRow';
-import { QuestionDialog } from './QuestionDialog';
+
+interface BlockEditorProps {
+  draft: FormDraft;
+  editor: QuestionEditor;
+}
 
 /** The order's blocks and the items' questions, as two lists that are each reorderable. */
-export function BlockEditor({ draft: { blocks, saveBlocks } }: { draft: FormDraft }) {
+export function BlockEditor({ draft: { blocks, saveBlocks }, editor }: BlockEditorProps) {
   const { t } = useTranslation('orderForm');
   const getBlockLabel = useBlockLabel();
-  const menuItemIds = useAppSelector(selectMenuItems).map(item => item.id);
-  const [editor, setEditor] = useState<{ values: QuestionValues; isNew: boolean }>();
-  const [isEditorVisible, setIsEditorVisible] = useState(false);
-  const isFull = blocks.filter(block => block.question).length >= LIMITS.questionCount;
-
-  const openEditor = (values: QuestionValues, isNew: boolean) => {
-    setEditor({ values, isNew });
-    setIsEditorVisible(true);
-  };
-  const editQuestion = (question: Question) =>
-    openEditor(toQuestionValues(question, menuItemIds), false);
+  const hasMenuItems = useAppSelector(selectMenuItems).length > 0;
+  const isFull = !editor.canAddQuestion;
 
   const moveBlock = (block: FormBlock, targetBlock: FormBlock) =>
     saveBlocks(moveItem(blocks, blocks.indexOf(block), blocks.indexOf(targetBlock))).catch(
@@ -63,7 +53,7 @@ export function BlockEditor({ draft: { blocks, saveBlocks } }: { draft: FormDraf
             getLabel={getBlockLabel}
             onMove={(from, to) => moveBlock(sectionBlocks[from], sectionBlocks[to])}
             renderItem={(block, _index, handle) => (
-              <BlockRow block={block} handle={handle} onEditQuestion={editQuestion} />
+              <BlockRow block={block} handle={handle} onEditQuestion={editor.editQuestion} />
             )}
           />
         )}
@@ -76,7 +66,7 @@ export function BlockEditor({ draft: { blocks, saveBlocks } }: { draft: FormDraf
               : t(isPerItem ? 'blocks.addItemQuestion' : 'blocks.addQuestion')
           }
           disabled={isFull}
-          onPress={() => openEditor(createQuestionValues(isPerItem), true)}
+          onPress={() => editor.addQuestion(isPerItem)}
         />
       </Column>
     );
@@ -85,18 +75,7 @@ export function BlockEditor({ draft: { blocks, saveBlocks } }: { draft: FormDraf
   return (
     <>
       {renderSection(false)}
-      {(menuItemIds.length > 0 || blocks.some(isItemBlock)) && renderSection(true)}
-      {editor && (
-        <QuestionDialog
-          isVisible={isEditorVisible}
-          initialValues={editor.values}
-          onSave={question => saveBlocks(putQuestion(blocks, question))}
-          onDelete={
-            editor.isNew ? undefined : () => saveBlocks(removeQuestion(blocks, editor.values.id))
-          }
-          onClose={() => setIsEditorVisible(false)}
-        />
-      )}
+      {(hasMenuItems || blocks.some(isItemBlock)) && renderSection(true)}
     </>
   );
 }

@@ -9,17 +9,29 @@ import { Column } from '../../../components/Stack';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSelection } from '../../../navigation/useSelection';
 import type { FormDraft } from '../hooks/useFormDraft';
+import { useQuestionEditor } from '../hooks/useQuestionEditor';
 import { BlockEditor } from './BlockEditor';
 import { FormLinkCard } from './FormLinkCard';
 import { PublishBar } from './PublishBar';
+import { QuestionDialog } from './QuestionDialog';
 import { SetupPrompts } from './SetupPrompts';
 
 export function FormBuilderPane({ draft }: { draft: FormDraft }) {
   const { t } = useTranslation('orderForm');
   const { isSplit } = useLayout();
   const { select } = useSelection();
+  const editor = useQuestionEditor(draft);
 
-  const previewButton = (
+  const headerButton = isSplit ? (
+    <Button
+      isCompact
+      variant="onGradient"
+      icon="add"
+      label={t('editor.newTitle')}
+      disabled={!editor.canAddQuestion}
+      onPress={() => editor.addQuestion(false)}
+    />
+  ) : (
     <Button
       isCompact
       variant="onGradient"
@@ -36,13 +48,14 @@ export function FormBuilderPane({ draft }: { draft: FormDraft }) {
 
   return (
     <Column fill>
-      <GradientHeader title={t('title')} actions={!isSplit && draft.form && previewButton} />
+      <GradientHeader title={t('title')} actions={draft.form && headerButton} />
       <ScrollPane>
         <FormLinkCard form={draft.form} />
         <SetupPrompts />
-        {draft.form ? <BlockEditor draft={draft} /> : placeholder}
+        {draft.form ? <BlockEditor draft={draft} editor={editor} /> : placeholder}
       </ScrollPane>
       {draft.hasChanges && <PublishBar draft={draft} />}
+      {editor.dialogProps && <QuestionDialog {...editor.dialogProps} />}
     </Column>
   );
 }

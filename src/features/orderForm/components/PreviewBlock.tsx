@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { FormBlock, MenuItem, Question } from '../../../api/generated';
-import { FieldFrame, fieldStyles } from '../../../components/form/FieldFrame';
+import { FieldFrame } from '../../../components/form/FieldFrame';
 import { Input } from '../../../components/form/Input';
-import { Icon } from '../../../components/Icon';
 import { QuestionInput } from '../../../components/questions/QuestionInput';
 import { RemoteImage } from '../../../components/RemoteImage';
 import { Column, Row } from '../../../components/Stack';
@@ -15,6 +14,7 @@ import { listQuestions, type AnswerValue } from '../../../domain/questions';
 import { useLanguage } from '../../../i18n';
 import { selectMenuItems, useAppSelector } from '../../../store';
 import { palette, radii, spacing } from '../../../theme';
+import { PreviewPickup } from './PreviewPickup';
 
 const MIN_SHOWN_ITEM_COUNT = 2;
 
@@ -25,16 +25,7 @@ export function PreviewBlock({ block, blocks }: { block: FormBlock; blocks: Form
     case 'menu':
       return <PreviewMenu blocks={blocks} />;
     case 'pickup':
-      return (
-        <FieldFrame label={t('blocks.pickup')}>
-          <Row style={fieldStyles.box}>
-            <Column fill>
-              <Text color="placeholder">{t('preview.pickupPlaceholder')}</Text>
-            </Column>
-            <Icon name="calendar-outline" size={18} color="secondaryText" />
-          </Row>
-        </FieldFrame>
-      );
+      return <PreviewPickup />;
     case 'name':
       return <Input label={t('blocks.name')} autoComplete="off" />;
     case 'phone':
