@@ -70,7 +70,7 @@ describeVariants(({ language, localize, capture }) => {
     await pressButton(page, 'Close', '닫기');
 
     await addOrderItem(page, localize('Lettering cake', '레터링 케이크'), [
-      '18',
+      localize('18 cm', '2호'),
       localize('Vanilla', '바닐라'),
     ]);
     await page

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
 from random import Random
 
@@ -67,6 +67,7 @@ class DemoOrderFactory:
     menu: dict[str, MenuItem]
     questions: dict[str, Question]
     random: Random
+    no_show_customer_indexes: list[int] = field(default_factory=list)
 
     def list_pickup_times(self) -> Iterator[datetime]:
         today = get_today()
@@ -75,8 +76,7 @@ class DemoOrderFactory:
             order_count = min(count_demo_orders(day.date), len(day.slots))
             yield from sorted(slot.pickup_at for slot in self.random.sample(day.slots, order_count))
 
-    def add_order(self, pickup_at: datetime) -> None:
-        status = self.choose_status(pickup_at)
+    def add_order(self, pickup_at: datetime, status: OrderStatus) -> None:
         hours_ago = 6 if status is OrderStatus.REQUESTED else 30
         created_at = min(
             pickup_at - timedelta(days=3), get_now() - timedelta(hours=hours_ago)
@@ -91,26 +91,19 @@ class DemoOrderFactory:
         )
         self.advance_order(order, status)
 
-    def choose_status(self, pickup_at: datetime) -> OrderStatus:
-        if pickup_at < get_now():
-            weights = {
-                OrderStatus.PICKED_UP: 44,
-                OrderStatus.CANCELLED: 3,
-                OrderStatus.NO_SHOW: 2,
-                OrderStatus.REJECTED: 1,
-            }
-        elif pickup_at.date() == get_today():
-            weights = {OrderStatus.READY: 1, OrderStatus.CONFIRMED: 1}
-        else:
-            weights = {
-                OrderStatus.CONFIRMED: 15,
-                OrderStatus.REQUESTED: 4,
-                OrderStatus.CANCELLED: 1,
-            }
-        return self.random.choices(list(weights), list(weights.values()))[0]
+    def choose_customer_index(self, status: OrderStatus) -> int:
+        """Let one customer with a no-show come back with a request, which shows the warning."""
+        if status is OrderStatus.REQUESTED and self.no_show_customer_indexes:
+            customer_index = self.no_show_customer_indexes.pop()
+            self.no_show_customer_indexes.clear()
+            return customer_index
+        customer_index = self.random.randrange(len(samples.SURNAMES) * len(samples.GIVEN_NAMES))
+        if status is OrderStatus.NO_SHOW:
+            self.no_show_customer_indexes.append(customer_index)
+        return customer_index
 
     def build_values(self, pickup_at: datetime, status: OrderStatus) -> NewOrder:
-        customer_index = self.random.randrange(len(samples.SURNAMES) * len(samples.GIVEN_NAMES))
+        customer_index = self.choose_customer_index(status)
         surname = samples.SURNAMES[customer_index % len(samples.SURNAMES)]
         given_name = samples.GIVEN_NAMES[customer_index % len(samples.GIVEN_NAMES)]
         name = localize(self.shop, f"{surname[0]} {given_name[0]}", surname[1] + given_name[1])
@@ -188,6 +181,23 @@ class DemoOrderFactory:
         return localize(self.shop, *self.random.choice(texts)) if self.is_drawn(probability) else ""
 
 
+def choose_status(index: int, pickup_at: datetime) -> OrderStatus:
+    """Spread the exceptions by `index`, so that every status occurs whatever today's date is."""
+    if pickup_at < get_now():
+        exceptions = {
+            9: OrderStatus.CANCELLED,
+            17: OrderStatus.NO_SHOW,
+            26: OrderStatus.REJECTED,
+            33: OrderStatus.CANCELLED,
+        }
+        return exceptions.get(index % 40, OrderStatus.PICKED_UP)
+    if pickup_at.date() == get_today():
+        return OrderStatus.READY if index % 2 else OrderStatus.CONFIRMED
+    if index % 24 == 1:
+        return OrderStatus.CANCELLED
+    return OrderStatus.REQUESTED if index % 7 == 0 else OrderStatus.CONFIRMED
+
+
 def count_demo_orders(day: date) -> int:
     is_near_today = -3 <= (day - get_today()).days <= 6
     return ORDER_COUNTS_BY_WEEKDAY[day.weekday()] * (2 if is_near_today else 1)
@@ -197,5 +207,5 @@ def create_demo_orders(
     shop: Shop, menu: dict[str, MenuItem], questions: dict[str, Question]
 ) -> None:
     factory = DemoOrderFactory(shop, menu, questions, Random(7))
-    for pickup_at in factory.list_pickup_times():
-        factory.add_order(pickup_at)
+    for index, pickup_at in enumerate(factory.list_pickup_times()):
+        factory.add_order(pickup_at, choose_status(index, pickup_at))
