@@ -78,6 +78,7 @@ describe('a new order', () => {
     expect(await screen.findByText('This is required.')).toBeOnTheScreen();
     expect(screen.getByText('Add at least one item.')).toBeOnTheScreen();
     expect(screen.getByText('Choose a pickup date.')).toBeOnTheScreen();
+    expect(screen.getByText(/in Customer, Items, Pickup\./)).toBeOnTheScreen();
     expect(server.listRequests('POST /orders')).toEqual([]);
   });
 
@@ -240,6 +241,15 @@ describe('an existing order', () => {
 
     await waitUntilClosed();
     expect(server.listRequests(route)[0].body).toEqual({ note: 'Ten candles' });
+  });
+
+  test('keeps the draft while a full resync empties the cache', async () => {
+    const { receiveChanges } = await renderOrder();
+    await userEvent.paste(screen.getByLabelText('Private note'), 'Ten candles');
+
+    await act(async () => receiveChanges({ isReset: true }));
+
+    expect(screen.getByLabelText('Private note')).toHaveDisplayValue('Ten candles');
   });
 
   test('asks before unsaved changes are discarded', async () => {

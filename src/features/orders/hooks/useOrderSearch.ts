@@ -32,7 +32,7 @@ function useOlderOrders(filters: OrderFilters, firstCachedDate: string) {
 
   const isRangeCached = filters.from !== undefined && filters.from >= firstCachedDate;
   const to = filters.to && filters.to < firstCachedDate ? filters.to : addDays(firstCachedDate, -1);
-  const { currentData, isError, refetch } = useListOrdersQuery(
+  const { currentData, error, isError, refetch } = useListOrdersQuery(
     isOnline && isSettled && !isRangeCached ? { ...filters, to, cursor: page?.cursor } : skipToken,
   );
   const nextCursor = currentData?.nextCursor;
@@ -59,7 +59,7 @@ function useOlderOrders(filters: OrderFilters, firstCachedDate: string) {
       setPage({ filters, cursor: nextCursor, previousPickupAt: loadedPickupAt });
     }
   };
-  return { state: getState(), loadedPickupAt, loadMore, retry: refetch };
+  return { state: getState(), loadedPickupAt, error, loadMore, retry: refetch };
 }
 
 /**
@@ -81,7 +81,7 @@ export function useOrderSearch(filters: OrderFilters) {
       ),
     [cachedOrders, filters, today, oldestShownMs],
   );
-  return { orders, olderOrders };
+  return { filters, orders, olderOrders };
 }
 
 export type OrderSearch = ReturnType<typeof useOrderSearch>;

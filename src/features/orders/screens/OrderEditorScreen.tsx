@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
@@ -10,7 +11,10 @@ import { OrderEditor } from '../components/editor/OrderEditor';
 export function OrderEditorScreen({ route, navigation }: RootScreenProps<'OrderEditor'>) {
   const { t } = useTranslation(['orders', 'common']);
   const { orderId, prefill = {} } = route.params ?? {};
-  const order = useAppSelector(state => (orderId ? selectOrderById(state, orderId) : undefined));
+  const cachedOrder = useAppSelector(state => selectOrderById(state, orderId ?? ''));
+  // A full resync empties the cache for a moment, which must not unmount the draft.
+  const [openedOrder] = useState(cachedOrder);
+  const order = cachedOrder ?? openedOrder;
   const goBack = () => navigation.goBack();
 
   return (

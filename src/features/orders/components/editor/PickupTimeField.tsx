@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { PickupDay, PickupSlot } from '../../../../api/generated';
+import { useListPickupDaysQuery, type PickupSlot } from '../../../../api/generated';
 import { Banner } from '../../../../components/Banner';
 import { DateTimeInput } from '../../../../components/form/DateTimeInput';
 import { useFormField } from '../../../../components/form/useFormField';
@@ -10,9 +10,10 @@ import { Column } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { formatSeoulDate } from '../../../../domain/dateFormat';
-import { getSeoulDate, type SeoulDate } from '../../../../domain/seoulTime';
+import { getMonth, getSeoulDate, type SeoulDate } from '../../../../domain/seoulTime';
 import { useLanguage } from '../../../../i18n';
 import { palette, radii, sizes, spacing } from '../../../../theme';
+import { getMonthRange } from '../../dateRanges';
 import type { OrderValues } from '../../orderForm';
 
 interface SlotButtonProps {
@@ -55,13 +56,15 @@ function SlotButton({ slot, isSelected, onPress }: SlotButtonProps) {
   );
 }
 
-/** `day` is undefined until the server has reported the date's slots and load. */
-export function PickupTimeField({ date, day }: { date: SeoulDate; day: PickupDay | undefined }) {
+/** Offers the date's slots with their load, and a picker for any other time. */
+export function PickupTimeField({ date }: { date: SeoulDate }) {
   const { t } = useTranslation('orders');
   const language = useLanguage();
   const { value: time, error, onChange } = useFormField<string | null>('pickupTime');
   const { storedOrder } = useFormikContext<OrderValues>().values;
   const hasDateChanged = !storedOrder || getSeoulDate(storedOrder.pickupAt) !== date;
+  const { currentData } = useListPickupDaysQuery(getMonthRange(getMonth(date)));
+  const day = currentData?.items.find(candidate => candidate.date === date);
   const slots = day?.slots ?? [];
   const isSlotSelected = slots.some(slot => slot.time === time);
 

@@ -8,9 +8,16 @@ import { SubmitButton } from '../../../../components/form/FormActions';
 import { Column } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { formatWon } from '../../../../domain/money';
-import { translateErrorCode, useLanguage } from '../../../../i18n';
+import { useLanguage } from '../../../../i18n';
 import { usePricedOrder } from '../../hooks/usePricedOrder';
 import type { OrderValues } from '../../orderForm';
+
+const SECTIONS = [
+  { key: 'customer', fields: ['customerName', 'phone'] },
+  { key: 'items', fields: ['items', 'adjustment'] },
+  { key: 'pickup', fields: ['pickupDate', 'pickupTime'] },
+  { key: 'details', fields: ['answers', 'photoIds', 'depositorName', 'cashReceiptNumber', 'note'] },
+] as const;
 
 /** The running total beside the save button, under the reason for a failed save. */
 export function SaveBar({ isDisabled }: { isDisabled: boolean }) {
@@ -18,8 +25,12 @@ export function SaveBar({ isDisabled }: { isDisabled: boolean }) {
   const language = useLanguage();
   const { status, errors, submitCount } = useFormikContext<OrderValues>();
   const { total } = usePricedOrder();
-  const hasInvalidFields = submitCount > 0 && Object.keys(errors).length > 0;
-  const errorMessage = hasInvalidFields ? translateErrorCode('invalid_fields') : status;
+  // An invalid field may be scrolled out of view, so the message names its section.
+  const invalidSections = SECTIONS.filter(
+    ({ fields }) => submitCount > 0 && fields.some(name => errors[name]),
+  );
+  const sections = invalidSections.map(({ key }) => t(`editor.${key}`)).join(', ');
+  const errorMessage = sections ? t('editor.checkSections', { sections }) : status;
 
   return (
     <View>

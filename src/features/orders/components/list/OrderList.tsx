@@ -8,6 +8,7 @@ import { GradientHeader } from '../../../../components/GradientHeader';
 import { IconButton } from '../../../../components/IconButton';
 import { SearchField } from '../../../../components/SearchField';
 import { useSelection } from '../../../../navigation/useSelection';
+import { OfflineBanner } from '../../../sync/components/OfflineBanner';
 import { useOrderSearch } from '../../hooks/useOrderSearch';
 import { hasFilters, type OrderFilters } from '../../orderFilters';
 import { FilterBar } from './FilterBar';
@@ -67,6 +68,7 @@ export function OrderList() {
         />
       </GradientHeader>
       <FilterBar filters={filters} onChange={changeFilters} />
+      <OfflineBanner />
       <OrderResults
         search={search}
         selectedId={selectedId}

@@ -1,11 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Order } from '../../../../api/generated';
 import { Banner } from '../../../../components/Banner';
+import { ErrorState } from '../../../../components/ErrorState';
 import { OrderCard } from '../../../../components/order/OrderCard';
 import { Skeleton } from '../../../../components/Skeleton';
 import { getSeoulDate, type SeoulDate } from '../../../../domain/seoulTime';
@@ -67,7 +68,7 @@ interface OrderResultsProps {
 
 /** A virtualized list of orders under date headings. */
 export function OrderResults({
-  search: { orders, olderOrders },
+  search: { filters, orders, olderOrders },
   selectedId,
   onSelect,
   header,
@@ -79,8 +80,19 @@ export function OrderResults({
   const hasFirstSync = useAppSelector(selectHasFirstSync);
   const refreshProps = usePullToRefresh();
   const rows = useMemo(() => insertDateHeadings(orders, today), [orders, today]);
-  const isLoadingFirstRows =
-    rows.length === 0 && (!hasFirstSync || olderOrders.state === 'loading');
+  const listRef = useRef<FlashListRef<ListRow>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filters]);
+
+  const renderEmptyList = () => {
+    if (olderOrders.state === 'failed') {
+      return <ErrorState error={olderOrders.error} onRetry={olderOrders.retry} />;
+    }
+    return !hasFirstSync || olderOrders.state === 'loading' ? <Skeleton /> : emptyState;
+  };
+  const hasFooter = rows.length > 0 || olderOrders.state === 'offline';
 
   const renderRow = ({ item: row }: { item: ListRow }) => (
     <View style={styles.row}>
@@ -100,7 +112,10 @@ export function OrderResults({
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
+      // It would hide a new first row above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
       extraData={selectedId}
       keyExtractor={getRowKey}
       getItemType={getRowType}
@@ -112,15 +127,19 @@ export function OrderResults({
       refreshControl={
         <RefreshControl tintColor={palette.accent} colors={[palette.accent]} {...refreshProps} />
       }
-      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      contentContainerStyle={[
+        rows.length === 0 && styles.emptyList,
+        { paddingBottom: insets.bottom },
+      ]}
       ListHeaderComponent={header}
-      ListEmptyComponent={isLoadingFirstRows ? <Skeleton /> : emptyState}
-      ListFooterComponent={isLoadingFirstRows ? null : <OlderOrdersFooter {...olderOrders} />}
+      ListEmptyComponent={renderEmptyList()}
+      ListFooterComponent={hasFooter ? <OlderOrdersFooter {...olderOrders} /> : null}
     />
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: 5 },
+  emptyList: { flexGrow: 1 },
   footer: { padding: spacing.lg },
 });
