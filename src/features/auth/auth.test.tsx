@@ -68,5 +68,6 @@ test('a password reset uses the address typed on the sign-in screen', async () =
   expect(await screen.findByText(/a link is on its way/)).toBeOnTheScreen();
   expect(server.listRequests('POST /auth/password-reset')[0].body).toEqual({
     email: 'owner@danji.example',
+    language: 'en',
   });
 });

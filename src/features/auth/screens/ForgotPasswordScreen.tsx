@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { Form } from '../../../components/form/Form';
 import { FormError, SubmitButton } from '../../../components/form/FormActions';
 import { EmailField } from '../../../components/form/TextField';
+import { useLanguage } from '../../../i18n';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { AuthFrame } from '../components/AuthFrame';
 import { emailSchema } from '../credentialSchemas';
@@ -16,13 +17,14 @@ const schema = z.object({ email: emailSchema });
 
 export function ForgotPasswordScreen({ navigation, route }: RootScreenProps<'ForgotPassword'>) {
   const { t } = useTranslation('auth');
+  const language = useLanguage();
   const [requestPasswordReset] = useRequestPasswordResetMutation();
   const [requestedEmail, setRequestedEmail] = useState<string>();
   const goBack = () => navigation.goBack();
 
   const handleSubmit = async ({ email }: z.output<typeof schema>) => {
     setRequestedEmail(undefined);
-    await requestPasswordReset({ passwordResetRequest: { email } }).unwrap();
+    await requestPasswordReset({ passwordResetRequest: { email, language } }).unwrap();
     setRequestedEmail(email);
   };
 

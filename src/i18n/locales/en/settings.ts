@@ -43,8 +43,7 @@ export const settings = {
     app: 'App language',
     appDescription: 'Applies to this device only.',
     shop: 'Shop language',
-    shopDescription:
-      'Used for your order form and e-mails to you. Automatic messages keep their current wording.',
+    shopDescription: 'Used for your order form. Automatic messages keep their current wording.',
     device: 'Same as this device',
     ko: '한국어',
     en: 'English',

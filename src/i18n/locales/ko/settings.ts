@@ -43,7 +43,7 @@ export const settings: typeof en = {
     app: '앱 언어',
     appDescription: '이 기기에만 적용돼요.',
     shop: '가게 언어',
-    shopDescription: '주문서와 사장님께 보내는 이메일에 쓰여요. 자동 알림 문구는 바뀌지 않아요.',
+    shopDescription: '주문서에 쓰여요. 자동 알림 문구는 바뀌지 않아요.',
     device: '기기 설정과 같게',
     ko: '한국어',
     en: 'English',
