@@ -44,4 +44,17 @@ describeVariants(({ localize, capture }) => {
     await page.getByRole('switch', { name: localize('Limit orders', '하루 주문 수') }).click();
     await capture(page, 'shop-setup-hours');
   });
+
+  test('session states', async ({ page, openApp, owner }) => {
+    await page.route('**/changes*', route => route.abort());
+    await openApp(owner);
+    await page.getByRole('button', { name: localize('Try again', '다시 시도') }).waitFor();
+    await capture(page, 'startup-unreachable');
+
+    await owner.send('POST', '/auth/logout');
+    await page.unroute('**/changes*');
+    await page.reload();
+    await page.getByText(localize('You were signed out', '로그인이 만료')).waitFor();
+    await capture(page, 'sign-in-expired');
+  });
 });

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   compact: { minHeight: sizes.touchTarget },
-  fill: { flex: 1 },
+  fill: { flex: 1, paddingHorizontal: spacing.sm },
   loading: { opacity: 1 },
   label: { flexShrink: 1 },
 });
