@@ -26,7 +26,9 @@ MESSAGE_INTERVAL = timedelta(minutes=2)
 
 def create_demo_conversations(shop: Shop) -> None:
     for channel in Channel:
-        connect_fake_channel(shop, channel)
+        connection = connect_fake_channel(shop, channel)
+        newest_age = min(chat.age for chat in CHATS if chat.channel is channel)
+        connection.last_event_at = get_now() - newest_age
     for chat in CHATS:
         create_conversation(lock_shop(shop.id), chat)
     for title, body in SAVED_REPLIES:

@@ -3,8 +3,10 @@ import { View } from 'react-native';
 
 import { useGetChannelConfigurationQuery } from '../../../api/generated';
 import { ChannelBadge } from '../../../components/ChannelBadge';
-import { formatSeoulDateTime } from '../../../domain/dateFormat';
+import { formatSeoulDate } from '../../../domain/dateFormat';
+import { getSeoulDate, getSeoulTime } from '../../../domain/seoulTime';
 import { useLanguage } from '../../../i18n';
+import { useToday } from '../../../store';
 import { SettingsLink } from '../../settings/components/SettingsLink';
 import { CHANNELS, getConnectionState, type Channel } from '../connectionState';
 import { useChannelConnection } from '../hooks/useChannelConnections';
@@ -13,6 +15,7 @@ import { ConnectionChip } from './ConnectionChip';
 function ChannelLink({ channel, isConfigured }: { channel: Channel; isConfigured: boolean }) {
   const { t } = useTranslation(['channels', 'common']);
   const language = useLanguage();
+  const today = useToday();
   const connection = useChannelConnection(channel);
   const state = getConnectionState(connection);
 
@@ -21,7 +24,12 @@ function ChannelLink({ channel, isConfigured }: { channel: Channel; isConfigured
       return t('notConfigured.title');
     }
     if (state === 'connected' && connection?.lastEventAt) {
-      return t('lastEventAt', { time: formatSeoulDateTime(connection.lastEventAt, language) });
+      const date = getSeoulDate(connection.lastEventAt);
+      const time =
+        date === today
+          ? getSeoulTime(connection.lastEventAt)
+          : formatSeoulDate(date, 'monthDay', language);
+      return t('lastEventAt', { time });
     }
     return t(`summary.${state}`);
   };

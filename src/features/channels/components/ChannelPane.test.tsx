@@ -83,7 +83,7 @@ test("opens Instagram's consent page in the browser", async () => {
 
   await pressButton('Continue with Instagram');
 
-  expect(await screen.findByText(/Finish signing in/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Finish in your browser/)).toBeOnTheScreen();
   expect(openUrl).toHaveBeenCalledWith(authorizationUrl);
 });
 

@@ -1,18 +1,21 @@
 import type { FormikHelpers } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { toApiError } from '../../../api/errors';
 import { useConnectChannelMutation } from '../../../api/generated';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Form } from '../../../components/form/Form';
 import { FormError, SubmitButton } from '../../../components/form/FormActions';
 import { TextField } from '../../../components/form/TextField';
 import { createTextSchema } from '../../../components/form/validation';
-import { showToast } from '../../../components/Toast';
+import { showErrorToast, showToast } from '../../../components/Toast';
 import type { KeyChannel } from '../connectionState';
 import { GuideSteps } from './GuideSteps';
 
+const NAVER_PARTNER_CENTER_URL = 'https://partner.talk.naver.com/';
 const MAX_KEY_LENGTH = 256;
 const KEY_ERROR_CODES = ['channel_credential_rejected', 'channel_account_taken'] as const;
 
@@ -43,6 +46,15 @@ export function KeyFormCard({ channel, title }: { channel: KeyChannel; title: st
     <Form initialValues={{ key: '' }} schema={schema} onSubmit={handleSubmit}>
       <Card title={title}>
         <GuideSteps steps={t(`${channel}.steps`, { returnObjects: true })} />
+        {channel === 'naver' && (
+          <Button
+            variant="link"
+            icon="open-outline"
+            label={t('naver.openPartnerCenter')}
+            onPress={() => Linking.openURL(NAVER_PARTNER_CENTER_URL).catch(showErrorToast)}
+            style={styles.link}
+          />
+        )}
         <TextField
           name="key"
           label={t(`${channel}.keyLabel`)}
@@ -57,3 +69,7 @@ export function KeyFormCard({ channel, title }: { channel: KeyChannel; title: st
     </Form>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start' },
+});

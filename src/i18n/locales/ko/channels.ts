@@ -10,7 +10,7 @@ export const channels: typeof en = {
   },
   summary: {
     connected: '아직 받은 메시지가 없어요',
-    awaitingWebhook: '첫 메시지를 기다리고 있어요',
+    awaitingWebhook: '수신 주소를 등록해 주세요',
     expired: '다시 연결해 주세요',
     disconnected: '연결 안 됨',
   },
@@ -70,14 +70,15 @@ export const channels: typeof en = {
       '승인되면 보내기 API 항목에서 Authorization 키를 생성해 주세요.',
       '생성한 키를 아래에 붙여 넣어 주세요.',
     ],
+    openPartnerCenter: '파트너센터 열기',
     keyLabel: 'Authorization 키',
     webhookSteps: [
-      '아래 주소를 복사해 파트너센터 챗봇API 설정의 Webhook URL에 저장해 주세요.',
+      '아래 주소를 복사해 파트너센터 챗봇API 설정의 Webhook > 이벤트 받을 URL에 저장해 주세요.',
       '이벤트는 send와 echo를 선택해 주세요.',
       '가게 톡톡으로 메시지를 하나 보내 보세요. 도착하면 ‘연결됨’으로 바뀌어요.',
     ],
     troubleshooting:
-      '메시지가 오지 않으면 네이버가 전송을 멈춘 것일 수 있어요. 파트너센터의 Webhook URL에 이 주소를 다시 저장해 주세요.',
+      '메시지가 오지 않으면 네이버가 전송을 멈춘 것일 수 있어요. 파트너센터의 ‘이벤트 받을 URL’에 이 주소를 다시 저장해 주세요.',
     expired: '저장된 키를 더 이상 쓸 수 없어요. 키가 재설정되었을 수 있어요.',
     replyWindow: '손님이 먼저 문의했다면 언제든 답장할 수 있어요.',
     otherApp: '파트너센터에서 글로 보낸 답장도 단지에 함께 표시돼요.',

@@ -6,7 +6,7 @@
     <meta name="robots" content="noindex">
     <title>{{ title }} · Danji</title>
     <style>
-      body { margin: 0; background: #f8f9fa; color: #1e2329; font: 16px/1.5 system-ui, sans-serif; word-break: keep-all; overflow-wrap: anywhere; }
+      body { margin: 0; background: #f8f9fa; color: #1e2329; font: 16px/1.5 -apple-system, Roboto, system-ui, sans-serif; word-break: keep-all; overflow-wrap: anywhere; }
       header { padding: 24px 24px 72px; background: linear-gradient(90deg, #e65c00, #dd2476); color: #fff; font-size: 26px; font-weight: 700; text-align: center; }
       main { box-sizing: border-box; width: min(420px, 100% - 32px); margin: -48px auto 24px; padding: 32px 24px; border-radius: 20px; background: #fff; box-shadow: 0 2px 8px rgb(0 0 0 / 6%); text-align: center; }
       svg { width: 40px; height: 40px; padding: 20px; border-radius: 50%; background: #fef3c7; fill: none; stroke: #92400e; stroke-linecap: round; stroke-linejoin: round; stroke-width: 2.5; }
