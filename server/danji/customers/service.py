@@ -32,7 +32,8 @@ def resolve_customer(
     """Return the customer of an order, creating one if necessary. Names never join customers.
 
     `phone` decides. The customer that the owner selected is used when there is no `phone`, or
-    when that customer has none yet and takes this one.
+    when that customer has none yet. That customer then takes `phone` and `name`, which replaces a
+    chat's placeholder or handle.
     """
     lock_shop(shop.id)
     selected = selected_customer_id and get_shop_record(Customer, shop, selected_customer_id)
@@ -41,7 +42,7 @@ def resolve_customer(
     if customer := find_customer_by_phone(shop, phone):
         return customer
     if selected and selected.phone is None:
-        return update_customer(shop, selected.id, {"phone": phone})
+        return update_customer(shop, selected.id, {"name": name, "phone": phone})
     return create_customer(shop, name, phone)
 
 

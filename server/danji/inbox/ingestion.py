@@ -125,6 +125,8 @@ def unsend_message(event: ChannelEvent) -> None:
     conversation = lock_or_create_conversation(event)
     if messages := list_stored_messages(event):
         for message in messages:
+            if find_mobile_phone(message.text) == conversation.mentioned_phone:
+                conversation.mentioned_phone = None
             erase_message(message)
         publish_conversation(conversation, updated_messages=messages)
         return

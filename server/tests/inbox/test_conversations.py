@@ -121,3 +121,13 @@ def test_list_query_count_does_not_grow_with_conversations(
         statement_counts.append(len(statements))
 
     assert len(set(statement_counts)) == 1
+
+
+def test_chat_customer_takes_the_name_and_phone_of_its_first_order(
+    shop, conversation, create_order
+):
+    customer = conversation.customer
+
+    create_order(shop, customer_id=customer.id, customer_name="Yoon Sua", phone="+821055500177")
+
+    assert (customer.name, customer.phone) == ("Yoon Sua", "+821055500177")

@@ -160,6 +160,12 @@ def test_unsend_erases_text_image_and_unread_count(receive_event):
     assert conversation.unread == 0
 
 
+def test_unsend_erases_the_phone_that_the_message_mentioned(receive_event):
+    receive_event(text="010-5550-0177", external_message_id="mid-1")
+
+    assert receive_event(EventKind.UNSEND, external_message_id="mid-1").mentioned_phone is None
+
+
 def test_message_that_arrives_after_its_unsend_stays_erased(receive_event):
     receive_event(EventKind.UNSEND, external_message_id="mid-1")
 

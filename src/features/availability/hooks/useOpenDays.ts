@@ -3,7 +3,7 @@ import { addDays } from '../../../domain/seoulTime';
 import { useRefetchOnChange } from '../../../hooks/useRefetchOnChange';
 import { useRealtimeEvent, useShop, useToday } from '../../../store';
 
-const BOOKING_WINDOW_DAYS = 60;
+export const BOOKING_WINDOW_DAYS = 60;
 
 /** Returns the days that customers can book, with only their free slots; undefined until loaded. */
 export function useOpenDays(): PickupDay[] | undefined {

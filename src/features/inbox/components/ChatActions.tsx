@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Conversation } from '../../../api/generated';
 import { Pill } from '../../../components/Pill';
+import { useLayout } from '../../../hooks/useLayout';
 import { queueCommand, useAppDispatch, useShop } from '../../../store';
 import { spacing } from '../../../theme';
 import { useOpenOrderEditor } from '../hooks/useOpenOrderEditor';
@@ -22,6 +23,7 @@ interface ChatActionsProps {
 export function ChatActions({ conversation, messages, canReply, onInsertText }: ChatActionsProps) {
   const { t } = useTranslation('inbox');
   const dispatch = useAppDispatch();
+  const { hasSidebar } = useLayout();
   const shop = useShop();
   const openOrderEditor = useOpenOrderEditor(conversation);
   const [openSheet, setOpenSheet] = useState<'photos' | 'savedReplies'>();
@@ -41,6 +43,18 @@ export function ChatActions({ conversation, messages, canReply, onInsertText }: 
       queueCommand({ type: 'createReply', conversationId: conversation.id, text: formLinkText }),
     );
 
+  // Three labels do not fit a narrow pane, so this one shrinks to its icon and comes first.
+  const savedRepliesPill = (
+    <Pill
+      isTinted
+      icon="flash-outline"
+      label={t('savedReplies.title')}
+      content={hasSidebar ? undefined : false}
+      disabled={!canReply}
+      onPress={() => setOpenSheet('savedReplies')}
+    />
+  );
+
   return (
     <>
       <ScrollView
@@ -49,6 +63,7 @@ export function ChatActions({ conversation, messages, canReply, onInsertText }: 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.actions}
       >
+        {!hasSidebar && savedRepliesPill}
         <Pill
           isTinted
           icon="link"
@@ -62,13 +77,7 @@ export function ChatActions({ conversation, messages, canReply, onInsertText }: 
           label={t('actions.createOrder')}
           onPress={() => (photos.length > 0 ? setOpenSheet('photos') : openOrderEditor())}
         />
-        <Pill
-          isTinted
-          icon="flash-outline"
-          label={t('savedReplies.title')}
-          disabled={!canReply}
-          onPress={() => setOpenSheet('savedReplies')}
-        />
+        {hasSidebar && savedRepliesPill}
       </ScrollView>
       <ChatPhotoPicker
         isVisible={openSheet === 'photos'}

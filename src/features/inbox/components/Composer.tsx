@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,6 +33,7 @@ export function Composer({ conversation, messages }: ComposerProps) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
   const { id: conversationId } = conversation;
   const draft = useAppSelector(state => selectReplyDraft(state, conversationId));
   const replyWindow = getReplyWindow(conversation, useNow());
@@ -74,9 +75,16 @@ export function Composer({ conversation, messages }: ComposerProps) {
           placeholderTextColor={palette.secondaryText}
           value={draft}
           onChangeText={setDraft}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           readOnly={!canReply}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.input, excessCount > 0 && styles.invalid, !canReply && styles.readOnly]}
+          style={[
+            styles.input,
+            isFocused && styles.focused,
+            excessCount > 0 && styles.invalid,
+            !canReply && styles.readOnly,
+          ]}
         />
         <IconButton
           icon="send"
@@ -111,7 +119,10 @@ const styles = StyleSheet.create({
     borderColor: palette.border,
     borderRadius: radii.md,
     color: palette.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
+  focused: { borderColor: palette.accent },
   invalid: { borderColor: palette.danger },
   readOnly: { backgroundColor: palette.muted },
   sendButton: { width: sizes.control, height: sizes.control },

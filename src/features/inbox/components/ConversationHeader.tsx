@@ -39,7 +39,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
       actions: [
         customer && {
           label: t('header.rename'),
-          icon: 'pencil-outline',
+          icon: 'create-outline',
           onPress: () => setOpenDialog('rename'),
         },
         {

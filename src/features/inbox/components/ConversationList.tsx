@@ -21,8 +21,8 @@ import { ConversationRow } from './ConversationRow';
 import { EmptyInbox } from './EmptyInbox';
 
 const CHANNELS = ['kakao', 'instagram', 'naver'] as const;
-// While the list is at its top, a conversation that moves to the top must become visible.
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: spacing.xxxl };
+// Anchoring would follow a conversation that a new message moves to the top.
+const SCROLL_ANCHORING = { disabled: true };
 
 export function ConversationList() {
   const { t } = useTranslation(['inbox', 'common']);
@@ -84,12 +84,14 @@ export function ConversationList() {
         renderItem={({ item }) => (
           <ConversationRow
             {...item}
+            searchText={searchText}
             today={today}
             isSelected={item.conversation.id === selectedId}
             onSelect={select}
           />
         )}
         ListEmptyComponent={list.isLoading ? null : emptyState}
+        ListEmptyComponentStyle={styles.empty}
         ListFooterComponent={
           list.isLoading ? (
             <ActivityIndicator
@@ -112,5 +114,6 @@ export function ConversationList() {
 const styles = StyleSheet.create({
   pane: { backgroundColor: palette.card },
   filters: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  empty: { paddingTop: spacing.xxxl },
   spinner: { padding: spacing.lg },
 });

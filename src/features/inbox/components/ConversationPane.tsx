@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useGetConversationQuery, type Conversation } from '../../../api/generated';
 import { ErrorState } from '../../../components/ErrorState';
+import { useIsKeyboardVisible } from '../../../components/KeyboardAvoider';
 import { PaneHeader } from '../../../components/PaneHeader';
 import { Skeleton } from '../../../components/Skeleton';
 import { Column } from '../../../components/Stack';
@@ -39,6 +40,8 @@ export function ConversationPane({ conversationId }: { conversationId: string })
 
 function ConversationThread({ conversation }: { conversation: Conversation }) {
   const { isSplit } = useLayout();
+  // The keyboard leaves too little height for the pinned rows.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const thread = useThreadMessages(conversation);
   const { linkedOrders, openOrders } = useChatOrders(conversation);
   useMarkAsRead(conversation);
@@ -48,8 +51,10 @@ function ConversationThread({ conversation }: { conversation: Conversation }) {
       <ConversationHeader conversation={conversation} />
       {!isSplit && <OfflineBanner />}
       <ReconnectBanner channel={conversation.channel} />
-      <OpenOrders orders={openOrders} />
-      <MergeSuggestion conversation={conversation} linkedOrders={linkedOrders} />
+      <Column style={isKeyboardVisible && styles.hidden}>
+        <OpenOrders orders={openOrders} />
+        <MergeSuggestion conversation={conversation} linkedOrders={linkedOrders} />
+      </Column>
       <MessageList thread={thread} orders={linkedOrders} />
       <Composer conversation={conversation} messages={thread.messages} />
     </Column>
@@ -58,4 +63,5 @@ function ConversationThread({ conversation }: { conversation: Conversation }) {
 
 const styles = StyleSheet.create({
   pane: { backgroundColor: palette.page },
+  hidden: { display: 'none' },
 });

@@ -18,10 +18,12 @@ import {
   useAppSelector,
 } from '../../../store';
 import { palette, spacing } from '../../../theme';
+import { getExcerpt } from '../excerpt';
 import { useFormatDay } from '../hooks/useFormatDay';
 import { listThreadMessages } from '../thread';
 
 interface ConversationRowProps extends ConversationMatch {
+  searchText: string;
   today: SeoulDate;
   isSelected: boolean;
   onSelect(conversationId: string): void;
@@ -30,6 +32,7 @@ interface ConversationRowProps extends ConversationMatch {
 export const ConversationRow = memo(function ConversationRowContent({
   conversation,
   matchedText,
+  searchText,
   today,
   isSelected,
   onSelect,
@@ -53,7 +56,9 @@ export const ConversationRow = memo(function ConversationRowContent({
   const lastMessage = listThreadMessages(conversation.recentMessages, entries).pop();
   const status = lastMessage?.deliveryStatus;
   const isDraftShown = draft !== '' && matchedText === null;
-  const preview = matchedText ?? (draft || (lastMessage ? describeMessage(lastMessage) : ''));
+  const preview = matchedText
+    ? getExcerpt(matchedText, searchText)
+    : draft || (lastMessage ? describeMessage(lastMessage) : '');
   const date = getSeoulDate(lastMessageAt);
   const time = date >= today ? getSeoulTime(lastMessageAt) : formatDay(date, 'monthDay');
   const labelParts = [

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, Platform, StyleSheet } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 
 import type { Order } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
@@ -104,13 +104,15 @@ export function MessageList({ thread, orders, footer }: MessageListProps) {
         data={items}
         renderItem={renderItem}
         initialNumToRender={20}
+        // Text is not selectable on Android while its list clips subviews.
+        removeClippedSubviews={false}
         ListHeaderComponent={footer}
         ListFooterComponent={hasOlder ? olderPageState : null}
         onEndReached={hasLoadFailed ? undefined : loadOlder}
         onEndReachedThreshold={1}
         onScroll={event => setIsNearLatest(event.nativeEvent.contentOffset.y < NEAR_LATEST_OFFSET)}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -12,7 +12,7 @@ import { usePickImage } from '../../../hooks/usePickImage';
 import { getErrorMessage } from '../../../i18n';
 import type { PickedImage } from '../../../services';
 import { queueCommand, useAppDispatch } from '../../../store';
-import { sizes } from '../../../theme';
+import { palette, sizes } from '../../../theme';
 
 interface PhotoReplyButtonProps {
   conversationId: string;
@@ -81,5 +81,5 @@ export function PhotoReplyButton({ conversationId, disabled }: PhotoReplyButtonP
 
 const styles = StyleSheet.create({
   button: { width: sizes.control, height: sizes.control },
-  preview: { width: '100%', height: 280 },
+  preview: { width: '100%', height: 280, backgroundColor: palette.muted },
 });

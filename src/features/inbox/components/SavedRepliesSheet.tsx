@@ -95,7 +95,7 @@ export function SavedRepliesSheet({
           title={reply.title}
           control={
             <IconButton
-              icon="pencil-outline"
+              icon="create-outline"
               color="secondaryText"
               label={t('savedReplies.editNamed', { title: reply.title })}
               onPress={() => setEditedReply(reply)}

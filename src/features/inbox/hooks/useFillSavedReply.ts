@@ -4,6 +4,7 @@ import { useLazyListPickupDaysQuery, type Conversation } from '../../../api/gene
 import { addDays } from '../../../domain/seoulTime';
 import { getErrorMessage } from '../../../i18n';
 import { useShop, useToday } from '../../../store';
+import { BOOKING_WINDOW_DAYS } from '../../availability/hooks/useOpenDays';
 import {
   fillPlaceholders,
   formatFreeDates,
@@ -11,8 +12,6 @@ import {
   listPlaceholders,
 } from '../savedReplyText';
 import { useChatCustomer } from './useChatCustomer';
-
-const BOOKING_WINDOW_DAYS = 60;
 
 type FillResult = { text: string } | { error: string };
 

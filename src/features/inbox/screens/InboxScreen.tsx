@@ -3,13 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { SplitView } from '../../../navigation/SplitView';
-import { restoreReplyDrafts, useAppDispatch } from '../../../store';
+import {
+  restoreReplyDrafts,
+  selectConversations,
+  useAppDispatch,
+  useAppSelector,
+} from '../../../store';
 import { ConversationList } from '../components/ConversationList';
 import { ConversationPane } from '../components/ConversationPane';
 
 export function InboxScreen() {
   const { t } = useTranslation('inbox');
   const dispatch = useAppDispatch();
+  const hasConversations = useAppSelector(state => selectConversations(state).length > 0);
 
   useEffect(() => {
     dispatch(restoreReplyDrafts());
@@ -20,11 +26,13 @@ export function InboxScreen() {
       list={<ConversationList />}
       renderDetail={id => <ConversationPane conversationId={id} />}
       placeholder={
-        <EmptyState
-          icon="chatbubble-ellipses-outline"
-          tone="neutral"
-          title={t('list.nothingSelected')}
-        />
+        hasConversations && (
+          <EmptyState
+            icon="chatbubble-ellipses-outline"
+            tone="neutral"
+            title={t('list.nothingSelected')}
+          />
+        )
       }
     />
   );

@@ -1,0 +1,13 @@
+import { normalizeText } from '../../domain/text';
+
+const LEADING_CHARACTER_COUNT = 10;
+
+/** Cuts the start of `text` so that `query` is visible in a one-line preview. */
+export function getExcerpt(text: string, query: string): string {
+  const matchIndex = Math.max(text.toLowerCase().indexOf(normalizeText(query).toLowerCase()), 0);
+  const leadingCharacters = Array.from(text.slice(0, matchIndex));
+  if (leadingCharacters.length <= LEADING_CHARACTER_COUNT) {
+    return text;
+  }
+  return `…${leadingCharacters.slice(-LEADING_CHARACTER_COUNT).join('')}${text.slice(matchIndex)}`;
+}
