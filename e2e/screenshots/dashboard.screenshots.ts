@@ -144,6 +144,19 @@ describeVariants(({ language, isPhone, localize, capture }) => {
     await capture(page, 'order-record-refund');
   });
 
+  test('handing over', async ({ page, request, openApp }) => {
+    const { owner, orderPath } = await createShopWithOrder(request, language, customerName);
+    for (const status of ['confirmed', 'ready']) {
+      await owner.send('POST', `${orderPath}/status`, { status });
+    }
+    const dashboard = new Dashboard(page, language);
+    await openApp(owner);
+    await dashboard.selectDate(PICKUP_DATE);
+    await capture(page, 'dashboard-ready');
+    await page.getByRole('button', { name: dashboard.texts.dashboard.handOver }).click();
+    await capture(page, 'order-unpaid-pickup');
+  });
+
   test('long content and a past no-show', async ({ page, request, openApp }) => {
     const { owner, line, createOrder } = await createShopWithOrder(request, language, customerName);
     const missedOrder = await createOrder({ pickupAt: `${getDateAfter(-2)}T14:00:00+09:00` });

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Order } from '../../api/generated';
@@ -12,6 +12,7 @@ import { ChannelBadge } from '../ChannelBadge';
 import { RemoteImage } from '../RemoteImage';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { describeItems } from './describeItems';
 import { PastNoShowChip, PaymentChip, PendingChip, StatusChip } from './OrderChips';
 
@@ -23,8 +24,10 @@ interface OrderCardProps {
   showNumber?: boolean;
   /** Puts the time in a column of its own and the chips at the end; needs about 560 points. */
   isWide?: boolean;
-  /** Pass a stable function, so that the card renders only when its own order changes. */
+  /** Pass stable functions, so that the card renders only when its own order changes. */
   onPress(orderId: string): void;
+  /** Renders a separately pressable control below the summary. */
+  renderAction?(order: Order): ReactNode;
 }
 
 export const OrderCard = memo(function OrderCardContent({
@@ -34,6 +37,7 @@ export const OrderCard = memo(function OrderCardContent({
   showNumber,
   isWide,
   onPress,
+  renderAction,
 }: OrderCardProps) {
   const language = useLanguage();
   const time = getSeoulTime(order.pickupAt);
@@ -55,32 +59,43 @@ export const OrderCard = memo(function OrderCardContent({
           {time}
         </Text>
       )}
-      <Card isSelected={isSelected} onPress={() => onPress(order.id)} style={styles.card}>
-        <RemoteImage path={order.items[0].photoUrl} size={isWide ? 52 : 64} />
-        <Column fill style={styles.texts}>
-          {showDate && (
-            <Text variant="label" color="accentText">
-              {formatSeoulDateTime(order.pickupAt, language)}
-            </Text>
-          )}
-          <Row>
-            <Row fill gap="xs">
-              <Text variant="row" numberOfLines={1} style={styles.name}>
-                {hasTimeColumn || showDate ? order.customerName : `${time} · ${order.customerName}`}
+      <Card isSelected={isSelected} style={styles.card}>
+        <Touchable
+          aria-selected={isSelected}
+          onPress={() => onPress(order.id)}
+          style={styles.summary}
+        >
+          <RemoteImage path={order.items[0].photoUrl} size={isWide ? 52 : 64} />
+          <Column fill style={styles.texts}>
+            {showDate && (
+              <Text variant="label" color="accentText">
+                {formatSeoulDateTime(order.pickupAt, language)}
               </Text>
-              {order.channel && <ChannelBadge channel={order.channel} />}
+            )}
+            <Row>
+              <Row fill gap="xs">
+                <Text variant="row" numberOfLines={1} style={styles.name}>
+                  {hasTimeColumn || showDate
+                    ? order.customerName
+                    : `${time} · ${order.customerName}`}
+                </Text>
+                {order.channel && <ChannelBadge channel={order.channel} />}
+              </Row>
+              <Text variant={isWide ? 'row' : 'bodyStrong'}>
+                {formatWon(order.total, language)}
+              </Text>
             </Row>
-            <Text variant={isWide ? 'row' : 'bodyStrong'}>{formatWon(order.total, language)}</Text>
-          </Row>
-          <Row>
-            <Text variant="small" color="secondaryText" numberOfLines={1} style={styles.items}>
-              {showNumber && `#${order.number} · `}
-              {describeItems(order)}
-            </Text>
-            {isWide && chips}
-          </Row>
-          {!isWide && chips}
-        </Column>
+            <Row>
+              <Text variant="small" color="secondaryText" numberOfLines={1} style={styles.items}>
+                {showNumber && `#${order.number} · `}
+                {describeItems(order)}
+              </Text>
+              {isWide && chips}
+            </Row>
+            {!isWide && chips}
+          </Column>
+        </Touchable>
+        {renderAction?.(order)}
       </Card>
     </Row>
   );
@@ -88,7 +103,8 @@ export const OrderCard = memo(function OrderCardContent({
 
 const styles = StyleSheet.create({
   time: { minWidth: 44, fontVariant: ['tabular-nums'] },
-  card: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  card: { flex: 1, gap: 0, padding: 0 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   texts: { gap: 2 },
   name: { flexShrink: 1 },
   items: { flex: 1 },

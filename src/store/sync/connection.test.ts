@@ -85,3 +85,22 @@ test('the device reconnects and catches up after an outage', async () => {
   expect(device.select(selectOrders)).toHaveLength(1);
   expect(device.socket.connected).toBe(true);
 });
+
+test('a slow handshake is not started a second time', async () => {
+  const connect = jest.spyOn(device.socket, 'connect').mockImplementation(() => {});
+  await device.signIn();
+
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(connect).toHaveBeenCalledTimes(1);
+});
+
+test('a failed handshake is repeated', async () => {
+  jest.spyOn(device.socket, 'connect').mockImplementationOnce(() => {});
+  await device.signIn();
+
+  device.socket.receive('connect_error', new Error('timeout'));
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(device.socket.connected).toBe(true);
+});

@@ -18,14 +18,27 @@ export const startConnection =
   (dispatch, getState, { services, createSocket }) => {
     const socket = createSocket(services.config.apiUrl, () => getState().session.token);
     const syncTask = createRetryingTask(signal => dispatch(fetchChanges(signal)));
+
+    // A second connect() during the handshake makes the server refuse it, after which the socket
+    // reports itself connected but delivers no event.
+    let isConnecting = false;
     const socketTask = createRetryingTask(async () => {
-      if (selectShouldConnect(getState())) {
-        socket.connect();
-      } else {
+      if (!selectShouldConnect(getState())) {
+        isConnecting = false;
         socket.disconnect();
+        return true;
       }
-      return socket.connected || !selectShouldConnect(getState());
+      if (!socket.connected && !isConnecting) {
+        isConnecting = true;
+        socket.connect();
+      }
+      return socket.connected;
     });
+    for (const event of ['connect', 'connect_error', 'disconnect']) {
+      socket.on(event, () => {
+        isConnecting = false;
+      });
+    }
 
     // The server joins the shop's room before it confirms the connection, so a change is either
     // in this fetch or announced by a later event.

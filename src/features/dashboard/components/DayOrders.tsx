@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Disclosure } from '../../../components/Disclosure';
+import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { Skeleton } from '../../../components/Skeleton';
 import { Row } from '../../../components/Stack';
@@ -35,20 +36,27 @@ export function DayOrders({ day, isWide, viewPicker }: DayOrdersProps) {
 
   const activeOrders = orders.filter(order => isActiveStatus(order.status));
   const inactiveOrders = orders.filter(order => !isActiveStatus(order.status));
+  const refundCount = inactiveOrders.filter(order => order.refundDue > 0).length;
   const inactiveRows = [
     <Disclosure
       key="inactiveOrders"
       label={t('inactiveOrders', { orderCount: inactiveOrders.length })}
+      detail={refundCount > 0 ? t('refundCount', { refundCount }) : undefined}
       isExpanded={showsInactive}
       onChange={setShowsInactive}
     />,
     ...(showsInactive ? inactiveOrders : []),
   ];
 
+  const pickupRows =
+    activeOrders.length > 0
+      ? activeOrders
+      : [<EmptyState key="noPickups" icon="calendar-clear-outline" title={t('empty.title')} />];
+
   return (
     <OrderCardList
       isWide={isWide}
-      rows={inactiveOrders.length > 0 ? [...activeOrders, ...inactiveRows] : activeOrders}
+      rows={inactiveOrders.length > 0 ? [...pickupRows, ...inactiveRows] : activeOrders}
       header={
         hasOrders ? (
           <Row wrap justify="space-between">

@@ -6,6 +6,7 @@ import { OrderCard } from '../../../components/order/OrderCard';
 import { useSelection } from '../../../navigation/useSelection';
 import { usePullToRefresh } from '../../../store';
 import { palette, spacing } from '../../../theme';
+import { HandoverButton } from './HandoverButton';
 
 interface OrderCardListProps {
   /** An element is rendered as it is, such as a heading between two groups of orders. */
@@ -17,6 +18,7 @@ interface OrderCardListProps {
 }
 
 const isOrder = (row: Order | ReactElement): row is Order => 'id' in row;
+const renderAction = (order: Order) => order.status === 'ready' && <HandoverButton order={order} />;
 
 export function OrderCardList({ rows, isWide, showDate, header, empty }: OrderCardListProps) {
   const { selectedId, select } = useSelection();
@@ -34,6 +36,7 @@ export function OrderCardList({ rows, isWide, showDate, header, empty }: OrderCa
             isWide={isWide}
             showDate={showDate}
             onPress={select}
+            renderAction={renderAction}
           />
         ) : (
           row

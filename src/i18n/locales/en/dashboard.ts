@@ -9,6 +9,9 @@ export const dashboard = {
   shortCount: '{{orderCount}}',
   orderCountOfCap: '{{orderCount}} of {{dailyCap}} orders',
   unpaidCount: '{{unpaidCount}} unpaid',
+  refundCount: '{{refundCount}} to refund',
+  handOver: 'Hand over',
+  handOverTo: 'Hand over to {{name}}',
   dayState: { closed: 'Closed', full: 'Full' },
   inactiveOrders: 'Cancelled and rejected ({{orderCount}})',
   empty: {
@@ -29,7 +32,7 @@ export const dashboard = {
   newOrderToast: 'New order from {{name}}',
   bankBanner: { message: "Customers can't see where to pay yet.", action: 'Add bank details' },
   checklist: {
-    title: 'Get ready for your first order',
+    title: 'Finish setting up your shop',
     progress: '{{doneCount}} of {{stepCount}} done',
     doneStep: '{{step}}, done',
     menu: 'Add a menu item',

@@ -52,7 +52,6 @@ export const orderDetail = {
     recordRefund: 'Record refund',
     editNote: 'Edit note',
     addNote: 'Add a note',
-    call: 'Call customer',
     copyLink: 'Copy order link',
     delete: 'Delete order',
   },

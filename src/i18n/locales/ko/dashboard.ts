@@ -11,6 +11,9 @@ export const dashboard: typeof en = {
   shortCount: '{{orderCount}}건',
   orderCountOfCap: '{{dailyCap}}건 중 {{orderCount}}건',
   unpaidCount: '미입금 {{unpaidCount}}건',
+  refundCount: '환불 필요 {{refundCount}}건',
+  handOver: '손님께 전달하기',
+  handOverTo: '{{name}} 손님께 전달하기',
   dayState: { closed: '휴무', full: '마감' },
   inactiveOrders: '취소·거절된 주문 ({{orderCount}})',
   empty: {
@@ -31,7 +34,7 @@ export const dashboard: typeof en = {
   newOrderToast: '{{name}} 님의 새 주문',
   bankBanner: { message: '손님에게 안내할 입금 계좌가 없어요.', action: '계좌 등록' },
   checklist: {
-    title: '첫 주문 받을 준비를 해요',
+    title: '주문 받을 준비를 마쳐 주세요',
     progress: '{{stepCount}}개 중 {{doneCount}}개 완료',
     doneStep: '{{step}}, 완료',
     menu: '메뉴 추가하기',

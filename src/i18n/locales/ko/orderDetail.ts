@@ -54,7 +54,6 @@ export const orderDetail: typeof en = {
     recordRefund: '환불 기록',
     editNote: '메모 수정',
     addNote: '메모 남기기',
-    call: '전화 걸기',
     copyLink: '주문 확인 링크 복사',
     delete: '주문 삭제',
   },

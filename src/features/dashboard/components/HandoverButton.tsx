@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Order } from '../../../api/generated';
+import { Button } from '../../../components/Button';
+import { spacing } from '../../../theme';
+import { useStatusChange } from '../../orders/hooks/useStatusChange';
+
+/** Marks a ready order picked up without opening it. */
+export function HandoverButton({ order }: { order: Order }) {
+  const { t } = useTranslation('dashboard');
+  const changeStatus = useStatusChange(order);
+
+  return (
+    <Button
+      isCompact
+      variant="tinted"
+      icon="bag-check-outline"
+      label={t('handOver')}
+      aria-label={t('handOverTo', { name: order.customerName })}
+      onPress={() => changeStatus('pickedUp')}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+});
