@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from sqlalchemy import select
 
 from danji.core.database import db
-from danji.order_forms.blocks import QuestionType
+from danji.order_forms.blocks import Answer, QuestionType
 from danji.orders.models import Order
 from danji.orders.snapshots import OrderItem
 from danji.orders.status import INACTIVE_STATUSES
@@ -36,13 +36,12 @@ class BoxLabel:
     box_count: int
 
     @property
-    def answer_text(self) -> str:
-        """Return the line's answers, then the order's short ones, such as lettering and extras."""
+    def answers(self) -> list[Answer]:
+        """Return the line's answers, then the order's short ones, without photos."""
         order_answers = [
             answer for answer in self.order.answers if answer["type"] != QuestionType.LONG_TEXT
         ]
-        answers = [*self.item["answers"], *order_answers]
-        return "\n".join(", ".join(answer["values"]) for answer in answers if not answer["photos"])
+        return [answer for answer in self.item["answers"] + order_answers if not answer["photos"]]
 
 
 def list_prep_orders(shop: Shop, dates: DateRange) -> Sequence[Order]:

@@ -6,7 +6,7 @@
 
 .paper {
   display: grid;
-  grid-template-columns: repeat(auto-fill, min(99.1mm, 100%));
+  grid-template-columns: repeat(2, minmax(0, 99.1mm));
   justify-content: center;
   column-gap: 2.5mm;
 }
@@ -64,8 +64,13 @@
   -webkit-line-clamp: 4;
 }
 
+.answers [data-type='shortText'] {
+  font-weight: 700;
+}
+
 @media screen {
   .paper {
+    grid-template-columns: repeat(auto-fill, min(99.1mm, 100%));
     padding-inline: 4.6mm;
   }
 }

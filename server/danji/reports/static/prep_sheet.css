@@ -33,6 +33,7 @@ h2 {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(56mm, 1fr));
   gap: 2mm;
+  padding-right: 1px;
 }
 
 .totals section {
@@ -109,7 +110,7 @@ h2 {
   font-size: 9pt;
 }
 
-.answer .shortText {
+.answer [data-type='shortText'] {
   font-size: 14pt;
   font-weight: 700;
   line-height: 1.3;

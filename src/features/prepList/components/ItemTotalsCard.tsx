@@ -9,12 +9,18 @@ import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { listItemTotals, type Quantity } from '../itemTotals';
 
-function QuantityRow({ entry, isItem }: { entry: Quantity; isItem?: boolean }) {
+interface QuantityRowProps {
+  entry: Quantity;
+  isItem?: boolean;
+  showsProgress: boolean;
+}
+
+function QuantityRow({ entry, isItem, showsProgress }: QuantityRowProps) {
   const { t } = useTranslation('prepList');
   const { quantity, remainingQuantity } = entry;
   const name = entry.name || t('noOptions');
   const progress = remainingQuantity === 0 ? t('allReady') : t('remaining', { remainingQuantity });
-  const isStarted = remainingQuantity < quantity;
+  const isStarted = showsProgress && remainingQuantity < quantity;
 
   return (
     <Row
@@ -58,9 +64,15 @@ export function ItemTotalsCard({ orders }: { orders: Order[] }) {
           <Row gap="md" align="flex-start">
             <RemoteImage path={total.photoUrl} size={44} />
             <Column fill justify="center" style={styles.rows}>
-              <QuantityRow isItem entry={total} />
+              <QuantityRow isItem showsProgress entry={total} />
               {total.variants.some(variant => variant.name) &&
-                total.variants.map(variant => <QuantityRow key={variant.name} entry={variant} />)}
+                total.variants.map(variant => (
+                  <QuantityRow
+                    key={variant.name}
+                    entry={variant}
+                    showsProgress={total.variants.length > 1 && total.remainingQuantity > 0}
+                  />
+                ))}
             </Column>
           </Row>
         </Column>

@@ -25,7 +25,14 @@
         <strong>{{ label.item.nameSnapshot }}{{ " × " ~ label.quantity if label.quantity > 1 }}</strong>
         {{ render_choices(label.item) }}
       </p>
-      <p class="answers exact-text">{{ label.answer_text }}</p>
+      <div class="answers">
+        {% for answer in label.answers %}
+        <p>
+          <span class="secondary">{{ answer.label }}</span>
+          <span class="exact-text" data-type="{{ answer.type }}">{{ answer["values"] | join(", ") }}</span>
+        </p>
+        {% endfor %}
+      </div>
       <p class="spread">
         <span class="secondary">{{ shop.name }} · {{ format_phone(shop.phone) }}</span>
         {{ render_payment(order) }}

@@ -17,7 +17,7 @@
   {% if answer.photos %}
   <dd>{{ render_photos(answer.photos) }}</dd>
   {% else %}
-  <dd class="exact-text {{ answer.type }}">{{ answer["values"] | join(", ") }}</dd>
+  <dd class="exact-text" data-type="{{ answer.type }}">{{ answer["values"] | join(", ") }}</dd>
   {% endif %}
 </dl>
 {% endfor %}
