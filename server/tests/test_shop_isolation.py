@@ -26,6 +26,7 @@ VALID_BODIES = {
     "orders.change_order_status": {"status": "confirmed"},
     "orders.record_order_payment": {"amount": 1000},
     "orders.record_order_refund": {"amount": 1000},
+    "payments.change_cash_receipt": {"issued": True},
 }
 
 

@@ -13,7 +13,7 @@ export const addTagTypes = [
   "orders",
   "order_drafts",
   "deposit_review",
-  "deposits",
+  "payments",
   "customer_merges",
   "inbox",
   "menu",
@@ -260,6 +260,8 @@ const injectedRtkApi = api
             q: queryArg.q,
             status: queryArg.status,
             unpaid: queryArg.unpaid,
+            refundDue: queryArg.refundDue,
+            cashReceiptDue: queryArg.cashReceiptDue,
             from: queryArg["from"],
             to: queryArg.to,
             customerId: queryArg.customerId,
@@ -396,21 +398,32 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.newDeposits,
         }),
-        invalidatesTags: ["deposits"],
+        invalidatesTags: ["payments"],
       }),
       listRecentDeposits: build.query<
         ListRecentDepositsApiResponse,
         ListRecentDepositsApiArg
       >({
         query: () => ({ url: `/deposits` }),
-        providesTags: ["deposits"],
+        providesTags: ["payments"],
       }),
       undoDeposit: build.mutation<UndoDepositApiResponse, UndoDepositApiArg>({
         query: (queryArg) => ({
           url: `/deposits/${encodeURIComponent(String(queryArg.depositId))}`,
           method: "DELETE",
         }),
-        invalidatesTags: ["deposits"],
+        invalidatesTags: ["payments"],
+      }),
+      changeCashReceipt: build.mutation<
+        ChangeCashReceiptApiResponse,
+        ChangeCashReceiptApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/cash-receipt`,
+          method: "POST",
+          body: queryArg.cashReceiptChange,
+        }),
+        invalidatesTags: ["payments"],
       }),
       getMergeSuggestion: build.query<
         GetMergeSuggestionApiResponse,
@@ -897,6 +910,8 @@ export type ListOrdersApiArg = {
     | "cancelled"
     | "rejected";
   unpaid?: boolean;
+  refundDue?: boolean;
+  cashReceiptDue?: boolean;
   from?: string;
   to?: string;
   customerId?: string;
@@ -969,6 +984,11 @@ export type ListRecentDepositsApiArg = void;
 export type UndoDepositApiResponse = /** status 200 OK */ Order;
 export type UndoDepositApiArg = {
   depositId: string;
+};
+export type ChangeCashReceiptApiResponse = /** status 200 OK */ Order;
+export type ChangeCashReceiptApiArg = {
+  orderId: string;
+  cashReceiptChange: CashReceiptChange;
 };
 export type GetMergeSuggestionApiResponse =
   /** status 200 OK */ MergeSuggestionResult;
@@ -1210,6 +1230,7 @@ export type Shop = {
   cutoffTime: string | null;
   slotCap: number | null;
   bankInfo: string;
+  paymentDeadlineHours: number | null;
   introduction: string;
   notice: string;
   address: string;
@@ -1247,6 +1268,7 @@ export type ShopChanges = {
   bankInfo?: string;
   cutoffTime?: string | null;
   slotCap?: number | null;
+  paymentDeadlineHours?: number | null;
   introduction?: string;
   notice?: string;
   address?: string;
@@ -1411,6 +1433,7 @@ export type Order = {
   total: number;
   paid: boolean;
   paidAt: string | null;
+  paymentDueAt: string | null;
   amountPaid: number;
   balanceDue: number;
   refundDue: number;
@@ -1530,6 +1553,7 @@ export type OrderCommandResult = {
   total: number;
   paid: boolean;
   paidAt: string | null;
+  paymentDueAt: string | null;
   amountPaid: number;
   balanceDue: number;
   refundDue: number;
@@ -1687,9 +1711,14 @@ export type OrderDraft = {
     | null;
   items: DraftLine[];
 };
+export type ChatMessage = {
+  text: string;
+  receivedAt: string;
+};
 export type DraftRequest = {
   text: string;
   receivedAt?: string | null;
+  earlierMessages?: ChatMessage[];
 };
 export type DepositReviewItem = {
   text: string;
@@ -1744,6 +1773,9 @@ export type DepositInput = {
 };
 export type NewDeposits = {
   items: DepositInput[];
+};
+export type CashReceiptChange = {
+  issued: boolean;
 };
 export type MergeSuggestion = {
   customer: Customer;
@@ -1976,6 +2008,7 @@ export type PublicShop = {
   slug: string;
   phone: string;
   leadDays: number;
+  paymentDeadlineHours: number | null;
   hours: WeeklyHours;
   introduction: string;
   notice: string;
@@ -2030,6 +2063,7 @@ export type PublicOrder = {
   answers: Answer[];
   adjustment: Adjustment | null;
   total: number;
+  paymentDueAt: string | null;
   amountPaid: number;
   balanceDue: number;
   refundDue: number;
@@ -2262,6 +2296,7 @@ export const {
   useListRecentDepositsQuery,
   useLazyListRecentDepositsQuery,
   useUndoDepositMutation,
+  useChangeCashReceiptMutation,
   useGetMergeSuggestionQuery,
   useLazyGetMergeSuggestionQuery,
   useDismissMergeSuggestionMutation,

@@ -6,6 +6,7 @@ import { SignUpScreen } from '../features/auth/screens/SignUpScreen';
 import { StartupScreen } from '../features/auth/screens/StartupScreen';
 import { CustomerScreen } from '../features/customers/screens/CustomerScreen';
 import { OrderEditorScreen } from '../features/orders/screens/OrderEditorScreen';
+import { PaymentsScreen } from '../features/payments/screens/PaymentsScreen';
 import { SalesScreen } from '../features/sales/screens/SalesScreen';
 import { ShopSetupScreen } from '../features/shopSetup/screens/ShopSetupScreen';
 import { selectSessionStatus, useAppSelector } from '../store';
@@ -37,6 +38,7 @@ export function RootNavigator() {
         <Stack.Group>
           <Stack.Screen name="Sections" component={SectionNavigator} />
           <Stack.Screen name="Customer" component={CustomerScreen} />
+          <Stack.Screen name="Payments" component={PaymentsScreen} />
           <Stack.Screen name="Sales" component={SalesScreen} />
           <Stack.Screen name="OrderEditor" component={OrderEditorScreen} />
         </Stack.Group>

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Order } from '../api/generated';
+import type { Order, OrderDraft } from '../api/generated';
 
 /** Initial values of a new order, from a customer, a chat or an order draft. */
 export interface OrderPrefill {
@@ -19,6 +19,11 @@ export interface OrderPrefill {
   items?: { menuItemId: string; qty: number; choiceIds: string[] }[];
   /** The text that the values were extracted from, shown beside the editor. */
   sourceText?: string;
+  /** Fields that the text mentions ambiguously. */
+  emptyFields?: {
+    field: 'customerName' | 'phone' | 'pickupDate' | 'pickupTime' | 'lettering';
+    reason: NonNullable<OrderDraft['phoneReason']>;
+  }[];
 }
 
 export interface SelectionParams {
@@ -46,6 +51,7 @@ export type RootStackParamList = {
   ShopSetup: undefined;
   Sections: NavigatorScreenParams<SectionParamList> | undefined;
   Customer: { customerId: string };
+  Payments: SelectionParams | undefined;
   Sales: undefined;
   OrderEditor: { orderId?: string; prefill?: OrderPrefill } | undefined;
 };

@@ -29,6 +29,13 @@ CANCELLATION = compile_keywords(r"취소 ?(?:할|하|해|부탁|요청|가능)|\
 
 
 @dataclass(frozen=True)
+class ChatMessage:
+    text: str
+    # Relative dates count from this time.
+    received_at: datetime
+
+
+@dataclass(frozen=True)
 class OrderDraft:
     customer_name: Finding[str] = field(default_factory=Finding)
     phone: Finding[str] = field(default_factory=Finding)
@@ -38,25 +45,31 @@ class OrderDraft:
     lines: list[DraftLine] = field(default_factory=list)
 
 
-def parse_order_text(text: str, received_at: datetime, menu: Sequence[MenuItem] = ()) -> OrderDraft:
-    """Extract what `text` states. An enquiry or a cancellation gives an empty draft."""
-    all_sections = split_sections(split_clean_lines(text))
-    sections = [
-        section if section.is_labelled else replace(section, text=remove_lettering(section.text))
-        for section in all_sections
-    ]
+def parse_messages(messages: Sequence[ChatMessage], menu: Sequence[MenuItem] = ()) -> OrderDraft:
+    """Extract what `messages` state. An enquiry or a cancellation gives an empty draft."""
+    all_sections = []
+    dated_sections = []
+    for message in messages:
+        for section in split_sections(split_clean_lines(message.text)):
+            all_sections.append(section)
+            dated_sections.append((hide_lettering(section), message.received_at.astimezone(SEOUL)))
+    sections = [section for section, _ in dated_sections]
     product_text = "\n".join(
         section.text for section in sections if section.is_about(Topic.PRODUCT, Topic.UNLABELLED)
     )
     draft = OrderDraft(
         customer_name=find_name(sections),
         phone=find_phone(sections),
-        pickup_date=find_pickup_date(sections, received_at.astimezone(SEOUL)),
+        pickup_date=find_pickup_date(dated_sections),
         pickup_time=find_pickup_time(sections),
         lettering=find_lettering(all_sections),
         lines=match_menu(product_text, menu),
     )
     return draft if is_order(draft, sections) else OrderDraft()
+
+
+def hide_lettering(section: Section) -> Section:
+    return section if section.is_labelled else replace(section, text=remove_lettering(section.text))
 
 
 def is_order(draft: OrderDraft, sections: list[Section]) -> bool:

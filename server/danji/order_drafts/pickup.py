@@ -1,6 +1,7 @@
 """Finds the pickup date and time among all the dates and times that a text mentions."""
 
 from datetime import date, datetime, time
+from itertools import dropwhile
 from typing import TypeVar
 
 from danji.order_drafts.date_phrases import list_date_phrases
@@ -26,47 +27,41 @@ OTHER_EVENT_AFTER = compile_keywords(
     r"|(?:주문|예약)(?:하면|해도|했|한 ))"
     rf"|^(?:[이가]| is) (?:\S+ ){{0,2}}(?:{OCCASION})|^도 (?:좋은|수고)|^ 하루"
 )
+QUESTION_AFTER = compile_keywords(r"^[^.!?\n]*(?:\?|[나까]요|한가요)\W*$")
 
 
-def find_pickup_date(sections: list[Section], received_at: datetime) -> Finding[date]:
+def find_pickup_date(dated_sections: list[tuple[Section, datetime]]) -> Finding[date]:
     mentions = []
     previous_parts: dict[str, str] = {}
-    for text, is_labelled in list_pickup_texts(sections):
-        text_without_times = TIME.sub(lambda match: "_" * len(match[0]), text)
-        for phrase in list_date_phrases(text_without_times):
+    for section, received_at in dated_sections:
+        text = get_pickup_text(section)
+        for phrase in list_date_phrases(TIME.sub(lambda match: "_" * len(match[0]), text)):
             parts = inherit_context(phrase.parts, previous_parts)
-            mentions.append(
-                build_mention(
-                    resolve_date(parts, received_at),
-                    text,
-                    (phrase.start, phrase.end),
-                    is_labelled=is_labelled,
-                )
-            )
+            finding = resolve_date(parts, received_at)
+            span = (phrase.start, phrase.end)
+            mentions.append(build_mention(finding, text, span, is_labelled=section.is_labelled))
             previous_parts = parts
     return choose_pickup_finding(mentions)
 
 
 def find_pickup_time(sections: list[Section]) -> Finding[time]:
-    return choose_pickup_finding(
-        [
-            build_mention(finding, text, span, is_labelled=is_labelled)
-            for text, is_labelled in list_pickup_texts(sections)
-            for finding, span in list_times(text)
-        ]
-    )
+    mentions = []
+    for section in sections:
+        text = get_pickup_text(section)
+        for finding, span in list_times(text):
+            mentions.append(build_mention(finding, text, span, is_labelled=section.is_labelled))
+    return choose_pickup_finding(mentions)
 
 
-def list_pickup_texts(sections: list[Section]) -> list[tuple[str, bool]]:
-    return [
-        (PHONE.sub("#", section.text), section.is_labelled)
-        for section in sections
-        if section.is_about(Topic.PICKUP, Topic.UNLABELLED)
-    ]
+def get_pickup_text(section: Section) -> str:
+    return PHONE.sub("#", section.text) if section.is_about(Topic.PICKUP, Topic.UNLABELLED) else ""
 
 
 def choose_pickup_finding(mentions: list[Mention[T]]) -> Finding[T]:
-    return choose_finding([mention for mention in mentions if not is_about_other_event(mention)])
+    mentions = [mention for mention in mentions if not is_about_other_event(mention)]
+    # Customers ask about some days before they settle on one.
+    answers = list(dropwhile(lambda mention: QUESTION_AFTER.search(mention.after), mentions))
+    return choose_finding(answers or mentions)
 
 
 def is_about_other_event(mention: Mention[T]) -> bool:

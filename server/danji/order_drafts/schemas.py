@@ -1,18 +1,30 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 
-from marshmallow import fields
+from marshmallow import ValidationError, fields, validates_schema
 
-from danji.core.schemas import RequestSchema, ResponseSchema, Text, Timestamp
+from danji.core.schemas import RequestSchema, ResponseSchema, Text, Timestamp, limit_count
 from danji.order_drafts.findings import EmptyReason
-from danji.order_drafts.parser import MAX_TEXT_LENGTH
+from danji.order_drafts.parser import MAX_TEXT_LENGTH, ChatMessage
+
+MAX_MESSAGE_COUNT = 30
 
 
 @dataclass(frozen=True)
 class DraftRequest:
     text: str
-    # Relative dates count from this time. None means now.
+    # None means now.
     received_at: datetime | None = None
+    earlier_messages: Sequence[ChatMessage] = ()
+
+
+class ChatMessageSchema(RequestSchema):
+    target = ChatMessage
+
+    text = Text(MAX_TEXT_LENGTH, multiline=True, allow_blank=True, required=True)
+    received_at = Timestamp(required=True)
 
 
 class DraftRequestSchema(RequestSchema):
@@ -20,6 +32,16 @@ class DraftRequestSchema(RequestSchema):
 
     text = Text(MAX_TEXT_LENGTH, multiline=True, required=True)
     received_at = Timestamp(allow_none=True)
+    earlier_messages = fields.List(
+        fields.Nested(ChatMessageSchema), validate=limit_count(0, MAX_MESSAGE_COUNT - 1)
+    )
+
+    @validates_schema
+    def check_total_length(self, data: dict[str, Any], **kwargs: Any) -> None:
+        texts = [data["text"], *(message.text for message in data.get("earlier_messages", []))]
+        if sum(map(len, texts)) > MAX_TEXT_LENGTH:
+            message = f"too_long: all texts together must have at most {MAX_TEXT_LENGTH} characters"
+            raise ValidationError(message, "earlierMessages")
 
 
 def build_reason_field(field_name: str) -> fields.Enum[EmptyReason]:

@@ -1,7 +1,10 @@
 """Order creation, shared by the owner's route and the public form."""
 
+from datetime import datetime, timedelta
+
 from sqlalchemy.dialects.postgresql import insert
 
+from danji.core.clock import get_now
 from danji.core.database import db
 from danji.core.errors import ConflictError
 from danji.customers.service import resolve_customer
@@ -65,6 +68,7 @@ def create_order(shop: Shop, values: NewOrder) -> Order:
         adjustment=values.adjustment,
         note=values.note,
         total=total,
+        payment_due_at=_get_payment_deadline(shop, values.pickup_at),
         depositor_name=values.depositor_name,
         cash_receipt_number=values.cash_receipt_number,
         accepted_refund_policy=values.accepted_refund_policy,
@@ -76,6 +80,12 @@ def create_order(shop: Shop, values: NewOrder) -> Order:
     if order.source is OrderSource.FORM:
         alert_owner(shop.id, AlertKind.NEW_ORDER, subject=order.customer_name, order_id=order.id)
     return order
+
+
+def _get_payment_deadline(shop: Shop, pickup_at: datetime) -> datetime | None:
+    if shop.payment_deadline_hours is None:
+        return None
+    return min(get_now() + timedelta(hours=shop.payment_deadline_hours), pickup_at)
 
 
 def _apply_answers(shop: Shop, values: NewOrder, items: list[OrderItem]) -> list[Answer]:

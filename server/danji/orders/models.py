@@ -81,6 +81,8 @@ class Order(SyncedRecord):
     amount_paid: Mapped[int] = mapped_column(default=0)
     # Set while the payments cover the total.
     paid_at: Mapped[datetime | None]
+    # The deadline that applied when the order was placed. Later settings do not move it.
+    payment_due_at: Mapped[datetime | None]
     depositor_name: Mapped[str] = mapped_column(default="")
     cash_receipt_number: Mapped[str] = mapped_column(default="")
     cash_receipt_issued_at: Mapped[datetime | None]

@@ -69,6 +69,7 @@ class OrderSchema(ResponseSchema):
     total = fields.Integer()
     paid = fields.Boolean()
     paid_at = Timestamp(allow_none=True)
+    payment_due_at = Timestamp(allow_none=True)
     amount_paid = fields.Integer()
     balance_due = fields.Integer()
     refund_due = fields.Integer()

@@ -9,7 +9,7 @@ from enum import StrEnum
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, tuple_
+from sqlalchemy import ColumnElement, case, or_, select, tuple_
 
 from danji.core.database import db
 from danji.customers.search import build_contact_filter
@@ -21,6 +21,9 @@ from danji.shops.models import Shop
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 100
 ORDER_NUMBER_QUERY = re.compile(r"#?([1-9][0-9]{0,8})")
+
+IS_ACTIVE = Order.status.not_in(INACTIVE_STATUSES)
+IS_UNPAID = IS_ACTIVE & (Order.amount_paid < Order.total)
 
 
 class SortDirection(StrEnum):
@@ -40,6 +43,8 @@ class OrderQuery:
     q: str = ""
     status: OrderStatus | None = None
     unpaid: bool = False
+    refund_due: bool = False
+    cash_receipt_due: bool = False
     first_date: date | None = None
     last_date: date | None = None
     customer_id: UUID | None = None
@@ -79,7 +84,12 @@ def _build_filters(query: OrderQuery) -> Iterator[ColumnElement[bool]]:
     if query.status:
         yield Order.status == query.status
     if query.unpaid:
-        yield Order.status.not_in(INACTIVE_STATUSES) & (Order.amount_paid < Order.total)
+        yield IS_UNPAID
+    if query.refund_due:
+        yield Order.amount_paid > case((IS_ACTIVE, Order.total), else_=0)
+    if query.cash_receipt_due:
+        yield IS_ACTIVE & Order.paid_at.is_not(None)
+        yield (Order.cash_receipt_number != "") & Order.cash_receipt_issued_at.is_(None)
     if query.first_date:
         yield Order.pickup_at >= get_day_start(query.first_date)
     if query.last_date:

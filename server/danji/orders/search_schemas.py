@@ -36,6 +36,8 @@ class OrderQuerySchema(RequestSchema):
     q = Text(MAX_SEARCH_LENGTH, allow_blank=True)
     status = fields.Enum(OrderStatus, by_value=True)
     unpaid = fields.Boolean()
+    refund_due = fields.Boolean()
+    cash_receipt_due = fields.Boolean()
     first_date = CalendarDate(data_key="from")
     last_date = CalendarDate(data_key="to")
     customer_id = fields.UUID()

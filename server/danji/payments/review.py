@@ -10,7 +10,7 @@ from sqlalchemy import select
 from danji.core.clock import get_now
 from danji.core.database import db
 from danji.orders.models import Order
-from danji.orders.status import INACTIVE_STATUSES
+from danji.orders.search import IS_UNPAID
 from danji.payments.alert_parser import DepositAlert, SkippedAlert, SkipReason, parse_alerts
 from danji.payments.matching import Match, MatchKind, match_deposit
 from danji.payments.models import Deposit
@@ -74,7 +74,6 @@ def list_recorded_fingerprints(shop: Shop, alerts: Sequence[DepositAlert]) -> se
 
 
 def list_matchable_orders(shop: Shop) -> Sequence[Order]:
-    is_unpaid = Order.status.not_in(INACTIVE_STATUSES) & (Order.amount_paid < Order.total)
     is_recent = Order.pickup_at >= get_now() - SETTLED_ORDER_WINDOW
-    query = select(Order).where(Order.shop_id == shop.id, is_unpaid | is_recent)
+    query = select(Order).where(Order.shop_id == shop.id, IS_UNPAID | is_recent)
     return db.session.scalars(query.order_by(Order.number.desc())).all()

@@ -72,3 +72,7 @@ class DepositSchema(ResponseSchema):
 class DepositListSchema(ResponseSchema):
     items = fields.Nested(DepositSchema, many=True)
     next_cursor = fields.String(allow_none=True)
+
+
+class CashReceiptChangeSchema(RequestSchema):
+    issued = fields.Boolean(required=True)

@@ -49,6 +49,8 @@ class Shop(Base):
     cutoff_time: Mapped[str | None]
     slot_cap: Mapped[int | None]
     bank_info: Mapped[str] = mapped_column(default="")
+    # Hours after ordering within which the customer must pay. None means no deadline.
+    payment_deadline_hours: Mapped[int | None]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 
     # Shown on the order page. A blank value is left out.

@@ -19,6 +19,7 @@ from danji.shops.models import Language
 
 SLOT_LENGTHS = (10, 15, 20, 30, 60, 120)
 MAX_CAP = 9999
+MAX_PAYMENT_DEADLINE_HOURS = 168
 
 
 class TimeOfDay(fields.String):
@@ -91,6 +92,7 @@ class ShopInputSchema(RequestSchema):
 class ShopChangesSchema(ChangesSchema, ShopInputSchema):
     cutoff_time = TimeOfDay(allow_none=True)
     slot_cap = BoundedInteger(1, MAX_CAP, allow_none=True)
+    payment_deadline_hours = BoundedInteger(1, MAX_PAYMENT_DEADLINE_HOURS, allow_none=True)
     introduction = Text(500, allow_blank=True, multiline=True)
     notice = Text(500, allow_blank=True, multiline=True)
     address = Text(200, allow_blank=True)
@@ -117,6 +119,7 @@ class ShopSchema(ResponseSchema):
     cutoff_time = fields.String(allow_none=True)
     slot_cap = fields.Integer(allow_none=True)
     bank_info = fields.String()
+    payment_deadline_hours = fields.Integer(allow_none=True)
     introduction = fields.String()
     notice = fields.String()
     address = fields.String()

@@ -10,7 +10,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from danji.order_drafts.findings import EmptyReason
-from danji.order_drafts.parser import MAX_TEXT_LENGTH, OrderDraft, parse_order_text
+from danji.order_drafts.parser import MAX_TEXT_LENGTH, ChatMessage, OrderDraft, parse_messages
 from tests.fixtures.app import NOW
 
 CASES = [
@@ -19,6 +19,10 @@ CASES = [
     for case in json.loads(path.read_text(encoding="utf-8"))
 ]
 WORDS = sorted({word for case in CASES for word in case["text"].split(" ")})
+
+
+def parse_order_text(text, received_at):
+    return parse_messages([ChatMessage(text, received_at)])
 
 
 def extract_fields(text, received_at):

@@ -32,3 +32,18 @@ def test_text_over_the_limit_is_refused(owner_client):
     response = owner_client.post("/order-drafts", json={"text": "가" * (MAX_TEXT_LENGTH + 1)})
 
     assert get_field_errors(response) == {"text": "too_long"}
+
+
+def test_relative_date_counts_from_its_own_message(owner_client):
+    earlier_message = {"text": "모레 3시에 픽업할게요", "receivedAt": "2027-01-10T15:00:00+09:00"}
+    body = {"text": "한도윤 010-5550-0101", "earlierMessages": [earlier_message]}
+
+    assert owner_client.post("/order-drafts", json=body).json["pickupDate"] == "2027-01-12"
+
+
+def test_day_that_was_only_asked_about_gives_way_to_the_chosen_day(owner_client):
+    text = "토요일에 예약 되나요?\n그럼 일요일 2시에 픽업할게요"
+
+    assert (
+        owner_client.post("/order-drafts", json={"text": text}).json["pickupDate"] == "2027-01-17"
+    )

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Order } from '../../api/generated';
 import type { OrderStatus } from '../../domain/orderStatus';
-import { selectIsOrderPending, useAppSelector } from '../../store';
+import { isPaymentOverdue } from '../../domain/paymentState';
+import { selectIsOrderPending, useAppSelector, useNow } from '../../store';
 import type { Tone } from '../../theme';
 import { Chip } from '../Chip';
 
@@ -21,6 +22,16 @@ export function StatusChip({ status }: { status: OrderStatus }) {
   return <Chip tone={STATUS_TONES[status]} label={t(`status.${status}`)} />;
 }
 
+/** A component of its own, so that only orders with a deadline follow the clock. */
+function DeadlineChip({ order, label }: { order: Order; label: string }) {
+  const { t } = useTranslation('payments');
+  return isPaymentOverdue(order, useNow()) ? (
+    <Chip tone="danger" icon="alarm-outline" label={t('deadline.overdue')} />
+  ) : (
+    <Chip tone="danger" label={label} />
+  );
+}
+
 /** Renders nothing for a settled order unless `showsPaid` is set. */
 export function PaymentChip({ order, showsPaid }: { order: Order; showsPaid?: boolean }) {
   const { t } = useTranslation('orderDetail');
@@ -29,7 +40,11 @@ export function PaymentChip({ order, showsPaid }: { order: Order; showsPaid?: bo
   }
   if (order.balanceDue > 0) {
     const label = t(order.amountPaid > 0 ? 'payment.partlyPaid' : 'payment.unpaid');
-    return <Chip tone="danger" label={label} />;
+    return order.paymentDueAt ? (
+      <DeadlineChip order={order} label={label} />
+    ) : (
+      <Chip tone="danger" label={label} />
+    );
   }
   return showsPaid && order.paid ? <Chip tone="success" label={t('payment.paid')} /> : null;
 }

@@ -1,6 +1,7 @@
 /** Search and ordering of cached orders. server/danji/orders/search.py applies the same filters. */
 import type { Order } from '../../api/generated';
 import type { OrderStatus } from '../../domain/orderStatus';
+import { isCashReceiptDue } from '../../domain/paymentState';
 import { getSeoulDate, toSeoulTimestamp, type SeoulDate } from '../../domain/seoulTime';
 import { containsText, normalizeText } from '../../domain/text';
 import { matchesContact } from '../customers/matchesContact';
@@ -10,6 +11,8 @@ export interface OrderFilters extends Partial<DateRange> {
   q?: string;
   status?: OrderStatus;
   unpaid?: boolean;
+  refundDue?: boolean;
+  cashReceiptDue?: boolean;
   customerId?: string;
 }
 
@@ -26,12 +29,14 @@ function matchesText(order: Order, query: string): boolean {
 }
 
 export function filterOrders(orders: Order[], filters: OrderFilters): Order[] {
-  const { status, unpaid, customerId, from, to } = filters;
+  const { status, unpaid, refundDue, cashReceiptDue, customerId, from, to } = filters;
   const query = normalizeText(filters.q ?? '');
   return orders.filter(
     order =>
       (!status || order.status === status) &&
       (!unpaid || order.balanceDue > 0) &&
+      (!refundDue || order.refundDue > 0) &&
+      (!cashReceiptDue || isCashReceiptDue(order)) &&
       (!customerId || order.customerId === customerId) &&
       (!from || getSeoulDate(order.pickupAt) >= from) &&
       (!to || getSeoulDate(order.pickupAt) <= to) &&

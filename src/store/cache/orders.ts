@@ -23,6 +23,8 @@ const isOrderResult = isAnyOf(
   endpoints.updateOrder.matchFulfilled,
   endpoints.recordOrderPayment.matchFulfilled,
   endpoints.recordOrderRefund.matchFulfilled,
+  endpoints.changeCashReceipt.matchFulfilled,
+  endpoints.undoDeposit.matchFulfilled,
 );
 
 export const orders = createCollection('orders', {
@@ -51,6 +53,12 @@ export const orders = createCollection('orders', {
       .addMatcher(isOrderResult, (table, { payload }) => upsert(table, [payload]))
       .addMatcher(endpoints.listOrders.matchFulfilled, (table, { payload }) =>
         upsert(table, payload.items),
+      )
+      .addMatcher(endpoints.recordDeposits.matchFulfilled, (table, { payload }) =>
+        upsert(
+          table,
+          payload.items.map(deposit => deposit.order),
+        ),
       )
       .addMatcher(endpoints.deleteOrder.matchFulfilled, (table, { meta }) =>
         remove(table, meta.arg.originalArgs.orderId),

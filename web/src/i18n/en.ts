@@ -170,6 +170,8 @@ export const en = {
     title: 'Pay by bank transfer',
     balanceDue: 'Balance to pay',
     paid: 'Payment received',
+    deadline: 'Please pay by {{time}}.',
+    deadlineHours: 'Please pay within {{hours}} h of ordering, and before pickup.',
     noBankInfo: 'The shop will send you its bank details.',
     depositor: 'Transfer under the name {{name}}.',
     refundDue: 'Contact the shop about a refund of the {{amount}} that you paid.',

@@ -176,6 +176,8 @@ export const ko: typeof en = {
     title: '입금하실 금액',
     balanceDue: '추가로 입금하실 금액',
     paid: '입금 확인',
+    deadline: '{{time}}까지 입금해 주세요.',
+    deadlineHours: '주문 후 {{hours}}시간 안에, 픽업 전까지 입금해 주세요.',
     noBankInfo: '입금 계좌는 가게에서 따로 안내해 드려요.',
     depositor: '입금자명: {{name}}',
     refundDue: '입금하신 금액 중 {{amount}}의 환불은 가게에 문의해 주세요.',

@@ -10,7 +10,7 @@ import styles from './OrderLinkPage.module.css';
 
 export function PaymentCard({ order }: { order: PublicOrder }) {
   const { t } = useTranslation();
-  const { formatWon } = useFormat();
+  const { formatWon, formatDateTime } = useFormat();
 
   if (order.refundDue > 0) {
     return (
@@ -31,6 +31,9 @@ export function PaymentCard({ order }: { order: PublicOrder }) {
     <section className={styles.payment}>
       <h2>{t(order.amountPaid > 0 ? 'payment.balanceDue' : 'payment.title')}</h2>
       <p className={styles.amountDue}>{formatWon(order.balanceDue)}</p>
+      {order.paymentDueAt && order.amountPaid === 0 && (
+        <p>{t('payment.deadline', { time: formatDateTime(order.paymentDueAt) })}</p>
+      )}
       {order.bankInfo ? (
         <div className={styles.account}>
           <p className="multiline">{order.bankInfo}</p>

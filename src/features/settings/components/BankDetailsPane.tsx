@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Card } from '../../../components/Card';
+import { OptionalStepperField } from '../../../components/form/OptionalStepperField';
 import { TextField } from '../../../components/form/TextField';
 import { createTextSchema } from '../../../components/form/validation';
 import { Text } from '../../../components/Text';
@@ -9,15 +10,23 @@ import { useShop } from '../../../store';
 import { ShopForm } from './ShopForm';
 
 const BANK_INFO_LIMIT = 200;
+const MAX_DEADLINE_HOURS = 168;
 
-const schema = z.object({ bankInfo: createTextSchema(BANK_INFO_LIMIT, { isOptional: true }) });
+const schema = z.object({
+  bankInfo: createTextSchema(BANK_INFO_LIMIT, { isOptional: true }),
+  paymentDeadlineHours: z.int().nullable(),
+});
 
 export function BankDetailsPane() {
-  const { t } = useTranslation('settings');
-  const { bankInfo } = useShop();
+  const { t } = useTranslation(['settings', 'payments']);
+  const { bankInfo, paymentDeadlineHours } = useShop();
 
   return (
-    <ShopForm title={t('bank.title')} initialValues={{ bankInfo }} schema={schema}>
+    <ShopForm
+      title={t('bank.title')}
+      initialValues={{ bankInfo, paymentDeadlineHours }}
+      schema={schema}
+    >
       <Card>
         <Text color="secondaryText">{t('bank.description')}</Text>
         <TextField
@@ -26,6 +35,17 @@ export function BankDetailsPane() {
           label={t('bank.field')}
           placeholder={t('bank.placeholder')}
           characterLimit={BANK_INFO_LIMIT}
+        />
+      </Card>
+      <Card>
+        <OptionalStepperField
+          name="paymentDeadlineHours"
+          switchLabel={t('payments:deadline.title')}
+          description={t('payments:deadline.description')}
+          stepperLabel={t('payments:deadline.hours')}
+          defaultValue={24}
+          min={1}
+          max={MAX_DEADLINE_HOURS}
         />
       </Card>
     </ShopForm>

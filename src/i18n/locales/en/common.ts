@@ -13,6 +13,8 @@ export const common = {
   loading: 'Loading',
   moreActions: 'More actions',
   pending: 'Pending',
+  paste: 'Paste',
+  clipboardEmpty: 'There is no copied text to paste.',
   retry: 'Try again',
   save: 'Save',
   saved: 'Saved',

@@ -1,1 +1,30 @@
-export const drafts = {};
+export const drafts = {
+  found: 'Order details found',
+  review: 'Review order',
+  paste: {
+    title: 'Fill in from a chat',
+    summary: 'Paste the customer’s message to fill in the order.',
+    field: 'Customer’s message',
+    example: 'Name: Yoon Sua\n010-0000-0000\nSaturday 3:30 pm, strawberry cake',
+    submit: 'Fill in',
+    nothingFound: 'No order details were found in this text. Enter the order by hand.',
+  },
+  leftEmpty: '{{field}} was left empty: {{reason}}',
+  fields: {
+    customerName: 'Name',
+    phone: 'Phone',
+    pickupDate: 'Pickup date',
+    pickupTime: 'Pickup time',
+    lettering: 'Lettering',
+  },
+  reasons: {
+    severalValues: 'the message gives more than one.',
+    invalidValue: 'the one in the message looks mistyped.',
+    weekdayMismatch: 'the date and the weekday don’t agree.',
+    afterMidnight: 'it was written just after midnight, so “tomorrow” may mean that same day.',
+    ambiguousWeek: 'it isn’t clear which week is meant.',
+    pastDate: 'that date has passed.',
+    timeRange: 'the message gives a range of times.',
+    morningOrEvening: 'it could be morning or evening.',
+  },
+};

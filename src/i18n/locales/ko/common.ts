@@ -15,6 +15,8 @@ export const common: typeof en = {
   loading: '불러오는 중',
   moreActions: '더보기',
   pending: '전송 대기',
+  paste: '붙여넣기',
+  clipboardEmpty: '복사한 내용이 없어요.',
   retry: '다시 시도',
   save: '저장',
   saved: '저장했어요',

@@ -62,6 +62,11 @@ export function ReviewStep({ onEdit }: { onEdit: (stepType: Step['type']) => voi
         </>,
       )}
       <p className="secondary">{t('review.nextSteps')}</p>
+      {page.shop.paymentDeadlineHours && (
+        <p className="secondary">
+          {t('payment.deadlineHours', { hours: page.shop.paymentDeadlineHours })}
+        </p>
+      )}
     </>
   );
 }

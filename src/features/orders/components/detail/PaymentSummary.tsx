@@ -11,6 +11,7 @@ import { isActiveStatus } from '../../../../domain/orderStatus';
 import { useLanguage } from '../../../../i18n';
 import { changeOrderPaid, useAppDispatch } from '../../../../store';
 import { sizes } from '../../../../theme';
+import { CashReceiptRow } from '../../../payments/components/CashReceiptRow';
 import { AmountRow } from './AmountRow';
 import type { OrderDialogName } from './OrderDialogs';
 
@@ -67,7 +68,7 @@ export function PaymentSummary({ order, onOpenDialog }: PaymentSummaryProps) {
           />
         )}
       </Row>
-      {cashReceiptNumber ? <AmountRow label={t('cashReceipt')} amount={cashReceiptNumber} /> : null}
+      {cashReceiptNumber ? <CashReceiptRow order={order} /> : null}
     </Column>
   );
 }

@@ -13,6 +13,8 @@ import { translateErrorCode } from '../../../../i18n';
 import type { OrderPrefill } from '../../../../navigation/routes';
 import { selectIsOnline, selectMenuItems, useAppSelector } from '../../../../store';
 import { palette } from '../../../../theme';
+import { EmptyFieldNotes } from '../../../orderDrafts/components/EmptyFieldNotes';
+import { PasteChatCard } from '../../../orderDrafts/components/PasteChatCard';
 import { useSaveOrder } from '../../hooks/useSaveOrder';
 import { buildPrefilledValues, buildStoredValues, type OrderValues } from '../../orderForm';
 import { createOrderSchema } from '../../orderSchema';
@@ -71,6 +73,8 @@ export function OrderEditor({ order, prefill }: OrderEditorProps) {
       <View style={styles.columns}>
         <ScrollPane>
           {!isSplit && sourceText && <Card>{sourceText}</Card>}
+          {!order && <PasteChatCard prefill={prefill} blocks={blocks} />}
+          <EmptyFieldNotes emptyFields={prefill.emptyFields} />
           <CustomerSection />
           <ItemsSection blocks={blocks} prefilledLettering={prefill.lettering} />
           <PickupSection />

@@ -15,7 +15,7 @@ import { FilterBar } from './FilterBar';
 import { OrderResults } from './OrderResults';
 
 export function OrderList() {
-  const { t } = useTranslation(['orders', 'common', 'sales']);
+  const { t } = useTranslation(['orders', 'common', 'payments', 'sales']);
   const navigation = useNavigation();
   const { selectedId, select } = useSelection();
   const [filters, setFilters] = useState<OrderFilters>({});
@@ -45,6 +45,12 @@ export function OrderList() {
         title={t('common:sections.Orders')}
         actions={
           <>
+            <IconButton
+              icon="wallet-outline"
+              variant="gradientTile"
+              label={t('payments:title')}
+              onPress={() => navigation.navigate('Payments')}
+            />
             <IconButton
               icon="bar-chart-outline"
               variant="gradientTile"

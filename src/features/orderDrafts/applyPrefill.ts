@@ -1,0 +1,30 @@
+import type { OrderPrefill } from '../../navigation/routes';
+import {
+  buildPrefilledValues,
+  moveLetteringToAnswer,
+  type FormBlocks,
+  type OrderValues,
+} from '../orders/orderForm';
+
+/** Fills the editor's empty fields from `prefill`. What the owner has entered stays. */
+export function applyPrefill(
+  values: OrderValues,
+  prefill: OrderPrefill,
+  blocks: FormBlocks,
+): OrderValues {
+  const found = buildPrefilledValues({ ...prefill, lettering: null }, blocks);
+  const filledValues = moveLetteringToAnswer(
+    {
+      ...values,
+      customerName: values.customerName || found.customerName,
+      phone: values.phone || found.phone,
+      pickupDate: values.pickupDate ?? found.pickupDate,
+      pickupTime: values.pickupTime ?? found.pickupTime,
+      items: values.items.length > 0 ? values.items : found.items,
+      note: prefill.lettering ?? '',
+    },
+    prefill.lettering,
+    blocks,
+  );
+  return { ...filledValues, note: [values.note, filledValues.note].filter(Boolean).join('\n') };
+}

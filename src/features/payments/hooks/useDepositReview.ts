@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  useParseDepositsMutation,
+  useRecordDepositsMutation,
+  type DepositReview,
+  type DepositReviewItem,
+  type Order,
+} from '../../../api/generated';
+import { showErrorToast, showToast } from '../../../components/Toast';
+
+export interface DepositAssignment {
+  item: DepositReviewItem;
+  order: Order;
+}
+
+/** Holds the pasted alerts and the deposits among them that are not recorded yet. */
+export function useDepositReview() {
+  const { t } = useTranslation('payments');
+  const [text, setText] = useState('');
+  const [review, setReview] = useState<DepositReview>();
+  const [parseDeposits, parseState] = useParseDepositsMutation();
+  const [recordDeposits, recordState] = useRecordDepositsMutation();
+
+  const checkAlerts = async (alertsText = text) => {
+    setText(alertsText);
+    setReview((await parseDeposits({ pastedAlerts: { text: alertsText } })).data);
+  };
+
+  const removeItems = (items: DepositReviewItem[]) =>
+    setReview(
+      current =>
+        current && { ...current, items: current.items.filter(item => !items.includes(item)) },
+    );
+
+  const record = async (assignments: DepositAssignment[]) => {
+    const items = assignments.map(({ item, order }) => ({
+      text: item.text,
+      orderId: order.id,
+      expectedBalanceDue: order.balanceDue,
+      isSecondPayment: item.isPossibleDuplicate,
+    }));
+    const { error } = await recordDeposits({ newDeposits: { items } });
+    if (error) {
+      showErrorToast(error);
+      return;
+    }
+    removeItems(assignments.map(({ item }) => item));
+    showToast({ message: t('match.recorded', { count: items.length }), tone: 'success' });
+  };
+
+  const startOver = () => {
+    setText('');
+    setReview(undefined);
+  };
+
+  return {
+    text,
+    review,
+    checkError: parseState.error,
+    isChecking: parseState.isLoading,
+    isRecording: recordState.isLoading,
+    setText,
+    checkAlerts,
+    record,
+    dismiss: (item: DepositReviewItem) => removeItems([item]),
+    editText: () => setReview(undefined),
+    startOver,
+  };
+}
+
+export type DepositReviewState = ReturnType<typeof useDepositReview>;
