@@ -131,6 +131,34 @@ test('the back button closes the sheet and steps back', async ({
   }
 });
 
+test('a sheet that was closed by accident reopens with its input', async ({
+  page,
+  orderPage,
+  owner,
+  cake,
+}) => {
+  await orderPage.open(owner);
+  await orderPage.openItem(cake.name);
+  await orderPage.fillSheet({ choices: ['18 cm'] });
+  await page.keyboard.press('Escape');
+
+  await orderPage.openItem(cake.name);
+
+  await expect(orderPage.sheet.getByRole('radio', { name: '18 cm' })).toBeChecked();
+});
+
+test('a double tap does not skip the review', async ({ page, orderPage, owner }) => {
+  await openWithCake(orderPage, owner);
+  await orderPage.goToReview();
+  await page.goBack();
+
+  await orderPage.continueButton.dblclick();
+
+  await expect(orderPage.getStepTitle('review')).toBeVisible();
+  await expect(orderPage.continueButton).toBeEnabled();
+  expect(await listOrders(owner)).toEqual([]);
+});
+
 test('a reload keeps the input and the step', async ({ page, orderPage, owner }) => {
   await openWithCake(orderPage, owner);
   await orderPage.goToReview({ name: '김서연' });

@@ -3,9 +3,13 @@ import { v4 as createUuid } from 'uuid';
 import { listPickedChoices } from '../../../src/domain/optionRules';
 import { calculateTotal, calculateUnitPrice } from '../../../src/domain/pricing';
 import type { MenuItem, PublicPage } from '../types';
-import type { Line } from './draft';
+import type { Draft, Line } from './draft';
 
-export function createLine(item: MenuItem): Line {
+/** Returns the unsaved line of `item` whose sheet was closed last, so that its text is not lost. */
+export function getLineToAdd({ editedLine, lines }: Draft, item: MenuItem): Line {
+  if (editedLine?.menuItemId === item.id && !lines.some(({ id }) => id === editedLine.id)) {
+    return editedLine;
+  }
   return {
     id: createUuid(),
     menuItemId: item.id,

@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { AnswerValue } from '../../../src/domain/questions';
 import { readStoredValue, writeStoredValue } from '../storage';
 
-/** A stored draft holds a name and a phone number, so it does not outlive a day. */
+/** A stored draft holds a name and a phone number, so it is not restored after a day unused. */
 const DRAFT_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 /** By question id. */

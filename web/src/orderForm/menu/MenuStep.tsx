@@ -1,6 +1,6 @@
 import { Notice } from '../../components/Notice';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { createLine, findMenuItem } from '../cart';
+import { findMenuItem, getLineToAdd } from '../cart';
 import type { Line } from '../draft';
 import { useOrderForm } from '../OrderFormContext';
 import { CartLine } from './CartLine';
@@ -21,7 +21,7 @@ export function MenuStep({ onEditLine }: { onEditLine: (line: Line) => void }) {
         {unavailableLines.length > 0 && <li>{unavailableLines.map(renderLine)}</li>}
         {page.menuItems.map(item => (
           <li key={item.id}>
-            <MenuRow item={item} onAdd={() => onEditLine(createLine(item))} />
+            <MenuRow item={item} onAdd={() => onEditLine(getLineToAdd(draft, item))} />
             {draft.lines.filter(line => line.menuItemId === item.id).map(renderLine)}
           </li>
         ))}
