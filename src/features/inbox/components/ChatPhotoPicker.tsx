@@ -9,9 +9,9 @@ import { Icon } from '../../../components/Icon';
 import { RemoteImage } from '../../../components/RemoteImage';
 import { Row } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
+import { useSheetResult } from '../../../hooks/useSheetResult';
 import { palette, radii, spacing } from '../../../theme';
 import { MAX_ORDER_PHOTO_COUNT } from '../../orders/orderForm';
-import { useSheetResult } from '../hooks/useSheetResult';
 
 interface ChatPhotoPickerProps {
   isVisible: boolean;

@@ -10,6 +10,7 @@ import { useLayout } from '../../../hooks/useLayout';
 import { selectConversationById, useAppSelector } from '../../../store';
 import { palette } from '../../../theme';
 import { ReconnectBanner } from '../../channels/components/ReconnectBanner';
+import { DraftCard } from '../../orderDrafts/components/DraftCard';
 import { OfflineBanner } from '../../sync/components/OfflineBanner';
 import { useChatOrders } from '../hooks/useChatOrders';
 import { useMarkAsRead } from '../hooks/useMarkAsRead';
@@ -56,6 +57,13 @@ function ConversationThread({ conversation }: { conversation: Conversation }) {
         <MergeSuggestion conversation={conversation} linkedOrders={linkedOrders} />
       </Column>
       <MessageList thread={thread} orders={linkedOrders} />
+      <Column style={isKeyboardVisible && styles.hidden}>
+        <DraftCard
+          conversation={conversation}
+          messages={thread.messages}
+          orders={[...linkedOrders, ...openOrders]}
+        />
+      </Column>
       <Composer conversation={conversation} messages={thread.messages} />
     </Column>
   );

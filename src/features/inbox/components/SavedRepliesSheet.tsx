@@ -9,10 +9,10 @@ import { Sheet } from '../../../components/dialog/Dialog';
 import type { IconName } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { SettingsRow } from '../../../components/SettingsRow';
+import { useSheetResult } from '../../../hooks/useSheetResult';
 import { selectSavedReplies, useAppSelector, useShop } from '../../../store';
 import { palette } from '../../../theme';
 import { useFillSavedReply } from '../hooks/useFillSavedReply';
-import { useSheetResult } from '../hooks/useSheetResult';
 import { fillPlaceholders } from '../savedReplyText';
 import { SavedReplyEditor } from './SavedReplyEditor';
 
