@@ -53,7 +53,8 @@ describeVariants(({ localize, capture }) => {
 
     await owner.send('POST', '/auth/logout');
     await page.unroute('**/changes*');
-    await page.reload();
+    // Triggers a sync without waiting for the next automatic retry.
+    await page.evaluate(() => window.dispatchEvent(new Event('online')));
     await page.getByText(localize('You were signed out', '로그인이 만료')).waitFor();
     await capture(page, 'sign-in-expired');
   });
