@@ -67,6 +67,12 @@ def test_rejected_key_stores_no_connection(owner_client, shop):
     assert service.get_connection(shop.id, Channel.NAVER) is None
 
 
+def test_connection_attempts_are_rate_limited(owner_client):
+    responses = [post_key(owner_client, REJECTED_CREDENTIAL) for _ in range(31)]
+
+    assert [response.status_code for response in responses[-2:]] == [409, 429]
+
+
 def test_provider_outage_is_reported_as_unavailable(owner_client, real_channels):
     real_channels[Channel.NAVER].queue_gateway_error()
 
