@@ -136,7 +136,7 @@ test('an order through the form link appears in its chat and can be merged', asy
 
   await expect(inbox.getButton('Order #1 came in through the form')).toBeVisible();
   await inbox.getButton('Merge').click();
-  await inbox.getButton('Merge customers').click();
+  await inbox.getButton('Yes, merge').click();
   await expect(page.getByRole('heading', { name: 'Lee Mina' })).toBeVisible();
   await expect(inbox.getButton('Merge')).toBeHidden();
 });

@@ -86,6 +86,8 @@ describeVariants(({ isPhone, language, localize, capture }) => {
     await instagram.post('expire');
     await inbox.sendReply(answer);
     await expect(page.getByText(texts.failure.channelDisconnected)).toBeVisible();
+    const alertToast = page.getByRole('button', { name: localize('expired', '만료') });
+    await expect(alertToast).toBeHidden({ timeout: 10_000 });
     await capture(page, 'inbox-failed-reply');
 
     await context.setOffline(true);

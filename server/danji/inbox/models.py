@@ -102,7 +102,8 @@ class Conversation(SyncedRecord):
     # KakaoTalk's latest session.
     external_session_id: Mapped[str | None]
     # Ties an order form link to this conversation. It grants no read access.
-    chat_token: Mapped[str] = mapped_column(unique=True, default=lambda: secrets.token_urlsafe(12))
+    # Hexadecimal, because chat apps can leave a trailing "-" or "_" out of a link.
+    chat_token: Mapped[str] = mapped_column(unique=True, default=lambda: secrets.token_hex(12))
 
     last_message_at: Mapped[datetime]
     last_sequence: Mapped[int] = mapped_column(default=0)

@@ -94,6 +94,20 @@ test("sends the conversation's form link in the shop's language", async () => {
 });
 
 describe('saved replies', () => {
+  test('list a new reply once it is saved', async () => {
+    const createReply = ({ body }) => ({ id: 'new', revision: 2, ...body });
+    renderComposer({}, { responses: { 'POST /saved-replies': createReply } });
+    await userEvent.press(getButton('Saved replies'));
+    await userEvent.press(await screen.findByRole('button', { name: 'New saved reply' }));
+
+    await userEvent.paste(await screen.findByLabelText('Title'), 'Greeting');
+    await userEvent.paste(screen.getByLabelText('Message'), 'Hi ');
+    await userEvent.press(getButton('Customer name'));
+    await userEvent.press(getButton('Save'));
+
+    expect(await screen.findByText('Hi [Customer name]')).toBeOnTheScreen();
+  });
+
   test('fill in the next free pickup dates', async () => {
     const items = [
       { date: '2027-01-12', status: 'tooSoon' },

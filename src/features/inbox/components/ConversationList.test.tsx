@@ -22,6 +22,13 @@ test('asks a shop without channels to connect one', () => {
   expect(screen.getByText('Connect a channel in Settings to receive messages.')).toBeOnTheScreen();
 });
 
+test('fetches older conversations when none is recent', async () => {
+  const page = { items: [{ conversation: sua, matchedText: null }], nextCursor: null };
+  renderWithProviders(<ConversationList />, { responses: { 'GET /conversations': page } });
+
+  expect(await screen.findByText('Yoon Sua')).toBeOnTheScreen();
+});
+
 test('inserts a conversation that arrives live', () => {
   const { receiveEvent } = renderWithProviders(<ConversationList />);
 

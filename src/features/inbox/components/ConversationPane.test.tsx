@@ -139,7 +139,7 @@ test('merges into the suggested customer after a confirmation', async () => {
   );
 
   await pressButton('Merge');
-  await pressButton('Merge customers');
+  await pressButton('Yes, merge');
 
   await waitFor(() =>
     expect(server.listRequests('POST /customers/seoyeon/merge')).toMatchObject([

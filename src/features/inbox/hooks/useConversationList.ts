@@ -59,7 +59,7 @@ export function useConversationList(
   const pages = useListConversationPagesInfiniteQuery(
     { q: serverQuery },
     {
-      skip: !isOnline || (serverQuery === '' && !hasReachedEnd),
+      skip: !isOnline || (serverQuery === '' && !hasReachedEnd && recentCount > 0),
       initialPageParam: serverQuery === '' ? recentCount : 0,
     },
   );

@@ -54,7 +54,7 @@ export const inbox = {
   },
   composer: {
     placeholder: 'Reply on {{channel}}',
-    waiting: 'Opens when they write again',
+    waiting: 'Wait for a new message',
     send: 'Send',
     attachPhoto: 'Attach a photo',
     photoTitle: 'Send this photo?',
@@ -113,7 +113,7 @@ export const inbox = {
   },
   merge: {
     suggestion: 'Is this {{name}}?',
-    reason: { order: 'Ordered from this chat', phone: 'Same phone number' },
+    reason: { order: 'Ordered here', phone: 'Same number' },
     dismiss: 'Not the same person',
     pick: 'Merge with another customer',
     pickHint:
@@ -124,7 +124,7 @@ export const inbox = {
       'The chats, orders and notes of “{{source}}” move to “{{target}}”. This can’t be undone.',
     phoneWarning: 'The number {{phone}} stays only on the orders that were placed with it.',
     accept: 'Merge',
-    confirm: 'Merge customers',
+    confirm: 'Yes, merge',
     done: 'Customers merged',
   },
 };
