@@ -25,6 +25,8 @@ from danji.shops.models import Language, Shop
 from danji.shops.service import get_shop_record, lock_shop
 
 PAGE_SIZE = 50
+# Most orders produce such an entry, so only the status filter and the order's own list show them.
+ROUTINE_SKIP_REASONS = (ErrorCode.ALREADY_PAID, ErrorCode.ORDER_CLOSED)
 SAMPLE_CUSTOMER_NAMES = {Language.KOREAN: "김서연", Language.ENGLISH: "Kim Seoyeon"}
 
 
@@ -81,6 +83,9 @@ def list_logs(shop: Shop, query: LogQuery) -> dict[str, Any]:
         statement = statement.where(NotificationLog.sent_at.is_not(None))
     elif query.status:
         statement = statement.filter_by(status=query.status)
+    elif not query.order_id:
+        error_code = NotificationLog.error_code
+        statement = statement.where(error_code.is_(None) | error_code.not_in(ROUTINE_SKIP_REASONS))
 
     is_ascending = query.order_id is not None or query.status is NotificationStatus.QUEUED
     if is_ascending:

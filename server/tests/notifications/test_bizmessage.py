@@ -4,11 +4,11 @@ from threading import Event
 
 import httpx
 import pytest
-from pydantic import SecretStr
+from pydantic import SecretStr, ValidationError
 from pytest_httpserver import HTTPServer
 from werkzeug import Response
 
-from danji.notifications.bizmessage.provider import BizMessageProvider
+from danji.notifications.bizmessage.provider import BizMessageProvider, create_bizmessage_provider
 from danji.notifications.enums import ReviewStatus
 from danji.notifications.provider import OutboundMessage, Outcome, ProviderError, TemplateReview
 from tests.notifications.bizmessage_mock import (
@@ -165,6 +165,21 @@ def test_wrong_client_secret_is_unavailable(bizmessage):
     settings = bizmessage.settings.model_copy(update={"client_secret": SecretStr("wrong")})
 
     assert BizMessageProvider(settings).send_message(SMS).outcome is Outcome.UNAVAILABLE
+
+
+def test_adapter_is_absent_without_a_base_url(monkeypatch):
+    monkeypatch.delenv("BIZMESSAGE_BASE_URL", raising=False)
+
+    assert create_bizmessage_provider() is None
+
+
+def test_incomplete_configuration_names_the_missing_variable(bizmessage, monkeypatch):
+    for name, value in bizmessage.variables.items():
+        monkeypatch.setenv(name, value)
+    monkeypatch.delenv("BIZMESSAGE_SENDER_KEY")
+
+    with pytest.raises(ValidationError, match="BIZMESSAGE_SENDER_KEY"):
+        create_bizmessage_provider()
 
 
 def test_mock_rejects_base64_credentials(bizmessage):

@@ -59,6 +59,16 @@ def test_order_lists_its_past_and_scheduled_messages(
     assert list_triggers(orderId=confirmed_order.id) == expected
 
 
+def test_reminder_of_a_paid_order_is_listed_only_as_skipped(
+    confirmed_order, owner_client, clock, list_triggers
+):
+    owner_client.post(f"/orders/{confirmed_order.id}/paid", json={"paid": True})
+    clock.advance(hours=24)
+
+    assert "paymentReminder" not in list_triggers()
+    assert list_triggers(status="skipped") == ["paymentReminder"]
+
+
 def test_log_leaves_out_another_shop(create_shop, create_order, list_triggers):
     other_order = create_order(create_shop())
 

@@ -42,7 +42,6 @@ export function BodyField() {
         // Shown while typing, not only after the field is left.
         error={value ? error : undefined}
         multiline
-        numberOfLines={8}
         characterLimit={MAX_BODY_LENGTH}
         selection={forcedSelection}
         onChange={() => setForcedSelection(undefined)}

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useResendNotificationMutation, type NotificationLog } from '../../../api/generated';
+import {
+  useListNotificationTemplatesQuery,
+  useResendNotificationMutation,
+  type NotificationLog,
+} from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -11,8 +15,16 @@ import { translateErrorCode } from '../../../i18n';
 export function LogReason({ log }: { log: NotificationLog }) {
   const { t } = useTranslation('messages');
   const [resendNotification, { isLoading }] = useResendNotificationMutation();
+  const { data: templates } = useListNotificationTemplatesQuery(undefined, {
+    skip: !log.isScheduled,
+    refetchOnMountOrArgChange: false,
+  });
 
-  if (!log.errorCode) {
+  // The server reads the switch only at send time, so the row itself still says scheduled.
+  const willBeSkipped =
+    log.isScheduled && templates?.items.some(item => item.trigger === log.trigger && !item.enabled);
+  const reason = willBeSkipped ? 'template_disabled' : log.errorCode;
+  if (!reason) {
     return null;
   }
 
@@ -23,7 +35,7 @@ export function LogReason({ log }: { log: NotificationLog }) {
     <Row gap="md">
       <Column fill>
         <Text variant="footnote" color={log.status === 'failed' ? 'danger' : 'secondaryText'}>
-          {translateErrorCode(log.errorCode)}
+          {translateErrorCode(reason)}
         </Text>
       </Column>
       {log.canResend && (

@@ -22,7 +22,7 @@ export function MessageBubble({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  chat: { padding: spacing.lg, borderRadius: radii.md, backgroundColor: tonePalette.info.fill },
+  chat: { padding: spacing.md, borderRadius: radii.md, backgroundColor: tonePalette.info.fill },
   bubble: {
     maxWidth: 380,
     overflow: 'hidden',

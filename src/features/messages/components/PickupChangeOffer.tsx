@@ -4,8 +4,16 @@ import type { Order } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { formatSeoulDateTime } from '../../../domain/dateFormat';
 import { useLanguage } from '../../../i18n';
+import { openConversation } from '../../../navigation/openSection';
 import { useServices } from '../../../services';
-import { useShop } from '../../../store';
+import {
+  changeReplyDraft,
+  selectConversationIdForOrder,
+  selectReplyDraft,
+  useAppDispatch,
+  useAppSelector,
+  useShop,
+} from '../../../store';
 
 interface PickupChangeOfferProps {
   order: Order;
@@ -18,6 +26,9 @@ export function PickupChangeOffer({ order, previousPickupAt }: PickupChangeOffer
   const language = useLanguage();
   const { shareSheet } = useServices();
   const shop = useShop();
+  const dispatch = useAppDispatch();
+  const conversationId = useAppSelector(state => selectConversationIdForOrder(state, order));
+  const draft = useAppSelector(state => selectReplyDraft(state, conversationId ?? ''));
 
   const text = t('order.pickupMovedText', {
     lng: shop.language,
@@ -26,6 +37,13 @@ export function PickupChangeOffer({ order, previousPickupAt }: PickupChangeOffer
     pickupAt: formatSeoulDateTime(order.pickupAt, shop.language),
   });
 
+  const openChat = (id: string) => {
+    if (!draft.includes(text)) {
+      dispatch(changeReplyDraft(id, draft ? `${draft}\n${text}` : text));
+    }
+    openConversation(id);
+  };
+
   return (
     <Banner
       isInset
@@ -33,7 +51,11 @@ export function PickupChangeOffer({ order, previousPickupAt }: PickupChangeOffer
       message={t('order.pickupMoved', {
         pickupAt: formatSeoulDateTime(previousPickupAt, language),
       })}
-      action={{ label: t('order.tellCustomer'), onPress: () => shareSheet.shareText(text) }}
+      action={
+        conversationId
+          ? { label: t('order.tellInChat'), onPress: () => openChat(conversationId) }
+          : { label: t('order.tellCustomer'), onPress: () => shareSheet.shareText(text) }
+      }
     />
   );
 }

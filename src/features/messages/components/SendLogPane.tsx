@@ -11,7 +11,6 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { PaneHeader } from '../../../components/PaneHeader';
 import { PillGroup } from '../../../components/Pill';
-import { ScrollPane } from '../../../components/ScrollPane';
 import { Skeleton } from '../../../components/Skeleton';
 import { getErrorMessage } from '../../../i18n';
 import { palette, spacing } from '../../../theme';
@@ -108,7 +107,7 @@ export function SendLogPane() {
           contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
         />
       ) : (
-        <ScrollPane>{renderWithoutLogs()}</ScrollPane>
+        renderWithoutLogs()
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import {
@@ -14,10 +15,10 @@ import { FormActionBar } from '../../../components/form/FormActions';
 import { createTextSchema } from '../../../components/form/validation';
 import { PaneHeader } from '../../../components/PaneHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
+import { Column, Row } from '../../../components/Stack';
 import { showToast } from '../../../components/Toast';
 import { countCharacters } from '../../../domain/text';
 import { i18n } from '../../../i18n';
-import { useToggleTemplate } from '../hooks/useTemplates';
 import {
   findUnknownPlaceholders,
   MAX_BODY_LENGTH,
@@ -27,6 +28,7 @@ import {
 import { BodyField } from './BodyField';
 import { MessageBubble } from './MessageBubble';
 import { ReviewChip } from './ReviewChip';
+import { TemplateNotices } from './TemplateNotices';
 
 const templateSchema = z.object({
   body: createTextSchema(MAX_BODY_LENGTH).superRefine((body, context) => {
@@ -46,8 +48,7 @@ interface TemplateEditorProps {
 export function TemplateEditor({ template, sampleValues }: TemplateEditorProps) {
   const { t } = useTranslation(['messages', 'common']);
   const [updateTemplate] = useUpdateNotificationTemplateMutation();
-  const toggleTemplate = useToggleTemplate();
-  const { id, trigger, body, offsetHours, reviewStatus, reviewComment } = template;
+  const { id, trigger, body, offsetHours, reviewStatus } = template;
 
   const handleSubmit = async (changes: z.output<typeof templateSchema>) => {
     const saved = await updateTemplate({
@@ -74,24 +75,7 @@ export function TemplateEditor({ template, sampleValues }: TemplateEditorProps) 
               actions={<ReviewChip status={reviewStatus} />}
             />
             <ScrollPane>
-              {!template.enabled && (
-                <Banner
-                  isInset
-                  icon="notifications-off-outline"
-                  message={t('editor.disabled')}
-                  action={{ label: t('editor.enable'), onPress: () => toggleTemplate(id, true) }}
-                />
-              )}
-              {reviewStatus === 'inReview' && (
-                <Banner isInset tone="warning" icon="hourglass" message={t('editor.inReview')} />
-              )}
-              {reviewStatus === 'rejected' && (
-                <Banner
-                  isInset
-                  tone="danger"
-                  message={[t('editor.rejected'), reviewComment].filter(Boolean).join('\n')}
-                />
-              )}
+              <TemplateNotices template={template} />
               {(trigger === 'paymentReminder' || trigger === 'pickupReminder') && (
                 <Card>
                   <StepperField
@@ -103,20 +87,25 @@ export function TemplateEditor({ template, sampleValues }: TemplateEditorProps) 
                   />
                 </Card>
               )}
-              <Card>
-                <BodyField />
-              </Card>
-              <Card title={t('editor.preview')}>
-                <MessageBubble text={previewText} />
-                {countCharacters(previewText) > MAX_BODY_LENGTH && (
-                  <Banner isInset tone="warning" message={t('editor.previewTooLong')} />
-                )}
-              </Card>
-              {reviewStatus !== 'approved' && (
-                <Card title={t('editor.approvedBody')}>
-                  <MessageBubble text={renderBody(template.approvedBody, sampleValues)} />
+              <Row wrap gap="md" align="flex-start">
+                <Card style={styles.column}>
+                  <BodyField />
                 </Card>
-              )}
+                <Column gap="md" style={styles.column}>
+                  {' '}
+                  <Card title={t('editor.preview')}>
+                    <MessageBubble text={previewText} />
+                    {countCharacters(previewText) > MAX_BODY_LENGTH && (
+                      <Banner isInset tone="warning" message={t('editor.previewTooLong')} />
+                    )}
+                  </Card>
+                  {reviewStatus !== 'approved' && (
+                    <Card title={t('editor.approvedBody')}>
+                      <MessageBubble text={renderBody(template.approvedBody, sampleValues)} />
+                    </Card>
+                  )}
+                </Column>
+              </Row>
             </ScrollPane>
             <FormActionBar
               leading={
@@ -135,3 +124,8 @@ export function TemplateEditor({ template, sampleValues }: TemplateEditorProps) 
     </Form>
   );
 }
+
+const styles = StyleSheet.create({
+  // The editor and its preview sit side by side wherever both fit.
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+});

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '../../../components/ErrorState';
 import { PaneHeader } from '../../../components/PaneHeader';
-import { ScrollPane } from '../../../components/ScrollPane';
 import { Skeleton } from '../../../components/Skeleton';
 import { useTemplates } from '../hooks/useTemplates';
 import { TemplateEditor } from './TemplateEditor';
@@ -18,9 +17,8 @@ export function TemplatePane({ trigger }: { trigger: string }) {
   return (
     <>
       <PaneHeader title={t('title')} isHiddenInSplit />
-      <ScrollPane>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
-      </ScrollPane>
+
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
     </>
   );
 }

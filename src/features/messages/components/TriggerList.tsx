@@ -31,39 +31,42 @@ export function TriggerList() {
       {templates?.isProviderConfigured === false && (
         <Banner tone="warning" message={t('providerMissing')} />
       )}
-      <ScrollPane>
-        <SettingsRow
-          icon="paper-plane-outline"
-          title={t('log.title')}
-          subtitle={t('log.description')}
-          isSelected={isSplit && selectedId === SEND_LOG_ID}
-          onPress={() => select(SEND_LOG_ID)}
-        />
-        <Text role="heading" variant="label" color="secondaryText" style={styles.heading}>
-          {t('triggersHeading')}
-        </Text>
-        {templates?.items.map(({ id, trigger, enabled, offsetHours, reviewStatus }) => (
+      {!templates && !error ? (
+        <Skeleton rowCount={7} />
+      ) : (
+        <ScrollPane>
           <SettingsRow
-            key={id}
-            icon={TRIGGER_ICONS[trigger]}
-            tone={enabled ? undefined : 'neutral'}
-            title={t(`trigger.${trigger}`)}
-            subtitle={t(`timing.${trigger}`, { hours: offsetHours })}
-            status={reviewStatus !== 'approved' && <ReviewChip status={reviewStatus} />}
-            control={
-              <Switch
-                label={t(`trigger.${trigger}`)}
-                value={enabled}
-                onChange={value => toggleTemplate(id, value)}
-              />
-            }
-            isSelected={selectedId === trigger}
-            onPress={() => select(trigger)}
+            icon="paper-plane-outline"
+            title={t('log.title')}
+            subtitle={t('log.description')}
+            isSelected={isSplit && selectedId === SEND_LOG_ID}
+            onPress={() => select(SEND_LOG_ID)}
           />
-        ))}
-        {!templates &&
-          (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton rowCount={6} />)}
-      </ScrollPane>
+          <Text role="heading" variant="label" color="secondaryText" style={styles.heading}>
+            {t('triggersHeading')}
+          </Text>
+          {templates?.items.map(({ id, trigger, enabled, offsetHours, reviewStatus }) => (
+            <SettingsRow
+              key={id}
+              icon={TRIGGER_ICONS[trigger]}
+              tone={enabled ? undefined : 'neutral'}
+              title={t(`trigger.${trigger}`)}
+              subtitle={t(`timing.${trigger}`, { hours: offsetHours })}
+              status={reviewStatus !== 'approved' && <ReviewChip status={reviewStatus} />}
+              control={
+                <Switch
+                  label={t(`trigger.${trigger}`)}
+                  value={enabled}
+                  onChange={value => toggleTemplate(id, value)}
+                />
+              }
+              isSelected={selectedId === trigger}
+              onPress={() => select(trigger)}
+            />
+          ))}
+          {!templates && error ? <ErrorState error={error} onRetry={refetch} /> : null}
+        </ScrollPane>
+      )}
     </>
   );
 }

@@ -152,6 +152,14 @@ describe('send log', () => {
     expect(await screen.findByText('The order is finished or cancelled.')).toBeOnTheScreen();
   });
 
+  test('notes that a scheduled message is turned off', async () => {
+    renderLog([buildNotificationLog({ status: 'queued', isScheduled: true })], {
+      [LIST_TEMPLATES]: buildTemplateList(buildTemplate({ enabled: false })),
+    });
+
+    expect(await screen.findByText('This type of message is turned off.')).toBeOnTheScreen();
+  });
+
   test('offers no resend when delivery is unknown', async () => {
     renderLog([{ ...failedLog, errorCode: 'delivery_unknown', canResend: false }]);
 

@@ -16,7 +16,7 @@ export const messages = {
     confirmed: 'When you confirm an order',
     paymentReminder: '{{hours}} h after confirming, if unpaid',
     pickupReminder: '{{hours}} h before pickup',
-    ready: 'When you mark an order ready',
+    ready: 'When you mark it ready',
     cancelled: 'When you cancel or reject',
   },
   review: { approved: 'Approved', inReview: 'In review', rejected: 'Rejected' },

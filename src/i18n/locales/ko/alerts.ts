@@ -5,7 +5,7 @@ export const alerts: typeof en = {
   description: '새 주문, 새 메시지, 확인이 필요한 일',
   newOrder: {
     label: '새 주문',
-    description: '고객이 주문서를 보냈을 때',
+    description: '손님이 주문서를 보냈을 때',
     title: '{{subject}}님의 새 주문',
     body: '눌러서 확인해 주세요.',
   },

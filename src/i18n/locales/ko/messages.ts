@@ -2,9 +2,9 @@ import type { messages as en } from '../en/messages';
 
 export const messages: typeof en = {
   title: '자동 알림',
-  triggersHeading: '고객에게 보내는 알림톡',
+  triggersHeading: '손님에게 보내는 알림톡',
   providerMissing:
-    '발송 설정이 아직 안 되어 고객에게 알림이 가지 않아요. 운영 담당자에게 문의해 주세요.',
+    '발송 설정이 아직 안 되어 손님에게 알림이 가지 않아요. 운영 담당자에게 문의해 주세요.',
   trigger: {
     orderReceived: '주문 접수',
     confirmed: '예약 확정',
@@ -23,7 +23,7 @@ export const messages: typeof en = {
   },
   review: { approved: '승인됨', inReview: '검수 중', rejected: '반려됨' },
   placeholder: {
-    customerName: '고객 이름',
+    customerName: '손님 이름',
     shopName: '가게 이름',
     pickupAt: '픽업 일시',
     total: '주문 금액',
@@ -44,10 +44,10 @@ export const messages: typeof en = {
     previewTooLong:
       '내용을 채우면 1,000자가 넘어요. 문자로 대신 보내고, 문자로도 너무 길면 실패해요.',
     bubbleHeader: '알림톡 도착',
-    approvedBody: '지금 고객이 받는 문구',
+    approvedBody: '지금 손님이 받는 문구',
     inReview:
       '카카오에서 검수 중이에요. 영업일 기준 최대 2일이 걸리고, 그동안은 이전 문구로 보내요.',
-    rejected: '카카오 검수에서 반려됐어요. 고객에게는 이전 문구로 보내고 있어요.',
+    rejected: '카카오 검수에서 반려됐어요. 손님에게는 이전 문구로 보내고 있어요.',
     submitted: '저장하고 검수를 요청했어요',
     disabled: '이 알림은 꺼져 있어요.',
     enable: '켜기',
@@ -69,7 +69,7 @@ export const messages: typeof en = {
     triggerFilter: '알림 종류',
     allTriggers: '모든 종류',
     empty: '아직 보낸 알림이 없어요',
-    emptyHint: '첫 주문이 들어오면 고객에게 자동으로 알림을 보내요.',
+    emptyHint: '첫 주문이 들어오면 손님에게 자동으로 알림을 보내요.',
     noMatch: '조건에 맞는 알림이 없어요',
     clearFilters: '필터 지우기',
     openOrder: '주문 보기',
@@ -81,7 +81,7 @@ export const messages: typeof en = {
     unavailable: '지금은 알림 내역을 불러올 수 없어요.',
     pickupMoved: '픽업 안내가 변경 전 시간으로 나갔어요: {{pickupAt}}',
     tellInChat: '채팅으로 알리기',
-    tellCustomer: '고객에게 알리기',
+    tellCustomer: '손님에게 알리기',
     pickupMovedText:
       '{{customerName}}님, {{shopName}}입니다. 픽업 시간 변경 안내드려요: {{pickupAt}}',
   },

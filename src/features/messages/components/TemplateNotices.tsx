@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import type { NotificationTemplate } from '../../../api/generated';
+import { Banner } from '../../../components/Banner';
+import { useToggleTemplate } from '../hooks/useTemplates';
+
+/** Says why customers do not get the text that the editor shows. */
+export function TemplateNotices({ template }: { template: NotificationTemplate }) {
+  const { t } = useTranslation('messages');
+  const toggleTemplate = useToggleTemplate();
+  const { id, enabled, reviewStatus, reviewComment } = template;
+
+  return (
+    <>
+      {!enabled && (
+        <Banner
+          isInset
+          icon="notifications-off-outline"
+          message={t('editor.disabled')}
+          action={{ label: t('editor.enable'), onPress: () => toggleTemplate(id, true) }}
+        />
+      )}
+      {reviewStatus === 'inReview' && (
+        <Banner isInset tone="warning" icon="hourglass" message={t('editor.inReview')} />
+      )}
+      {reviewStatus === 'rejected' && (
+        <Banner
+          isInset
+          tone="danger"
+          message={[t('editor.rejected'), reviewComment].filter(Boolean).join('\n')}
+        />
+      )}
+    </>
+  );
+}
