@@ -48,49 +48,45 @@ export function AlertSettingsPane() {
   return (
     <>
       <PaneHeader title={t('title')} />
-      {!settings && !error ? (
-        <Skeleton />
-      ) : (
-        <ScrollPane>
-          {isPermitted === false && (
-            <Card title={t('permission.title')}>
-              <Banner
-                isInset
-                tone="warning"
-                icon="notifications-off"
-                message={t('permission.effect')}
-              />
-              <Text variant="small" color="secondaryText">
-                {t(Platform.OS === 'ios' ? 'permission.iosSteps' : 'permission.androidSteps')}
-              </Text>
-              <Button
-                variant="tinted"
-                icon="settings-outline"
-                label={t('permission.openSettings')}
-                onPress={() => push.openSettings()}
-              />
-            </Card>
-          )}
-          {settings &&
-            ALERT_KINDS.map(kind => (
-              <SettingsRow
-                key={kind}
-                icon={ALERT_ICONS[kind]}
-                title={t(`${kind}.label`)}
-                subtitle={t(`${kind}.description`)}
-                control={
-                  <Switch
-                    label={t(`${kind}.label`)}
-                    value={settings[kind]}
-                    onChange={isEnabled => handleToggle(kind, isEnabled)}
-                  />
-                }
-              />
-            ))}
-          {settings && <Banner isInset icon="mail-outline" message={t('emailNote')} />}
-          {!settings && error ? <ErrorState error={error} onRetry={refetch} /> : null}
-        </ScrollPane>
-      )}
+      <ScrollPane>
+        {isPermitted === false && (
+          <Card title={t('permission.title')}>
+            <Banner
+              isInset
+              tone="warning"
+              icon="notifications-off"
+              message={t('permission.effect')}
+            />
+            <Text variant="small" color="secondaryText">
+              {t(Platform.OS === 'ios' ? 'permission.iosSteps' : 'permission.androidSteps')}
+            </Text>
+            <Button
+              variant="tinted"
+              icon="settings-outline"
+              label={t('permission.openSettings')}
+              onPress={() => push.openSettings()}
+            />
+          </Card>
+        )}
+        {settings &&
+          ALERT_KINDS.map(kind => (
+            <SettingsRow
+              key={kind}
+              icon={ALERT_ICONS[kind]}
+              title={t(`${kind}.label`)}
+              subtitle={t(`${kind}.description`)}
+              control={
+                <Switch
+                  label={t(`${kind}.label`)}
+                  value={settings[kind]}
+                  onChange={isEnabled => handleToggle(kind, isEnabled)}
+                />
+              }
+            />
+          ))}
+        {settings && <Banner isInset icon="mail-outline" message={t('emailNote')} />}
+        {!settings && (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />)}
+      </ScrollPane>
     </>
   );
 }

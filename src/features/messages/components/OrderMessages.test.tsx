@@ -18,7 +18,7 @@ const buildPage = log => ({ items: [log], nextCursor: null });
 function renderMessages(order, log, options = {}) {
   return renderWithProviders(<OrderMessages order={order} />, {
     shop: buildShop({ language: 'ko' }),
-    responses: { [LIST_LOGS]: buildPage(log) },
+    responses: { [LIST_LOGS]: buildPage(log), 'GET /notification-templates': { items: [] } },
     ...options,
   });
 }

@@ -57,7 +57,7 @@ export const errors = {
   pickup_passed: 'It would arrive after the pickup time.',
   pickup_too_soon: 'Pickup was less than 2 hours away.',
   expired: 'It was delayed for more than a day.',
-  invalid_number: "This number doesn't exist. Correct it on the order, then resend.",
+  invalid_number: "This number doesn't exist. Check it with the customer.",
   opted_out: 'The customer has blocked these messages.',
   deposit_already_recorded: 'This deposit is already recorded.',
   balance_changed: 'The order’s balance has changed. Check the alerts again.',
