@@ -15,5 +15,9 @@ export async function openSecondarySection(
   if (isPhone) {
     await page.getByRole('tab', { name: sections.More }).click();
   }
-  await page.getByRole(isPhone ? 'button' : 'tab', { name: sections[section] }).click();
+  const name = new RegExp(`^${sections[section]}( |$)`);
+  await page
+    .getByRole(isPhone ? 'button' : 'tab', { name })
+    .last()
+    .click();
 }

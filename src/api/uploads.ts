@@ -20,3 +20,10 @@ export const { useUploadPickedImageMutation } = baseApi.injectEndpoints({
     }),
   }),
 });
+
+/** True while any photo is uploading. A form that was saved meanwhile would leave the photo out. */
+export function selectIsUploading(state: { api: ReturnType<typeof baseApi.reducer> }): boolean {
+  return Object.values(state.api.mutations).some(
+    mutation => mutation?.endpointName === 'uploadPickedImage' && mutation.status === 'pending',
+  );
+}

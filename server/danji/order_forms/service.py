@@ -6,7 +6,6 @@ from sqlalchemy import select
 
 from danji.core.database import db
 from danji.core.errors import ConflictError
-from danji.core.realtime import emit_after_commit
 from danji.order_forms.blocks import STANDARD_BLOCKS, Block
 from danji.order_forms.models import FormVersion, OrderForm
 from danji.shops.models import Shop
@@ -83,5 +82,4 @@ def _get_order_form(shop: Shop) -> OrderForm:
 def _lock_order_form(shop: Shop) -> OrderForm:
     form = _get_order_form(lock_shop(shop.id))
     db.session.add(form)
-    emit_after_commit(shop.id, "orderForm:updated", {})
     return form

@@ -10,7 +10,6 @@ from sqlalchemy import delete, select
 
 from danji.core.clock import get_today
 from danji.core.database import db
-from danji.core.realtime import emit_after_commit
 from danji.shops.availability import DayRules, PickupRules, get_weekday_index, list_dates
 from danji.shops.models import DateOverride, OpeningHours, Shop
 from danji.shops.schedule_schemas import DateOverrideInput, DateRange
@@ -87,7 +86,6 @@ def set_date_overrides(shop: Shop, values: DateOverrideInput) -> None:
 
 def delete_date_overrides(shop: Shop, dates: DateRange) -> None:
     lock_shop(shop.id)
-    emit_after_commit(shop.id, "calendar:updated", {})
     db.session.execute(
         delete(DateOverride)
         .filter_by(shop_id=shop.id)

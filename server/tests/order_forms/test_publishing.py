@@ -76,10 +76,12 @@ def test_publishing_the_same_blocks_keeps_the_version(publish):
     assert publish(BLOCKS).json["version"] == 2
 
 
-def test_draft_notifies_other_devices(list_events, save_draft):
+def test_draft_notifies_other_devices(shop, list_events, save_draft):
+    expected_revision = shop.revision + 1
+
     save_draft(BLOCKS)
 
-    assert list_events("orderForm:updated") == [{}]
+    assert list_events("shop:changed") == [{"revision": expected_revision}]
 
 
 def test_settings_of_another_question_type_are_dropped(publish):

@@ -90,10 +90,12 @@ def test_override_does_not_affect_another_shop(create_shop, set_override):
     assert list_dates(other_shop, DayStatus.CLOSED) == []
 
 
-def test_override_notifies_other_devices(list_events, set_override):
+def test_override_notifies_other_devices(shop, list_events, set_override):
+    expected_revision = shop.revision + 1
+
     set_override(SATURDAY, isClosed=True)
 
-    assert list_events("calendar:updated") == [{}]
+    assert list_events("shop:changed") == [{"revision": expected_revision}]
 
 
 @pytest.mark.parametrize(

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Question } from '../../api/generated';
+import { selectIsUploading } from '../../api/uploads';
 import type { AnswerValue } from '../../domain/questions';
 import { buildShop } from '../../testing/builders';
 import { createTestServices } from '../../testing/createTestServices';
@@ -18,11 +19,11 @@ function renderQuestion(values: Partial<Question>, value?: AnswerValue, uploadRe
     status: 'picked',
     image: { uri: 'file:///cake.jpg', name: 'cake.jpg', type: 'image/jpeg' },
   });
-  renderWithProviders(
+  const { store } = renderWithProviders(
     <QuestionInput question={buildQuestion(values)} value={value} onChange={onChange} />,
     { shop: buildShop(), services, responses: { 'POST /media': uploadResponse } },
   );
-  return onChange;
+  return { onChange, store };
 }
 
 async function pickPhoto() {
@@ -31,7 +32,7 @@ async function pickPhoto() {
 }
 
 test('replaces the pick of a single-choice question', async () => {
-  const onChange = renderQuestion({ type: 'single', choices }, 'Candles');
+  const { onChange } = renderQuestion({ type: 'single', choices }, 'Candles');
 
   await userEvent.press(screen.getByRole('radio', { name: /Knife/ }));
 
@@ -39,7 +40,7 @@ test('replaces the pick of a single-choice question', async () => {
 });
 
 test('adds to the picks of a checkbox question', async () => {
-  const onChange = renderQuestion({ type: 'checkbox', choices }, ['Candles']);
+  const { onChange } = renderQuestion({ type: 'checkbox', choices }, ['Candles']);
 
   await userEvent.press(screen.getByRole('checkbox', { name: /Knife/ }));
 
@@ -53,7 +54,7 @@ test('shows a stored choice that the form no longer offers', () => {
 });
 
 test('reports a picked date', async () => {
-  const onChange = renderQuestion({ type: 'date', label: 'Birthday' });
+  const { onChange } = renderQuestion({ type: 'date', label: 'Birthday' });
 
   await userEvent.press(screen.getByRole('button', { name: /Birthday/ }));
   fireEvent.changeText(screen.getByLabelText('Picker'), '1965-03-02');
@@ -62,7 +63,7 @@ test('reports a picked date', async () => {
 });
 
 test('appends the id of an uploaded photo', async () => {
-  const onChange = renderQuestion({ type: 'photo' }, ['photo-1'], { id: 'photo-2' });
+  const { onChange } = renderQuestion({ type: 'photo' }, ['photo-1'], { id: 'photo-2' });
 
   await pickPhoto();
 
@@ -70,10 +71,22 @@ test('appends the id of an uploaded photo', async () => {
 });
 
 test('shows a failed upload and keeps the answer', async () => {
-  const onChange = renderQuestion({ type: 'photo' }, [], buildErrorResponse(429, 'rate_limited'));
+  const { onChange } = renderQuestion(
+    { type: 'photo' },
+    [],
+    buildErrorResponse(429, 'rate_limited'),
+  );
 
   await pickPhoto();
 
   expect(await screen.findByText(/Too many attempts/)).toBeOnTheScreen();
   expect(onChange).not.toHaveBeenCalled();
+});
+
+test('reports an unfinished upload, so that a form can hold back saving', async () => {
+  const { store } = renderQuestion({ type: 'photo' }, [], new Promise(() => {}));
+
+  await pickPhoto();
+
+  await waitFor(() => expect(selectIsUploading(store.getState())).toBe(true));
 });

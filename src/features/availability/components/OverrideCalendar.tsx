@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { ShopCalendar } from '../../../api/generated';
 import { Calendar } from '../../../components/Calendar';
@@ -8,6 +9,7 @@ import { Text } from '../../../components/Text';
 import type { SeoulDate, SeoulMonth } from '../../../domain/seoulTime';
 import { useLanguage } from '../../../i18n';
 import { useShop } from '../../../store';
+import { spacing } from '../../../theme';
 import { useOpenOrders } from '../hooks/useOpenOrders';
 import { getHolidayName, isClosedOn } from '../calendarDays';
 import type { DateRange } from '../periods';
@@ -35,28 +37,37 @@ export function OverrideCalendar({ calendar, range, ...calendarProps }: Override
     const holiday = calendar.holidays.find(candidate => candidate.date === date);
     const isClosed = isClosedOn(shop, calendar, date);
     const orderCount = listOpenOrders({ from: date, to: date }).length;
-    const notes = [
+    const states = [
       isClosed ? t('calendar.closed') : hasOverride && t('calendar.changed'),
       holiday && t('calendar.holiday'),
+    ].filter(state => typeof state === 'string');
+    const orderCaption = orderCount > 0 ? t('calendar.orderCaption', { orderCount }) : undefined;
+    const details = [
       orderCount > 0 && t('calendar.orderCount', { count: orderCount }),
       holiday && getHolidayName(holiday, language),
-    ].filter(note => typeof note === 'string');
+    ];
 
     return {
-      caption: notes[0],
+      caption: states.at(0) ?? orderCaption,
       captionColor: hasOverride ? 'accentText' : 'secondaryText',
-      description: notes.join(', '),
+      description: [...states, ...details].filter(Boolean).join(', '),
       isHoliday: holiday !== undefined,
       isMuted: isClosed,
     };
   };
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Calendar today={range.from} getDayState={getDayState} {...calendarProps} />
-      <Text variant="footnote" color="secondaryText" align="center">
+      <Text variant="footnote" color="secondaryText" align="center" style={styles.hint}>
         {t('calendar.hint')}
       </Text>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves each day wide enough for its caption on a 360-point phone.
+  card: { paddingHorizontal: spacing.xs },
+  hint: { paddingHorizontal: spacing.md },
+});

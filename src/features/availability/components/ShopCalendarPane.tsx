@@ -7,7 +7,8 @@ import { PaneHeader } from '../../../components/PaneHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { Skeleton } from '../../../components/Skeleton';
 import { addDays, getMonth, type SeoulDate } from '../../../domain/seoulTime';
-import { useRealtimeEvent, useShop, useToday } from '../../../store';
+import { useRefetchWhileFocused } from '../../../hooks/useRefetchWhileFocused';
+import { useShop, useToday } from '../../../store';
 import { createPeriod } from '../overrideForm';
 import { groupOverrides, type DateRange, type OverridePeriod } from '../periods';
 import { HolidayList, PeriodList } from './calendarLists';
@@ -20,8 +21,9 @@ export function ShopCalendarPane() {
   const { t } = useTranslation('availability');
   const today = useToday();
   const range = { from: today, to: addDays(today, PLANNING_DAYS) };
-  const { data: calendar, error, refetch } = useGetShopCalendarQuery(range);
-  useRealtimeEvent('calendar:updated', refetch);
+  const query = useGetShopCalendarQuery(range);
+  useRefetchWhileFocused(query);
+  const { data: calendar, error, refetch } = query;
 
   const placeholder = error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />;
 

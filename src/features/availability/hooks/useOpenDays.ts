@@ -1,7 +1,7 @@
 import { useListPickupDaysQuery, type PickupDay } from '../../../api/generated';
 import { addDays } from '../../../domain/seoulTime';
-import { useRefetchOnChange } from '../../../hooks/useRefetchOnChange';
-import { useRealtimeEvent, useShop, useToday } from '../../../store';
+import { useRefetchWhileFocused } from '../../../hooks/useRefetchWhileFocused';
+import { useToday } from '../../../store';
 
 export const BOOKING_WINDOW_DAYS = 60;
 
@@ -9,8 +9,7 @@ export const BOOKING_WINDOW_DAYS = 60;
 export function useOpenDays(): PickupDay[] | undefined {
   const today = useToday();
   const query = useListPickupDaysQuery({ from: today, to: addDays(today, BOOKING_WINDOW_DAYS) });
-  useRefetchOnChange(query, useShop().revision);
-  useRealtimeEvent('calendar:updated', query.refetch);
+  useRefetchWhileFocused(query);
 
   return query.data?.items
     .map(day => ({ ...day, slots: day.slots.filter(slot => slot.isAvailable) }))

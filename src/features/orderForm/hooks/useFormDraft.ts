@@ -9,7 +9,8 @@ import {
   type FormBlock,
   type OrderForm,
 } from '../../../api/generated';
-import { useAppDispatch, useRealtimeEvent } from '../../../store';
+import { useRefetchWhileFocused } from '../../../hooks/useRefetchWhileFocused';
+import { useAppDispatch } from '../../../store';
 
 export type FormDraft = ReturnType<typeof useFormDraft>;
 
@@ -23,14 +24,15 @@ export function useCacheOrderForm() {
 
 /** The form being edited. Every edit is saved as the shop's draft; a failed action rejects. */
 export function useFormDraft() {
-  const { data: form, error, refetch } = useGetOrderFormQuery();
+  const query = useGetOrderFormQuery();
+  useRefetchWhileFocused(query);
+  const { data: form, error, refetch } = query;
   const cacheOrderForm = useCacheOrderForm();
   const [saveFormDraft] = useSaveFormDraftMutation();
   const [discardFormDraft] = useDiscardFormDraftMutation();
   const [publishForm, { isLoading: isPublishing }] = usePublishFormMutation();
   // Shown until the server answers, so that a dropped row stays where it was dropped.
   const [pendingBlocks, setPendingBlocks] = useState<FormBlock[] | null>(null);
-  useRealtimeEvent('orderForm:updated', refetch);
 
   const blocks = pendingBlocks ?? form?.draftBlocks ?? form?.blocks ?? [];
 

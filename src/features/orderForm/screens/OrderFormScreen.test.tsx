@@ -133,11 +133,11 @@ test('publishes the draft', async () => {
 });
 
 test('shows a draft that another device saved', async () => {
-  const { update, receiveEvent } = await renderBuilder();
+  const { update, receiveChanges } = await renderBuilder();
 
   update({ draftBlocks: buildBlocks(lettering) });
   act(() => {
-    receiveEvent('orderForm:updated', {});
+    receiveChanges({ revision: 2 });
   });
 
   expect(await screen.findByRole('button', { name: 'Reorder Lettering' })).toBeOnTheScreen();

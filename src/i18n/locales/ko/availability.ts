@@ -29,6 +29,7 @@ export const availability: typeof en = {
     holiday: '공휴일',
     orderCount_one: '{{count}}건',
     orderCount_other: '{{count}}건',
+    orderCaption: '{{orderCount}}건',
     overridesTitle: '예정된 일정',
     noOverrides: '예정된 일정이 없어요. 요일별 픽업 시간대로 운영해요.',
     holidaysTitle: '{{month}} 공휴일',

@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { selectIsUploading } from '../../../../api/uploads';
 import { ActionBar } from '../../../../components/ActionBar';
 import { Banner } from '../../../../components/Banner';
 import { SubmitButton } from '../../../../components/form/FormActions';
@@ -9,6 +10,7 @@ import { Column } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { formatWon } from '../../../../domain/money';
 import { useLanguage } from '../../../../i18n';
+import { useAppSelector } from '../../../../store';
 import { usePricedOrder } from '../../hooks/usePricedOrder';
 import type { OrderValues } from '../../orderForm';
 
@@ -25,6 +27,7 @@ export function SaveBar({ isDisabled }: { isDisabled: boolean }) {
   const language = useLanguage();
   const { status, errors, submitCount } = useFormikContext<OrderValues>();
   const { total } = usePricedOrder();
+  const isUploading = useAppSelector(selectIsUploading);
   // An invalid field may be scrolled out of view, so the message names its section.
   const invalidSections = SECTIONS.filter(
     ({ fields }) => submitCount > 0 && fields.some(name => errors[name]),
@@ -52,7 +55,7 @@ export function SaveBar({ isDisabled }: { isDisabled: boolean }) {
         <SubmitButton
           icon="checkmark"
           label={t('editor.save')}
-          disabled={isDisabled}
+          disabled={isDisabled || isUploading}
           style={styles.button}
         />
       </ActionBar>
