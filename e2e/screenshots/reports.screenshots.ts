@@ -43,10 +43,7 @@ describeVariants(({ device, language, localize, capture }) => {
   test('sales', async ({ page, openApp, request }) => {
     const bestSellers = page.getByText(localize('Best sellers', '인기 메뉴'));
     const openSales = async () => {
-      await page
-        .getByRole('tab', { name: localize('Orders', '주문') })
-        .first()
-        .click();
+      await page.getByRole('tab', { name: /^(Orders|주문)(,|$)/ }).click();
       await page.getByRole('button', { name: localize('Sales', '매출') }).click();
     };
     await openApp(await signInToDemoShop(request, language));

@@ -56,7 +56,7 @@
 }
 
 .account > p {
-  flex: 1;
+  flex: auto;
 }
 
 .account > label {

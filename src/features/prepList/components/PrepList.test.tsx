@@ -60,7 +60,7 @@ test('a range adds the following days', async () => {
   const tomorrow = { pickupAt: '2027-01-12T00:30:00+09:00' };
   renderPrepList({ orders: [buildCakeOrder('15 cm', 1), buildCakeOrder('15 cm', 2, tomorrow)] });
 
-  await userEvent.press(screen.getByRole('radio', { name: '2 days' }));
+  await userEvent.press(screen.getByRole('radio', { name: '3 days' }));
 
   expect(screen.getByLabelText('Lettering cake, 3')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Tuesday, Jan 12' })).toBeOnTheScreen();

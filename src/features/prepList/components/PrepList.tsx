@@ -20,7 +20,7 @@ import { ItemTotalsCard } from './ItemTotalsCard';
 import { PrepOrderCard } from './PrepOrderCard';
 import { PrintButton } from './PrintButton';
 
-const DAY_COUNTS = [1, 2, 3, 7];
+const DAY_COUNTS = [1, 3, 7];
 
 /** What to make for the pickups from `date` on: quantities, then every order by pickup time. */
 export function PrepList({ date, viewPicker }: { date: SeoulDate; viewPicker: ReactElement }) {

@@ -70,6 +70,7 @@
         <span class="checkbox">{{ "✓" if order.status in ("ready", "pickedUp", "noShow") }}</span>
         {{ format_time(order.pickup_at) }}
       </h3>
+      {% if is_range %}<span class="secondary">{{ format_date(order.pickup_at) }}</span>{% endif %}
       <strong>{{ order.customer_name }}</strong>
       <span class="secondary">#{{ order.number }}{{ " · " ~ format_phone(order.phone) if order.phone }}</span>
       {{ render_payment(order) }}
