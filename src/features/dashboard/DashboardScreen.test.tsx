@@ -129,6 +129,16 @@ test('a date older than the cache offers a retry instead of claiming to be empty
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
+test('a partly cached old date warns when the rest cannot be fetched', async () => {
+  renderDashboard({
+    params: { date: OLD_DATE },
+    orders: [buildOrder({ status: 'pickedUp', pickupAt: `${OLD_DATE}T14:00:00+09:00` })],
+    responses: { 'GET /orders': NO_RESPONSE },
+  });
+
+  expect(await screen.findByText('Some orders on this date may be missing.')).toBeOnTheScreen();
+});
+
 test('the checklist of a new shop marks the finished steps', async () => {
   renderDashboard({ shop: buildShop({ bankInfo: 'KB 123-45' }) });
 

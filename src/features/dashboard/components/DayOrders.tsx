@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../../../components/Banner';
 import { Disclosure } from '../../../components/Disclosure';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { Skeleton } from '../../../components/Skeleton';
-import { Row } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { isActiveStatus } from '../../../domain/orderStatus';
 import { selectHasOrders, useAppSelector } from '../../../store';
 import { useDayOrders } from '../hooks/useDayOrders';
@@ -22,13 +23,17 @@ interface DayOrdersProps {
 
 /** The pickups of one day by time, then its cancelled and rejected orders, collapsed. */
 export function DayOrders({ day, isWide, viewPicker }: DayOrdersProps) {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation(['dashboard', 'common']);
   const { orders, isLoading, error, refetch } = useDayOrders(day.date);
   const hasOrders = useAppSelector(selectHasOrders);
   const [showsInactive, setShowsInactive] = useState(false);
 
   if (orders.length === 0 && isLoading) {
-    return <Skeleton />;
+    return (
+      <Column fill>
+        <Skeleton />
+      </Column>
+    );
   }
   if (orders.length === 0 && error) {
     return <ErrorState error={error} onRetry={refetch} />;
@@ -53,19 +58,24 @@ export function DayOrders({ day, isWide, viewPicker }: DayOrdersProps) {
       ? activeOrders
       : [<EmptyState key="noPickups" icon="calendar-clear-outline" title={t('empty.title')} />];
 
+  const retryAction = { label: t('common:retry'), onPress: () => refetch() };
+
   return (
-    <OrderCardList
-      isWide={isWide}
-      rows={inactiveOrders.length > 0 ? [...pickupRows, ...inactiveRows] : activeOrders}
-      header={
-        hasOrders ? (
-          <Row wrap justify="space-between">
-            <DayHeading day={day} orders={activeOrders} />
-            {viewPicker}
-          </Row>
-        ) : undefined
-      }
-      empty={<EmptyDay />}
-    />
+    <>
+      {error && <Banner tone="warning" message={t('incompleteDay')} action={retryAction} />}
+      <OrderCardList
+        isWide={isWide}
+        rows={inactiveOrders.length > 0 ? [...pickupRows, ...inactiveRows] : activeOrders}
+        header={
+          hasOrders ? (
+            <Row wrap justify="space-between">
+              <DayHeading day={day} orders={activeOrders} />
+              {viewPicker}
+            </Row>
+          ) : undefined
+        }
+        empty={<EmptyDay />}
+      />
+    </>
   );
 }

@@ -12,6 +12,7 @@ export const dashboard = {
   refundCount: '{{refundCount}} to refund',
   handOver: 'Hand over',
   handOverTo: 'Hand over to {{name}}',
+  incompleteDay: 'Some orders on this date may be missing.',
   dayState: { closed: 'Closed', full: 'Full' },
   inactiveOrders: 'Cancelled and rejected ({{orderCount}})',
   empty: {

@@ -18,6 +18,7 @@ export const orderDetail = {
     rejected: 'Rejected: {{reason}}',
   },
   moreItems: '{{item}}, +{{moreCount}} more',
+  firstOrder: 'First order',
   orderOrdinal: '{{ordinal}} order',
   noShowWarning_one: 'This customer missed 1 pickup before.',
   noShowWarning_other: 'This customer missed {{count}} pickups before.',

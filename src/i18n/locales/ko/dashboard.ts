@@ -14,6 +14,7 @@ export const dashboard: typeof en = {
   refundCount: '환불 필요 {{refundCount}}건',
   handOver: '손님께 전달하기',
   handOverTo: '{{name}} 손님께 전달하기',
+  incompleteDay: '이 날의 주문을 모두 불러오지 못했어요.',
   dayState: { closed: '휴무', full: '마감' },
   inactiveOrders: '취소·거절된 주문 ({{orderCount}})',
   empty: {

@@ -20,6 +20,7 @@ export const orderDetail: typeof en = {
     rejected: '거절 사유: {{reason}}',
   },
   moreItems: '{{item}} 외 {{moreCount}}건',
+  firstOrder: '첫 주문',
   orderOrdinal: '{{ordinal}}번째 주문',
   noShowWarning_one: '노쇼 이력이 1회 있는 손님이에요.',
   noShowWarning_other: '노쇼 이력이 {{count}}회 있는 손님이에요.',

@@ -18,7 +18,10 @@ export function CustomerHeader({ order, onShowMenu }: { order: Order; onShowMenu
   const { t } = useTranslation(['orderDetail', 'orders', 'common']);
   const navigation = useNavigation();
   const ordinal = formatOrdinal(order.customerOrderNumber, useLanguage());
-  const facts = [order.phone && formatPhone(order.phone), t('orderOrdinal', { ordinal })];
+  const facts = [
+    order.phone && formatPhone(order.phone),
+    order.customerOrderNumber === 1 ? t('firstOrder') : t('orderOrdinal', { ordinal }),
+  ];
 
   return (
     <Row>
