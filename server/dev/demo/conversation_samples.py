@@ -50,7 +50,7 @@ CHATS = [
             DemoMessage(
                 IN,
                 "Name: Seo Arin\n010-5550-0177\nSaturday 3:30 pm, strawberry cake 18 cm",
-                "성함: 서아린\n010-5550-0177\n토요일 오후 3시 반, 딸기 케이크 2호",
+                "성함: 서아린\n010-5550-0177\n토요일 오후 3시 반, 딸기 생크림 케이크 2호",
             ),
         ],
         name=("Seo Arin", "서아린"),
