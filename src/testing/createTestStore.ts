@@ -1,4 +1,4 @@
-import type { Changes } from '../api/generated';
+import { api, type Changes } from '../api/generated';
 import { createStore } from '../store';
 import { startOutboxSender } from '../store/outbox/outboxSender';
 import { sessionEnded, sessionStarted } from '../store/session/sessionSlice';
@@ -45,6 +45,8 @@ export function createTestStore({
   cleanupFunctions.push(() =>
     store.dispatch((_dispatch, _getState, { workers }) => workers?.stop()),
   );
+  // RTK Query's eviction timers would keep Jest alive for another minute.
+  cleanupFunctions.push(() => store.dispatch(api.util.resetApiState()));
 
   const clockOffsetMs = Date.parse(now) - Date.now();
   const receiveChanges = (changes: Partial<Changes>) =>
