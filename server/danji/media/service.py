@@ -1,3 +1,4 @@
+from threading import Lock
 from typing import IO
 from uuid import UUID, uuid4
 
@@ -11,6 +12,8 @@ from danji.media.images import reencode_image
 from danji.media.models import MediaFile
 
 MAX_UPLOAD_BYTES = 30 * 1024 * 1024
+# Decoding one image at a time bounds the memory of the process.
+DECODING_LOCK = Lock()
 
 
 def get_storage_url(shop_id: UUID, file_name: str = "") -> str:
@@ -19,7 +22,8 @@ def get_storage_url(shop_id: UUID, file_name: str = "") -> str:
 
 def store_image(shop_id: UUID, stream: IO[bytes]) -> MediaFile:
     """Store a re-encoded copy and a thumbnail. It is slow, so call it before locking the shop."""
-    image = run_in_thread(reencode_image, stream)
+    with DECODING_LOCK:
+        image = run_in_thread(reencode_image, stream)
     if isinstance(image, FieldError):
         raise InvalidFieldsError(image)
     media_file = MediaFile(id=uuid4(), shop_id=shop_id, width=image.width, height=image.height)

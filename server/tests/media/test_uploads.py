@@ -72,5 +72,18 @@ def test_image_with_too_many_pixels_is_refused(upload):
     assert get_field_errors(response) == {"file": "image_too_large"}
 
 
+@pytest.mark.parametrize(
+    ("image_format", "options"), [("PNG", {}), ("GIF", {}), ("JPEG", {"progressive": True})]
+)
+def test_36_megapixel_image_that_needs_a_full_decode_is_refused(upload, image_format, options):
+    response = upload(build_image((6000, 6000), image_format, mode="L", **options))
+
+    assert get_field_errors(response) == {"file": "image_too_large"}
+
+
+def test_image_of_one_pixel_width_is_refused(upload):
+    assert get_field_errors(upload(build_image((1, 5000), "PNG"))) == {"file": "invalid_image"}
+
+
 def test_file_over_the_size_limit_is_refused(upload):
     assert upload(BytesIO(bytes(MAX_UPLOAD_BYTES + 1))).json["code"] == "too_large"

@@ -35,7 +35,7 @@ export const errors: typeof en = {
   end_before_start: '종료일은 시작일보다 빠를 수 없어요.',
   menu_full: '메뉴는 200개까지 등록할 수 있어요. 쓰지 않는 메뉴를 삭제해 주세요.',
   invalid_image: '열 수 없는 파일이에요. JPEG, PNG, WebP, HEIC 사진을 선택해 주세요.',
-  image_too_large: '30MB, 6,400만 화소 이하의 사진을 선택해 주세요.',
+  image_too_large: '30MB, 2,500만 화소 이하의 사진을 선택해 주세요.',
   too_large: '용량이 너무 커요. 사진은 30MB까지 보낼 수 있어요.',
   unknown_photo: '사진을 다시 추가해 주세요.',
   pickup_date_required: '픽업 날짜를 골라 주세요.',
