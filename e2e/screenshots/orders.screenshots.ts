@@ -48,7 +48,7 @@ describeVariants(({ language, localize, capture }) => {
 
     await page.getByRole('region').getByRole('button', { name: order.customerName }).click();
     await capture(page, 'customer');
-    await pressButton(page, 'Edit customer', '고객 정보 수정');
+    await pressButton(page, 'Edit customer', '손님 정보 수정');
     await capture(page, 'customer-edit');
   });
 
@@ -133,7 +133,7 @@ describeVariants(({ language, localize, capture }) => {
     await page.getByText(localize('changed on another device', '다른 기기에서')).waitFor();
     await capture(page, 'order-editor-long-changed-elsewhere');
     await page.context().setOffline(true);
-    await scrollToTop(getHeading(page, 'Customer', '고객'));
+    await scrollToTop(getHeading(page, 'Customer', '손님'));
     await capture(page, 'order-editor-offline');
   });
 });

@@ -50,7 +50,7 @@ describeVariants(({ language, localize, capture }) => {
     await capture(page, 'payments-matches');
 
     await pressButton(page, 'Record 2 payments', '2건 입금 확인');
-    await page.getByText(localize('Recently matched', '최근 맞춘 입금')).scrollIntoViewIfNeeded();
+    await page.getByText(localize('Recently matched', '최근 확인한 입금')).scrollIntoViewIfNeeded();
     await capture(page, 'payments-recorded');
 
     await pressButton(page, 'Find another order', '다른 주문 찾기');
@@ -59,7 +59,7 @@ describeVariants(({ language, localize, capture }) => {
 
     await showView(page, 'Unpaid', '미입금');
     await capture(page, 'payments-unpaid');
-    await showView(page, 'Refunds due', '환불 예정');
+    await showView(page, 'Refunds due', '환불 필요');
     await page.getByText(localize('No refunds due', '환불할 주문이 없어요')).waitFor();
     await capture(page, 'payments-no-refunds');
     await showView(page, 'Cash receipts', '현금영수증');

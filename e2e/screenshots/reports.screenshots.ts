@@ -29,7 +29,7 @@ describeVariants(({ device, language, localize, capture }) => {
 
     await context.setOffline(true);
     const readyButton = page.getByRole('button', {
-      name: localize('Mark ready:', '준비 완료하기:'),
+      name: localize('Mark ready:', '준비 완료 처리:'),
     });
     await readyButton.first().click();
     await capture(page, 'prep-list-offline');

@@ -1,7 +1,7 @@
 export const orderForm = {
   title: 'Order form',
   link: {
-    title: 'Your order link',
+    title: 'Your order form link',
     live: 'Taking orders',
     paused: 'Paused',
     copy: 'Copy link',

@@ -6,7 +6,7 @@ export const alerts: typeof en = {
   newOrder: {
     label: '새 주문',
     description: '손님이 주문서를 보냈을 때',
-    title: '{{subject}}님의 새 주문',
+    title: '{{subject}} 님의 새 주문',
     body: '눌러서 확인해 주세요.',
   },
   newMessage: {
@@ -24,7 +24,7 @@ export const alerts: typeof en = {
   sendFailed: {
     label: '발송 실패',
     description: '자동 알림을 보내지 못했을 때',
-    title: '{{subject}}님께 알림을 보내지 못했어요',
+    title: '{{subject}} 님께 알림을 보내지 못했어요',
     body: '주문에서 이유를 확인해 주세요.',
   },
   emailNote: '알림은 단지가 켜져 있을 때 울려요. 모든 기기에서 꺼져 있으면 이메일로 보내 드려요.',

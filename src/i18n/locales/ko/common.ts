@@ -68,7 +68,7 @@ export const common: typeof en = {
     copyFormLink: '주문서 링크 복사',
     OrderForm: '질문 편집, 미리보기, QR 코드',
     Messages: '안내 문구와 발송 내역',
-    Settings: '가게, 영업 시간, 채널, 계정',
+    Settings: '가게, 픽업 시간, 채널, 계정',
   },
   sectionWithBadge: '{{section}}, 새 항목 {{badgeCount}}개',
 };

@@ -5,7 +5,7 @@ export const drafts: typeof en = {
   review: '주문 확인',
   paste: {
     title: '채팅 내용으로 채우기',
-    summary: '손님 메시지를 붙여 넣으면 주문서가 채워져요.',
+    summary: '손님 메시지를 붙여 넣으면 주문 내용이 채워져요.',
     field: '손님 메시지',
     example: '성함: 윤수아\n010-0000-0000\n토요일 3시 반, 딸기 케이크',
     submit: '채우기',
@@ -14,7 +14,7 @@ export const drafts: typeof en = {
   leftEmpty: '{{field}} 칸은 비워 뒀어요. {{reason}}',
   fields: {
     customerName: '이름',
-    phone: '연락처',
+    phone: '전화번호',
     pickupDate: '픽업 날짜',
     pickupTime: '픽업 시간',
     lettering: '레터링',

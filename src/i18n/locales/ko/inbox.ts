@@ -15,7 +15,7 @@ export const inbox: typeof en = {
   empty: {
     noMessages: '아직 받은 메시지가 없어요',
     noChannel: '설정에서 채널을 연결하면 메시지를 받을 수 있어요.',
-    noMessagesHint: '고객이 메시지를 보내면 여기에 바로 나타나요.',
+    noMessagesHint: '손님이 메시지를 보내면 여기에 바로 나타나요.',
     connect: '설정 열기',
     allRead: '모두 읽었어요',
     channel: '이 채널에는 대화가 없어요',
@@ -23,8 +23,8 @@ export const inbox: typeof en = {
     showAll: '전체 대화 보기',
   },
   header: {
-    customer: '고객 정보',
-    rename: '고객 이름 바꾸기',
+    customer: '손님 정보',
+    rename: '손님 이름 바꾸기',
   },
   thread: {
     label: '대화 내용',
@@ -51,7 +51,7 @@ export const inbox: typeof en = {
   },
   resend: {
     title: '다시 보낼까요?',
-    message: '채널에서 전송 결과를 받지 못했어요. 이미 도착했다면 고객이 두 번 받게 돼요.',
+    message: '채널에서 전송 결과를 받지 못했어요. 이미 도착했다면 손님이 두 번 받게 돼요.',
     confirm: '다시 보내기',
   },
   composer: {
@@ -105,7 +105,7 @@ export const inbox: typeof en = {
     nextPickupDates: '예약 가능 날짜',
     formLink: '주문서 링크',
     bankInfo: '입금 계좌',
-    customerName: '고객 이름',
+    customerName: '손님 이름',
   },
   customerText: {
     formLink: '아래 주문서를 작성해 주세요.\n{{link}}',
@@ -116,14 +116,14 @@ export const inbox: typeof en = {
     suggestion: '{{name}} 님과 같은 분인가요?',
     reason: { order: '이 대화에서 주문함', phone: '전화번호가 같음' },
     dismiss: '다른 분이에요',
-    pick: '다른 고객과 합치기',
+    pick: '다른 손님과 합치기',
     pickHint: '다른 채널로 문의했거나 전에 주문한 분이라면 여기서 찾아 주세요.',
     search: '이름 또는 전화번호 검색',
-    title: '고객을 합칠까요?',
+    title: '손님을 합칠까요?',
     message: '‘{{source}}’ 님의 대화, 주문, 메모가 ‘{{target}}’ 님에게 옮겨져요. 되돌릴 수 없어요.',
     phoneWarning: '{{phone}} 번호는 그 번호로 받은 주문에만 남아요.',
     accept: '합치기',
-    confirm: '고객 합치기',
-    done: '고객을 합쳤어요',
+    confirm: '손님 합치기',
+    done: '손님을 합쳤어요',
   },
 };

@@ -4,7 +4,7 @@ export const messages: typeof en = {
   title: '자동 알림',
   triggersHeading: '손님에게 보내는 알림톡',
   providerMissing:
-    '발송 설정이 아직 안 되어 손님에게 알림이 가지 않아요. 운영 담당자에게 문의해 주세요.',
+    '발송 설정이 아직 안 되어 손님에게 알림이 가지 않아요. 단지 운영팀에 문의해 주세요.',
   trigger: {
     orderReceived: '주문 접수',
     confirmed: '예약 확정',
@@ -28,7 +28,7 @@ export const messages: typeof en = {
     pickupAt: '픽업 일시',
     total: '주문 금액',
     bankInfo: '입금 계좌',
-    orderLink: '주문 링크',
+    orderLink: '주문 확인 링크',
   },
   editor: {
     body: '알림 문구',
@@ -40,7 +40,7 @@ export const messages: typeof en = {
       pickupReminder: '픽업 몇 시간 전',
     },
     offsetHint: '이미 예약된 알림도 함께 바뀌어요.',
-    preview: '예시 주문으로 미리 보기',
+    preview: '예시 주문으로 미리보기',
     previewTooLong:
       '내용을 채우면 1,000자가 넘어요. 문자로 대신 보내고, 문자로도 너무 길면 실패해요.',
     bubbleHeader: '알림톡 도착',

@@ -3,7 +3,7 @@ import type { orderForm as en } from '../en/orderForm';
 export const orderForm: typeof en = {
   title: '주문서',
   link: {
-    title: '우리 가게 주문 링크',
+    title: '우리 가게 주문서 링크',
     live: '주문 받는 중',
     paused: '일시 중지',
     copy: '링크 복사',

@@ -3,9 +3,9 @@ import type { payments as en } from '../en/payments';
 export const payments: typeof en = {
   title: '입금 관리',
   views: {
-    match: '입금 맞추기',
+    match: '입금 확인',
     unpaid: '미입금',
-    refundDue: '환불 예정',
+    refundDue: '환불 필요',
     cashReceiptDue: '현금영수증',
   },
   match: {
@@ -35,10 +35,10 @@ export const payments: typeof en = {
       exact: '입금자명과 금액이 모두 맞아요.',
       ambiguous: '맞는 주문이나 입금이 여러 건이에요. 주문을 골라 주세요.',
       partial: '받을 금액보다 적어요. 일부 입금으로 기록할까요?',
-      excess: '받을 금액보다 많아요. 남는 금액은 환불 예정으로 표시돼요.',
+      excess: '받을 금액보다 많아요. 남는 금액은 ‘환불 필요’로 표시돼요.',
       amountOnly: '금액은 맞지만 이름이 달라요. 이 중에 있나요?',
       alreadyPaid: '이미 입금 확인된 주문이에요. 두 번 입금된 경우에만 기록하세요.',
-      cancelled: '취소된 주문이에요. 기록하면 환불 예정으로 표시돼요.',
+      cancelled: '취소된 주문이에요. 기록하면 ‘환불 필요’로 표시돼요.',
       none: '이름이나 금액이 맞는 주문이 없어요.',
       duplicate: '시간이 없는 같은 알림이 전에도 있었어요. 한 번 더 입금된 건가요?',
     },
@@ -54,7 +54,7 @@ export const payments: typeof en = {
     },
   },
   recent: {
-    title: '최근 맞춘 입금',
+    title: '최근 확인한 입금',
     failed: '최근 입금을 불러오지 못했어요.',
     undo: '되돌리기',
     undoTitle: '이 입금 기록을 되돌릴까요?',
@@ -76,13 +76,13 @@ export const payments: typeof en = {
     requested: '현금영수증',
     issued: '현금영수증 발행함',
     markIssued: '발행 완료',
-    markNotIssued: '미발행으로',
+    markNotIssued: '미발행으로 변경',
   },
   deadline: {
     title: '입금 기한',
     description:
       '주문할 때 손님에게 안내돼요. 기한이 지나면 표시만 하고, 자동으로 취소하지는 않아요.',
-    hours: '주문 후 시간',
+    hours: '주문 후 몇 시간까지',
     overdue: '기한 지남',
     passed: '입금 기한 {{time}} 지남',
   },

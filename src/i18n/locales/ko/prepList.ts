@@ -14,7 +14,7 @@ export const prepList: typeof en = {
   remaining: '{{remainingQuantity}}개 남음',
   allReady: '제작 완료',
   openOrder: '{{title}} 주문 열기',
-  markReady: '준비 완료하기: {{title}}',
+  markReady: '준비 완료 처리: {{title}}',
   print: '인쇄',
   prepSheet: '제작 목록 (A4)',
   boxLabels: '상자 라벨',
