@@ -1,6 +1,5 @@
 """The life cycle of a shop's channel connections."""
 
-import logging
 import secrets
 from datetime import datetime
 from uuid import UUID
@@ -12,10 +11,11 @@ from sqlalchemy.exc import IntegrityError
 from danji.channels.adapter import ChannelAccount, OAuthChannelAdapter
 from danji.channels.encryption import decrypt_secret, encrypt_secret
 from danji.channels.enums import Channel, ConnectionStatus
-from danji.channels.errors import AccountTakenError, ProviderUnavailableError
+from danji.channels.errors import AccountTakenError
 from danji.channels.models import ChannelConnection
-from danji.channels.registry import get_adapter, get_adapters
+from danji.channels.registry import get_adapter
 from danji.channels.schemas import ChannelConnectionSchema
+from danji.channels.subscriptions import unsubscribe_after_commit
 from danji.core.clock import get_now
 from danji.core.database import db
 from danji.core.errors import NotFoundError
@@ -24,8 +24,6 @@ from danji.core.settings import get_settings
 from danji.owner_alerts.models import AlertKind
 from danji.owner_alerts.service import alert_owner
 from danji.shops.service import lock_shop
-
-logger = logging.getLogger(__name__)
 
 
 def get_connection(shop_id: UUID, channel: Channel) -> ChannelConnection | None:
@@ -53,6 +51,8 @@ def connect_channel(shop_id: UUID, channel: Channel, credential: str) -> Channel
     connection = get_connection(shop_id, channel) or ChannelConnection(
         shop_id=shop_id, channel=channel
     )
+    if connection.external_account_id != account.external_id:
+        unsubscribe_after_commit(connection)
     connection.status = ConnectionStatus.CONNECTED
     connection.external_account_id = account.external_id
     connection.account_name = account.name
@@ -66,21 +66,9 @@ def connect_channel(shop_id: UUID, channel: Channel, credential: str) -> Channel
     return connection
 
 
-def unsubscribe_channel(connection: ChannelConnection) -> None:
-    """Ask the provider to stop its webhooks. Call it before locking the shop."""
-    adapter = get_adapters().get(connection.channel)
-    account = decrypt_account(connection)
-    if account and isinstance(adapter, OAuthChannelAdapter):
-        try:
-            adapter.unsubscribe(account)
-        except ProviderUnavailableError as error:
-            # The account's webhooks continue, match no connection and are ignored.
-            logger.warning("connection %s was not unsubscribed: %s", connection.id, error.reason)
-
-
 def disconnect_channel(connection: ChannelConnection) -> ChannelConnection:
-    unsubscribe_channel(connection)
     lock_connection(connection)
+    unsubscribe_after_commit(connection)
     connection.status = ConnectionStatus.DISCONNECTED
     connection.disconnected_at = get_now()
     connection.encrypted_credential = None

@@ -5,8 +5,9 @@ from sqlalchemy import ColumnElement, Text, Uuid, cast, except_, func, select
 
 from danji.core.clock import get_now
 from danji.core.database import Base, db
+from danji.core.tasks import enqueue_after_commit
 from danji.media.models import MediaFile
-from danji.media.service import delete_image
+from danji.media.tasks import delete_image_files
 from danji.orders.models import Order
 from danji.shops.models import Shop
 from danji.shops.service import lock_shop
@@ -22,7 +23,8 @@ def delete_unused_uploads(shop_id: UUID) -> None:
         return
     lock_shop(shop_id)
     for media_file in list_unused_uploads(shop_id):
-        delete_image(media_file)
+        db.session.delete(media_file)
+        enqueue_after_commit(delete_image_files, str(shop_id), str(media_file.id))
 
 
 def list_unused_uploads(shop_id: UUID) -> list[MediaFile]:

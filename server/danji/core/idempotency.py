@@ -60,6 +60,6 @@ def store_idempotent_response(response: Response) -> None:
 def compute_request_digest() -> str:
     # Keyed, because a body can hold a password. A multipart body changes on every attempt.
     body = request.get_data() if request.is_json else b""
-    message = f"{request.method} {request.path} ".encode() + body
+    message = f"{request.method} {request.full_path} ".encode() + body
     secret_key = get_settings().secret_key.get_secret_value().encode()
     return hmac.digest(secret_key, message, "sha256").hex()

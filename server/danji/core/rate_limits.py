@@ -1,3 +1,5 @@
+from ipaddress import IPv6Address, IPv6Network
+
 from flask import Flask
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
@@ -5,7 +7,21 @@ from flask_limiter.util import get_remote_address
 from danji.core.redis import TIMEOUT_OPTIONS
 from danji.core.settings import Settings
 
-limiter = Limiter(get_remote_address)
+IPV6_SUBNET_PREFIX_LENGTH = 64
+
+
+def get_address_key() -> str:
+    """Return the client's address or, for IPv6, its subnet, in which it can use any address."""
+    remote_address = get_remote_address()
+    try:
+        address = IPv6Address(remote_address)
+    except ValueError:
+        return remote_address
+    subnet = IPv6Network((address, IPV6_SUBNET_PREFIX_LENGTH), strict=False)
+    return str(address.ipv4_mapped or subnet)
+
+
+limiter = Limiter(get_address_key)
 
 
 def configure_rate_limits(app: Flask, settings: Settings) -> None:

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import exists, select, update
 
 from danji.channels.adapter import OutboundImage, OutboundMessage, SendResult
 from danji.channels.enums import SendOutcome
@@ -13,7 +13,7 @@ from danji.core.clock import get_now
 from danji.core.database import db
 from danji.core.settings import get_settings
 from danji.inbox.conversations import publish_conversation
-from danji.inbox.models import Conversation, DeliveryStatus, FailureReason, Message
+from danji.inbox.models import Conversation, DeliveryStatus, Direction, FailureReason, Message
 from danji.media.service import read_image
 from danji.shops.service import lock_shop
 
@@ -87,10 +87,20 @@ def record_result(message: Message, result: SendResult) -> None:
         message.next_attempt_at = get_now() + RETRY_DELAYS[message.attempt_count - 1]
     else:
         fail_reply(message, FAILURE_REASONS[result.outcome])
-    if result.outcome is SendOutcome.WINDOW_CLOSED:
+    if result.outcome is SendOutcome.WINDOW_CLOSED and not has_message_since_claim(message):
         conversation.reply_window_ends_at = get_now()
     message.claimed_at = None
     publish_conversation(conversation, updated_messages=[message])
+
+
+def has_message_since_claim(reply: Message) -> bool:
+    """Return whether the customer wrote, and so reopened the window, during the provider call."""
+    has_message = exists().where(
+        Message.conversation_id == reply.conversation_id,
+        Message.direction == Direction.INBOUND,
+        Message.sent_at > reply.claimed_at,
+    )
+    return bool(db.session.scalar(select(has_message)))
 
 
 def fail_reply(message: Message, reason: FailureReason) -> None:

@@ -47,12 +47,11 @@ def read_image(shop_id: UUID, media_id: UUID, *, is_thumbnail: bool = False) -> 
         raise NotFoundError(f"image {media_id} does not exist") from error
 
 
-def delete_image(media_file: MediaFile) -> None:
-    for file_name in (f"{media_file.id}.jpg", f"{media_file.id}-thumbnail.jpg"):
-        file_system, path = fsspec.url_to_fs(get_storage_url(media_file.shop_id, file_name))
+def delete_image_files(shop_id: UUID, media_id: UUID) -> None:
+    for file_name in (f"{media_id}.jpg", f"{media_id}-thumbnail.jpg"):
+        file_system, path = fsspec.url_to_fs(get_storage_url(shop_id, file_name))
         if file_system.exists(path):
             file_system.rm(path)
-    db.session.delete(media_file)
 
 
 def delete_shop_files(shop_id: UUID) -> None:

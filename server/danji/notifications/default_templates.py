@@ -49,7 +49,7 @@ DEFAULT_BODIES: dict[str, dict[Trigger, str]] = {
         ),
         Trigger.PAYMENT_REMINDER: (
             "[{shopName}] Hi {customerName}, we have not received your payment yet.\n\n"
-            "Total: {total}\nBank transfer: {bankInfo}\n\n"
+            "Amount due: {total}\nBank transfer: {bankInfo}\n\n"
             "If you have already paid, please let us know.\nYour order: {orderLink}"
         ),
         Trigger.PICKUP_REMINDER: (

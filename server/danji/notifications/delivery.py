@@ -7,7 +7,7 @@ from sqlalchemy import Select, select, update
 
 from danji.core.clock import get_now
 from danji.core.database import db
-from danji.notifications.enums import ErrorCode
+from danji.notifications.enums import ErrorCode, Trigger
 from danji.notifications.locks import try_advisory_lock
 from danji.notifications.models import NotificationLog, NotificationTemplate
 from danji.notifications.placeholders import MAX_BODY_LENGTH, build_placeholder_values, render_body
@@ -101,13 +101,15 @@ def claim_log(log: NotificationLog) -> OutboundMessage | None:
 def build_message(
     shop: Shop, template: NotificationTemplate, log: NotificationLog
 ) -> OutboundMessage:
+    # A customer who has paid a part must not be asked for the whole total again.
+    is_payment_reminder = log.trigger is Trigger.PAYMENT_REMINDER
     values = build_placeholder_values(
         language=template.language,
         shop_name=shop.name,
         bank_info=shop.bank_info,
         customer_name=log.order.customer_name,
         pickup_at=log.order.pickup_at,
-        total=log.order.total,
+        total=log.order.balance_due if is_payment_reminder else log.order.total,
         order_link=log.order.order_link,
     )
     text = render_body(template.approved_body, values)

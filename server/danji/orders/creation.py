@@ -4,10 +4,12 @@ from datetime import datetime, timedelta
 
 from sqlalchemy.dialects.postgresql import insert
 
+from danji.channels.enums import Channel
 from danji.core.clock import get_now
 from danji.core.database import db
 from danji.core.errors import ConflictError
 from danji.customers.service import resolve_customer
+from danji.inbox.models import Conversation
 from danji.order_forms.answers import resolve_customer_answers, resolve_owner_answers
 from danji.order_forms.blocks import Answer
 from danji.orders.capacity import enforce_limits, find_pickup_limits
@@ -26,7 +28,7 @@ from danji.orders.snapshots import OrderItem
 from danji.owner_alerts.models import AlertKind
 from danji.owner_alerts.service import alert_owner
 from danji.shops.models import Shop
-from danji.shops.service import lock_shop
+from danji.shops.service import get_shop_record, lock_shop
 
 NEXT_NUMBER_STATEMENT = (
     insert(OrderCounter)
@@ -59,7 +61,7 @@ def create_order(shop: Shop, values: NewOrder) -> Order:
         customer_name=values.customer_name,
         phone=values.phone,
         source=values.source,
-        channel=values.channel,
+        channel=_get_channel(shop, values),
         conversation_id=values.conversation_id,
         pickup_at=values.pickup_at,
         items=items,
@@ -80,6 +82,12 @@ def create_order(shop: Shop, values: NewOrder) -> Order:
     if order.source is OrderSource.FORM:
         alert_owner(shop.id, AlertKind.NEW_ORDER, subject=order.customer_name, order_id=order.id)
     return order
+
+
+def _get_channel(shop: Shop, values: NewOrder) -> Channel | None:
+    if values.conversation_id is None:
+        return values.channel
+    return get_shop_record(Conversation, shop, values.conversation_id).channel
 
 
 def _get_payment_deadline(shop: Shop, pickup_at: datetime) -> datetime | None:

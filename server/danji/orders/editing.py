@@ -57,6 +57,8 @@ def update_order(shop: Shop, order_id: UUID, changes: dict[str, Any]) -> Order:
     for name, value in changed_values.items():
         setattr(order, name, value)
     order.total = total
+    if order.payment_due_at:
+        order.payment_due_at = min(order.payment_due_at, order.pickup_at)
     refresh_paid_state(order)
     changed_fields = sorted(map(convert_to_camel_case, changed_values))
     if "phone" in changed_values or "customer_id" in changes:

@@ -65,8 +65,7 @@ class Order(SyncedRecord):
 
     source: Mapped[OrderSource]
     channel: Mapped[Channel | None]
-    # No foreign key, because this package does not depend on the inbox.
-    conversation_id: Mapped[UUID | None] = mapped_column(index=True)
+    conversation_id: Mapped[UUID | None] = mapped_column(ForeignKey("conversations.id"), index=True)
 
     items: Mapped[list[OrderItem]] = mapped_column(JSONB)
     answers: Mapped[list[Answer]] = mapped_column(JSONB, default=list)

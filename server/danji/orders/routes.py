@@ -1,6 +1,7 @@
 from typing import Any
 from uuid import UUID
 
+from danji.core.rate_limits import limiter
 from danji.orders import capacity, commands, creation, editing, ledger
 from danji.orders.changes import list_history, lock_order
 from danji.orders.command_schemas import (
@@ -16,7 +17,7 @@ from danji.orders.models import Order
 from danji.orders.schemas import OrderHistorySchema, OrderSchema, PickupDayListSchema
 from danji.orders.search import OrderPage, OrderQuery, search_orders
 from danji.orders.search_schemas import OrderPageSchema, OrderQuerySchema
-from danji.shops.blueprint import OwnerBlueprint, get_current_shop
+from danji.shops.blueprint import OwnerBlueprint, get_current_shop, get_current_shop_key
 from danji.shops.schedule_schemas import DateRange, DateRangeSchema
 from danji.shops.service import get_shop_record
 
@@ -31,6 +32,8 @@ def list_orders(query: OrderQuery) -> OrderPage:
 
 
 @blueprint.post("/orders")
+# Each order can send messages to any phone number at the operator's expense.
+@limiter.limit("300 per hour", key_func=get_current_shop_key)
 @blueprint.arguments(NewOrderSchema)
 @blueprint.response(201, OrderSchema)
 def create_order(values: NewOrder) -> Order:

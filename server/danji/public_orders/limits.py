@@ -6,10 +6,10 @@ concurrent burst; accepted orders are counted afterwards, so a refusal does not 
 """
 
 from flask import request
-from flask_limiter.util import get_remote_address
 from werkzeug import Response
 
 from danji.core.phones import parse_mobile_phone
+from danji.core.rate_limits import get_address_key
 from danji.core.text import normalize_text
 
 READ_LIMIT = "600 per minute"
@@ -30,14 +30,14 @@ def get_shop_key() -> str:
 
 
 def get_address_and_shop_key() -> str:
-    return f"{get_remote_address()}:{get_shop_key()}"
+    return f"{get_address_key()}:{get_shop_key()}"
 
 
 def get_phone_key() -> str:
     """Return the unvalidated body's phone number in E.164, or the address if it has none."""
     body = request.get_json(silent=True)
     text = str(body.get("phone")) if isinstance(body, dict) else ""
-    return parse_mobile_phone(normalize_text(text)) or get_remote_address()
+    return parse_mobile_phone(normalize_text(text)) or get_address_key()
 
 
 def is_created(response: Response) -> bool:

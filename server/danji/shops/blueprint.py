@@ -41,3 +41,8 @@ def load_session_shop(claims: TokenClaims) -> Shop:
 
 def get_current_shop() -> Shop:
     return cast(Shop, g.shop)
+
+
+def get_current_shop_key() -> str:
+    """Return the key of a rate limit per shop."""
+    return str(get_current_shop().id)

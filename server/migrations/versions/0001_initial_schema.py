@@ -589,88 +589,6 @@ def upgrade() -> None:
         op.f("ix_menu_items_shop_id_revision"), "menu_items", ["shop_id", "revision"], unique=False
     )
     op.create_table(
-        "orders",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("shop_id", sa.Uuid(), nullable=False),
-        sa.Column("number", sa.Integer(), nullable=False),
-        sa.Column("link_token", sa.Text(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "REQUESTED",
-                "CONFIRMED",
-                "READY",
-                "PICKED_UP",
-                "NO_SHOW",
-                "CANCELLED",
-                "REJECTED",
-                name="orderstatus",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("reject_reason", sa.Text(), nullable=True),
-        sa.Column("pickup_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("customer_id", sa.Uuid(), nullable=False),
-        sa.Column("customer_name", sa.Text(), nullable=False),
-        sa.Column("phone", sa.Text(), nullable=True),
-        sa.Column("customer_order_number", sa.Integer(), nullable=False),
-        sa.Column("customer_no_show_count", sa.Integer(), nullable=False),
-        sa.Column(
-            "source",
-            sa.Enum("FORM", "CHAT", "MANUAL", name="ordersource", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column(
-            "channel",
-            sa.Enum("KAKAO", "INSTAGRAM", "NAVER", name="channel", native_enum=False, length=40),
-            nullable=True,
-        ),
-        sa.Column("conversation_id", sa.Uuid(), nullable=True),
-        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("photos", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column(
-            "adjustment", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
-        ),
-        sa.Column("note", sa.Text(), nullable=False),
-        sa.Column("total", sa.Integer(), nullable=False),
-        sa.Column("amount_paid", sa.Integer(), nullable=False),
-        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("payment_due_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("depositor_name", sa.Text(), nullable=False),
-        sa.Column("cash_receipt_number", sa.Text(), nullable=False),
-        sa.Column("cash_receipt_issued_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("accepted_refund_policy", sa.Text(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.CheckConstraint(
-            "total >= 0 AND amount_paid >= 0", name=op.f("ck_orders_amounts_not_negative")
-        ),
-        sa.ForeignKeyConstraint(
-            ["customer_id"], ["customers.id"], name=op.f("fk_orders_customer_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["shop_id"], ["shops.id"], name=op.f("fk_orders_shop_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
-        sa.UniqueConstraint("link_token", name=op.f("uq_orders_link_token")),
-        sa.UniqueConstraint("shop_id", "number", name=op.f("uq_orders_shop_id_number")),
-    )
-    op.create_index(op.f("ix_orders_conversation_id"), "orders", ["conversation_id"], unique=False)
-    op.create_index(op.f("ix_orders_customer_id"), "orders", ["customer_id"], unique=False)
-    op.create_index(
-        op.f("ix_orders_shop_id_pickup_at_number"),
-        "orders",
-        ["shop_id", "pickup_at", "number"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_orders_shop_id_revision"), "orders", ["shop_id", "revision"], unique=False
-    )
-    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
@@ -745,6 +663,111 @@ def upgrade() -> None:
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_messages_shop_id"), "messages", ["shop_id"], unique=False)
+    op.create_table(
+        "option_groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("menu_item_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("required", sa.Boolean(), nullable=False),
+        sa.Column("multi", sa.Boolean(), nullable=False),
+        sa.Column("max_picks", sa.Integer(), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["menu_item_id"],
+            ["menu_items.id"],
+            name=op.f("fk_option_groups_menu_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_option_groups")),
+    )
+    op.create_index(
+        op.f("ix_option_groups_menu_item_id"), "option_groups", ["menu_item_id"], unique=False
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("link_token", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "REQUESTED",
+                "CONFIRMED",
+                "READY",
+                "PICKED_UP",
+                "NO_SHOW",
+                "CANCELLED",
+                "REJECTED",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("pickup_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("customer_order_number", sa.Integer(), nullable=False),
+        sa.Column("customer_no_show_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("FORM", "CHAT", "MANUAL", name="ordersource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "channel",
+            sa.Enum("KAKAO", "INSTAGRAM", "NAVER", name="channel", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("photos", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "adjustment", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("total", sa.Integer(), nullable=False),
+        sa.Column("amount_paid", sa.Integer(), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payment_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("depositor_name", sa.Text(), nullable=False),
+        sa.Column("cash_receipt_number", sa.Text(), nullable=False),
+        sa.Column("cash_receipt_issued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("accepted_refund_policy", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "total >= 0 AND amount_paid >= 0", name=op.f("ck_orders_amounts_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_orders_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_orders_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_orders_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("link_token", name=op.f("uq_orders_link_token")),
+        sa.UniqueConstraint("shop_id", "number", name=op.f("uq_orders_shop_id_number")),
+    )
+    op.create_index(op.f("ix_orders_conversation_id"), "orders", ["conversation_id"], unique=False)
+    op.create_index(op.f("ix_orders_customer_id"), "orders", ["customer_id"], unique=False)
+    op.create_index(
+        op.f("ix_orders_shop_id_pickup_at_number"),
+        "orders",
+        ["shop_id", "pickup_at", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_shop_id_revision"), "orders", ["shop_id", "revision"], unique=False
+    )
     op.create_table(
         "notification_logs",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -857,24 +880,22 @@ def upgrade() -> None:
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.create_table(
-        "option_groups",
+        "option_choices",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("menu_item_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("required", sa.Boolean(), nullable=False),
-        sa.Column("multi", sa.Boolean(), nullable=False),
-        sa.Column("max_picks", sa.Integer(), nullable=False),
+        sa.Column("price_delta", sa.Integer(), nullable=False),
         sa.Column("sort", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
-            ["menu_item_id"],
-            ["menu_items.id"],
-            name=op.f("fk_option_groups_menu_item_id"),
+            ["group_id"],
+            ["option_groups.id"],
+            name=op.f("fk_option_choices_group_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_option_groups")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_option_choices")),
     )
     op.create_index(
-        op.f("ix_option_groups_menu_item_id"), "option_groups", ["menu_item_id"], unique=False
+        op.f("ix_option_choices_group_id"), "option_choices", ["group_id"], unique=False
     )
     op.create_table(
         "order_events",
@@ -985,29 +1006,9 @@ def upgrade() -> None:
         ["shop_id", "fingerprint"],
         unique=False,
     )
-    op.create_table(
-        "option_choices",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("group_id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("price_delta", sa.Integer(), nullable=False),
-        sa.Column("sort", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["group_id"],
-            ["option_groups.id"],
-            name=op.f("fk_option_choices_group_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_option_choices")),
-    )
-    op.create_index(
-        op.f("ix_option_choices_group_id"), "option_choices", ["group_id"], unique=False
-    )
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_option_choices_group_id"), table_name="option_choices")
-    op.drop_table("option_choices")
     op.drop_index(op.f("ix_deposits_shop_id_fingerprint"), table_name="deposits")
     op.drop_index(op.f("ix_deposits_shop_id_created_at"), table_name="deposits")
     op.drop_index(op.f("ix_deposits_order_id"), table_name="deposits")
@@ -1018,8 +1019,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_order_events_shop_id"), table_name="order_events")
     op.drop_index(op.f("ix_order_events_order_id"), table_name="order_events")
     op.drop_table("order_events")
-    op.drop_index(op.f("ix_option_groups_menu_item_id"), table_name="option_groups")
-    op.drop_table("option_groups")
+    op.drop_index(op.f("ix_option_choices_group_id"), table_name="option_choices")
+    op.drop_table("option_choices")
     op.drop_index(
         op.f("ix_notification_logs_shop_id_next_attempt_at"),
         table_name="notification_logs",
@@ -1037,6 +1038,13 @@ def downgrade() -> None:
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.drop_table("notification_logs")
+    op.drop_index(op.f("ix_orders_shop_id_revision"), table_name="orders")
+    op.drop_index(op.f("ix_orders_shop_id_pickup_at_number"), table_name="orders")
+    op.drop_index(op.f("ix_orders_customer_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_conversation_id"), table_name="orders")
+    op.drop_table("orders")
+    op.drop_index(op.f("ix_option_groups_menu_item_id"), table_name="option_groups")
+    op.drop_table("option_groups")
     op.drop_index(op.f("ix_messages_shop_id"), table_name="messages")
     op.drop_index(
         op.f("ix_messages_next_attempt_at"),
@@ -1045,11 +1053,6 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_messages_media_id"), table_name="messages")
     op.drop_table("messages")
-    op.drop_index(op.f("ix_orders_shop_id_revision"), table_name="orders")
-    op.drop_index(op.f("ix_orders_shop_id_pickup_at_number"), table_name="orders")
-    op.drop_index(op.f("ix_orders_customer_id"), table_name="orders")
-    op.drop_index(op.f("ix_orders_conversation_id"), table_name="orders")
-    op.drop_table("orders")
     op.drop_index(op.f("ix_menu_items_shop_id_revision"), table_name="menu_items")
     op.drop_index(op.f("ix_menu_items_photo_id"), table_name="menu_items")
     op.drop_table("menu_items")

@@ -138,10 +138,13 @@ def test_account_without_a_shop_can_be_deleted(sign_in, create_account):
     assert new_owner_client.get("/account").json["code"] == "account_deleted"
 
 
-def test_instagram_webhooks_are_unsubscribed(owner_client, connect_real_channel, instagram_mock):
+def test_instagram_webhooks_are_unsubscribed(
+    owner_client, connect_real_channel, instagram_mock, run_queued_tasks
+):
     connect_real_channel(Channel.INSTAGRAM)
     assert instagram_mock.subscribed_account_ids
 
     owner_client.delete("/account")
+    run_queued_tasks()
 
     assert instagram_mock.subscribed_account_ids == set()

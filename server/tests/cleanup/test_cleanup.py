@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from danji.channels.enums import Channel
+from danji.cleanup import uploads
 from danji.cleanup.tasks import delete_expired_idempotency_records, delete_unused_uploads
 from danji.core.database import db
 from danji.core.models import IdempotencyRecord
@@ -44,6 +45,16 @@ def test_unused_upload_is_deleted_with_its_files(client, photo, clean_up_after):
 
     assert clean_up_after(days=7) == []
     assert [client.get(url).status_code for url in urls] == [404, 404]
+
+
+def test_files_are_kept_if_the_deletion_is_rolled_back(client, shop, photo, clock):
+    db.session.commit()
+    clock.advance(days=7)
+
+    uploads.delete_unused_uploads(shop.id)
+    db.session.rollback()
+
+    assert client.get(photo.url).status_code == 200
 
 
 def test_recent_upload_is_kept(photo, clean_up_after):

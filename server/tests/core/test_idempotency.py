@@ -34,3 +34,13 @@ def test_keys_of_different_accounts_are_independent(owner_client, sign_in, creat
     response = other_owner_client.patch("/shop", json={"dailyCap": 1}, headers=KEY)
 
     assert response.json["name"] == "Other"
+
+
+def test_key_cannot_be_reused_for_another_query(owner_client):
+    owner_client.delete("/shop/date-overrides?from=2027-02-01&to=2027-02-01", headers=KEY)
+
+    response = owner_client.delete(
+        "/shop/date-overrides?from=2027-03-01&to=2027-03-01", headers=KEY
+    )
+
+    assert response.status_code == 409

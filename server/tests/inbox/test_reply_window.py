@@ -2,7 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from danji.channels.adapter import SendResult
 from danji.channels.enums import Channel, EventKind, SendOutcome
+from danji.inbox import delivery
 from danji.inbox.models import FailureReason
 from tests.fixtures.app import NOW
 
@@ -78,3 +80,16 @@ def test_provider_refusal_closes_the_window(
 
     assert conversation.recent_messages[-1].failure_reason is FailureReason.WINDOW_CLOSED
     assert not conversation.is_reply_window_open
+
+
+def test_refusal_keeps_a_window_that_reopened_during_the_send(
+    conversation, post_reply, receive_event, clock
+):
+    post_reply(conversation, text="Yes")
+    reply = delivery.claim_next_reply(conversation.id)
+    clock.advance(seconds=1)
+    receive_event(text="Are you there?")
+
+    delivery.record_result(reply, SendResult(SendOutcome.WINDOW_CLOSED))
+
+    assert conversation.is_reply_window_open

@@ -74,6 +74,18 @@ def test_payment_reminder_is_sent_a_day_after_confirmation(confirm_order, clock,
     assert get_log(order, "paymentReminder").sent_at == NOW + timedelta(hours=24)
 
 
+def test_payment_reminder_asks_only_for_the_balance_due(
+    confirm_order, owner_client, clock, run_polls
+):
+    order = confirm_order()
+    owner_client.post(f"/orders/{order.id}/payments", json={"amount": 10000})
+
+    clock.advance(hours=24)
+    run_polls()
+
+    assert "금액: 22,000원" in get_log(order, "paymentReminder").message_text
+
+
 def test_payment_skips_the_payment_reminder(confirm_order, owner_client):
     order = confirm_order()
 

@@ -24,3 +24,13 @@ def test_changing_the_setting_keeps_existing_deadlines(shop, create_order, owner
     owner_client.patch("/shop", json={"paymentDeadlineHours": 1})
 
     assert order.payment_due_at is None
+
+
+def test_earlier_pickup_moves_the_deadline_with_it(create_shop, create_order, sign_in):
+    shop = create_shop(payment_deadline_hours=168)
+    order = create_order(shop)
+    pickup_at = "2027-01-14T14:00:00+09:00"
+
+    response = sign_in(shop.owner_id).patch(f"/orders/{order.id}", json={"pickupAt": pickup_at})
+
+    assert response.json["paymentDueAt"] == pickup_at

@@ -42,6 +42,15 @@ def test_one_address_places_20_orders_at_a_shop(shop, cake, submit_order):
     assert [response.status_code for response in responses] == [201] * 20 + [429]
 
 
+def test_addresses_of_one_ipv6_subnet_share_a_limit(shop, cake, submit_order):
+    responses = [
+        submit_order(shop, cake, phone=build_phone(index), address=f"2001:db8::{index}")
+        for index in range(21)
+    ]
+
+    assert responses[-1].status_code == 429
+
+
 def test_shop_limit_spans_addresses_and_phones(shop, cake, submit_order):
     responses = [
         submit_order(shop, cake, phone=build_phone(index), address=f"2001:db8:{index}::1")

@@ -77,7 +77,9 @@ class InstagramAdapter(OAuthChannelAdapter):
 
     def unsubscribe(self, account: ChannelAccount) -> None:
         path = f"{account.external_id}/subscribed_apps"
-        self._call(SubscriptionResponse, "DELETE", path, account.credential)
+        error = self._call(SubscriptionResponse, "DELETE", path, account.credential).error
+        if error and error.outcome is SendOutcome.RETRYABLE:
+            raise ProviderUnavailableError(f"error {error.full_code}")
 
     def is_verify_token(self, token: str) -> bool:
         expected_token = self._settings.verify_token.get_secret_value()

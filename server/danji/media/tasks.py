@@ -1,0 +1,12 @@
+"""Deletes files after the commit that removed their rows, so never under the shop lock."""
+
+from uuid import UUID
+
+from celery import shared_task
+
+from danji.media import service
+
+
+@shared_task(autoretry_for=(OSError,), retry_backoff=True, max_retries=20)
+def delete_image_files(shop_id: str, media_id: str) -> None:
+    service.delete_image_files(UUID(shop_id), UUID(media_id))
