@@ -13,7 +13,15 @@ export function findPython(): string {
 
 /** Returns Python's arguments for the API with the fake adapters. It listens on loopback only. */
 export function getApiArguments(port: number): string[] {
-  return ['-m', 'gunicorn', '--worker-class=gevent', `--bind=127.0.0.1:${port}`, 'dev.wsgi:app'];
+  return [
+    '-m',
+    'gunicorn',
+    '--worker-class=gevent',
+    '--graceful-timeout=1',
+    '--no-control-socket',
+    `--bind=127.0.0.1:${port}`,
+    'dev.wsgi:app',
+  ];
 }
 
 const CELERY_ARGUMENTS = ['-m', 'celery', '--app=dev.worker:celery', '--quiet'];

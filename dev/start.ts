@@ -47,7 +47,7 @@ concurrently(
     buildServerCommand('beat', BEAT_ARGUMENTS),
     { name: 'page', command: 'vite build web --watch --no-emptyOutDir --logLevel=warn' },
     { name: 'metro', command: 'react-native start --no-interactive' },
-    { name: 'preview', command: 'metro serve --config dev/preview/metro.config.js' },
+    { name: 'preview', command: 'metro serve --config dev/preview/metro.config.js --port 8082' },
   ],
   { killOthersOn: ['failure', 'success'], prefixColors: 'auto' },
 ).result.catch(() => process.exit(1));

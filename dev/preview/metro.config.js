@@ -39,5 +39,5 @@ module.exports = mergeConfig(getDefaultConfig(projectRoot), {
     asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
   },
   serializer: { getModulesRunBeforeMainModule: () => [], getPolyfills: () => [] },
-  server: { port: 8082, enhanceMiddleware: servePage },
+  server: { enhanceMiddleware: servePage },
 });

@@ -56,14 +56,17 @@ function ConversationThread({ conversation }: { conversation: Conversation }) {
         <OpenOrders orders={openOrders} />
         <MergeSuggestion conversation={conversation} linkedOrders={linkedOrders} />
       </Column>
-      <MessageList thread={thread} orders={linkedOrders} />
-      <Column style={isKeyboardVisible && styles.hidden}>
-        <DraftCard
-          conversation={conversation}
-          messages={thread.messages}
-          orders={[...linkedOrders, ...openOrders]}
-        />
-      </Column>
+      <MessageList
+        thread={thread}
+        orders={linkedOrders}
+        footer={
+          <DraftCard
+            conversation={conversation}
+            messages={thread.messages}
+            orders={[...linkedOrders, ...openOrders]}
+          />
+        }
+      />
       <Composer conversation={conversation} messages={thread.messages} />
     </Column>
   );

@@ -70,8 +70,7 @@ export function DraftCard({ conversation, messages, orders }: DraftCardProps) {
 
 const styles = StyleSheet.create({
   card: {
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.md,
+    marginTop: spacing.sm,
     padding: spacing.md,
     borderWidth: 1,
     borderColor: palette.accentBorder,

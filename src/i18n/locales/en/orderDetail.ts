@@ -88,7 +88,6 @@ export const orderDetail = {
   deleted: 'Order deleted',
   note: 'Private note',
   noteHint: 'Only you can see this.',
-  cashReceipt: 'Cash receipt',
   acceptedRefundPolicy: 'Refund policy that the customer accepted',
   source: { form: 'Order form', chat: 'Chat', manual: 'Entered by you' },
   history: {

@@ -93,7 +93,6 @@ export const orderDetail: typeof en = {
   deleted: '주문을 삭제했어요',
   note: '사장님 메모',
   noteHint: '손님에게는 보이지 않아요.',
-  cashReceipt: '현금영수증',
   acceptedRefundPolicy: '손님이 동의한 환불 규정',
   source: { form: '주문서', chat: '채팅', manual: '직접 입력' },
   history: {
