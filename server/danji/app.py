@@ -22,10 +22,12 @@ from danji.core.api import OPENAPI_CONFIG, DanjiApi
 from danji.core.clock import Clock
 from danji.core.database import db, get_sqlalchemy_url
 from danji.core.error_handlers import register_error_handlers
+from danji.core.event_manager import RedisEventManager
 from danji.core.mail import MailSender, configure_mail
 from danji.core.rate_limits import configure_rate_limits
 from danji.core.realtime import socketio
 from danji.core.redis import create_redis_client
+from danji.core.request_bodies import DepthLimitedJsonProvider, SizeLimitedRequest
 from danji.core.request_log import register_request_log
 from danji.core.security_headers import add_security_headers
 from danji.core.settings import Settings
@@ -127,6 +129,8 @@ def create_app(
     settings: Settings, adapters: Adapters, async_mode: AsyncMode = "threading"
 ) -> Flask:
     app = Flask("danji", static_folder=None)
+    app.request_class = SizeLimitedRequest
+    app.json = DepthLimitedJsonProvider(app)
     app.config.update(
         OPENAPI_CONFIG,
         SECRET_KEY=settings.secret_key.get_secret_value(),
@@ -161,6 +165,7 @@ def configure_database(app: Flask, settings: Settings) -> None:
             "pool_size": 10,
             "max_overflow": 5,
             "pool_pre_ping": True,
+            "connect_args": {"connect_timeout": 10},
             # Keeps phone numbers and message text out of logged exceptions.
             "hide_parameters": True,
         },
@@ -171,16 +176,16 @@ def configure_database(app: Flask, settings: Settings) -> None:
 
 
 def configure_realtime(app: Flask, settings: Settings, async_mode: AsyncMode) -> None:
+    channel = f"{settings.redis_key_prefix}:events"
     socketio.init_app(  # type: ignore[call-arg]
         app,
         async_mode=async_mode,
-        message_queue=settings.redis_url,
-        channel=f"{settings.redis_key_prefix}:events",
+        client_manager=RedisEventManager(app.extensions["redis"], channel),
         transports=["websocket"],
         # The handshake carries a token, not a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
     )
-    register_socket_handlers(socketio)
+    register_socket_handlers(app, socketio)
 
 
 def register_routes(app: Flask) -> None:

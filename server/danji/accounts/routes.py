@@ -20,7 +20,6 @@ from danji.accounts.tasks import send_reset_link
 from danji.core.api import ApiBlueprint
 from danji.core.database import db
 from danji.core.rate_limits import limiter
-from danji.core.tasks import enqueue_after_commit
 from danji.core.text import normalize_text
 
 public_blueprint = ApiBlueprint("auth", __name__)
@@ -61,7 +60,8 @@ def sign_in(credentials: Credentials) -> dict[str, object]:
 @public_blueprint.arguments(PasswordResetRequestSchema)
 @public_blueprint.response(204)
 def request_password_reset(values: dict[str, str]) -> None:
-    enqueue_after_commit(send_reset_link, values["email"], values["language"])
+    # Nothing polls for a lost task, so a Redis outage must fail the request.
+    send_reset_link.delay(values["email"], values["language"])
 
 
 @blueprint.post("/auth/logout")

@@ -3,6 +3,7 @@ from typing import Any
 
 from flask_smorest import Api, Blueprint
 
+from danji.core.request_bodies import ArgumentParser
 from danji.core.schemas import ErrorSchema, convert_to_camel_case
 
 OPENAPI_CONFIG = {
@@ -22,6 +23,8 @@ class DanjiApi(Api):  # type: ignore[misc]
 
 class ApiBlueprint(Blueprint):  # type: ignore[misc]
     """Documents each view under an operationId derived from its function name."""
+
+    ARGUMENTS_PARSER = ArgumentParser()
 
     # OpenAPI security requirements of every route in the blueprint.
     security: tuple[dict[str, list[str]], ...] = ()

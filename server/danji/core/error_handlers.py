@@ -7,14 +7,16 @@ from dataclasses import asdict
 from typing import Any
 
 from flask import Flask, Response, jsonify
+from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, InternalServerError
 
 from danji.core.errors import ApiError, FieldError, InvalidFieldsError
 
 logger = logging.getLogger(__name__)
 
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 CODED_MESSAGE = re.compile(r"(?P<code>[a-z_]+): (?P<message>.+)", re.DOTALL)
 REQUIRED_MESSAGES = {"Missing data for required field.", "Field may not be null."}
 CODES_BY_STATUS = {
@@ -29,8 +31,8 @@ CODES_BY_STATUS = {
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_error)
-    app.register_error_handler(OperationalError, handle_database_outage)
-    app.register_error_handler(PoolTimeoutError, handle_database_outage)
+    for error_type in (*DATABASE_OUTAGE_ERRORS, BrokerError):
+        app.register_error_handler(error_type, handle_outage)
 
 
 def handle_api_error(error: ApiError) -> tuple[Response, int]:
@@ -41,6 +43,11 @@ def handle_api_error(error: ApiError) -> tuple[Response, int]:
 
 
 def handle_http_error(error: HTTPException) -> tuple[Response, int]:
+    # Flask wraps what an after_request function raises, and the commit runs in one.
+    if isinstance(error, InternalServerError) and isinstance(
+        error.original_exception, DATABASE_OUTAGE_ERRORS
+    ):
+        return handle_outage(error.original_exception)
     status_code = error.code or 500
     if status_code == 422:
         # webargs groups marshmallow's messages by location ("json", "query", "files").
@@ -55,9 +62,9 @@ def handle_http_error(error: HTTPException) -> tuple[Response, int]:
     return jsonify(code=code, message=error.description), status_code
 
 
-def handle_database_outage(error: Exception) -> tuple[Response, int]:
-    logger.error("database is unavailable", exc_info=error)
-    return jsonify(code="unavailable", message="the database is unavailable"), 503
+def handle_outage(error: Exception) -> tuple[Response, int]:
+    logger.error("PostgreSQL or Redis is unavailable", exc_info=error)
+    return jsonify(code="unavailable", message="the service is temporarily unavailable"), 503
 
 
 def flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> Iterator[FieldError]:

@@ -34,5 +34,7 @@ def configure_rate_limits(app: Flask, settings: Settings) -> None:
         },
         # During a Redis outage each process counts on its own.
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+        # Counting an accepted request afterwards has no fallback, and must not fail the request.
+        RATELIMIT_SWALLOW_ERRORS=True,
     )
     limiter.init_app(app)

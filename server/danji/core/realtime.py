@@ -8,7 +8,7 @@ from uuid import UUID
 from flask_socketio import SocketIO
 
 from danji.core.database import run_after_commit
-from danji.core.redis import build_redis_key, get_redis
+from danji.core.redis import build_redis_key, get_redis, redis_breaker
 
 # Removes the socket ids that a crashed process left behind.
 SOCKET_REGISTRY_LIFETIME = timedelta(days=365)
@@ -26,12 +26,19 @@ def emit_after_commit(shop_id: UUID, event: str, payload: Any) -> None:
 
 def register_socket(session_id: UUID, socket_id: str) -> None:
     key = build_redis_key("sockets", session_id)
-    get_redis().sadd(key, socket_id)
-    get_redis().expire(key, SOCKET_REGISTRY_LIFETIME)
+    pipeline = get_redis().pipeline()
+    pipeline.sadd(key, socket_id)
+    pipeline.expire(key, SOCKET_REGISTRY_LIFETIME)
+    redis_breaker.run_command(pipeline.execute)
 
 
 def unregister_socket(session_id: UUID, socket_id: str) -> None:
-    get_redis().srem(build_redis_key("sockets", session_id), socket_id)
+    key = build_redis_key("sockets", session_id)
+    redis_breaker.run_command(lambda: get_redis().srem(key, socket_id))
+
+
+def disconnect_socket(socket_id: str) -> None:
+    socketio.server.disconnect(socket_id, namespace="/")  # type: ignore[attr-defined]
 
 
 def close_sockets_after_commit(session_ids: Iterable[UUID]) -> None:
@@ -41,6 +48,6 @@ def close_sockets_after_commit(session_ids: Iterable[UUID]) -> None:
     def close_sockets() -> None:
         for key in keys:
             for socket_id in cast(set[str], get_redis().smembers(key)):
-                socketio.server.disconnect(socket_id, namespace="/")  # type: ignore[attr-defined]
+                disconnect_socket(socket_id)
 
-    run_after_commit(close_sockets)
+    run_after_commit(lambda: redis_breaker.run_command(close_sockets))

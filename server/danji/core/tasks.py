@@ -5,7 +5,7 @@ from celery import Celery, Task
 from flask import Flask
 
 from danji.core.database import db, run_after_commit
-from danji.core.redis import TIMEOUT_OPTIONS
+from danji.core.redis import TIMEOUT_OPTIONS, redis_breaker
 from danji.core.settings import Settings
 
 P = ParamSpec("P")
@@ -25,7 +25,7 @@ def create_celery(app: Flask, settings: Settings, beat_schedule: Mapping[str, An
         broker_url=settings.redis_url,
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
-            "socket_connect_timeout": TIMEOUT_OPTIONS["socket_connect_timeout"],
+            **TIMEOUT_OPTIONS,
             # Publishing happens inside a request, which must not wait for Redis to return.
             "max_retries": 0,
         },
@@ -41,4 +41,4 @@ def create_celery(app: Flask, settings: Settings, beat_schedule: Mapping[str, An
 
 def enqueue_after_commit(task: "Task[P, None]", *args: P.args, **kwargs: P.kwargs) -> None:
     """Enqueue `task` once the transaction commits. A Redis outage drops it, so poll as well."""
-    run_after_commit(lambda: task.delay(*args, **kwargs))
+    run_after_commit(lambda: redis_breaker.run_command(lambda: task.delay(*args, **kwargs)))

@@ -97,6 +97,14 @@ def test_installation_cannot_import_dev_code(installation):
     assert "No module named 'dev'" in installation.run_module("dev.wsgi").stderr
 
 
+def test_migrations_from_an_empty_database_match_the_models(installation):
+    installation.run_command("db", "upgrade")
+
+    result = installation.run_module("flask", "--app=danji.worker", "db", "check")
+
+    assert result.returncode == 0, result.stderr
+
+
 def test_server_refuses_to_start_without_secret_key(installation):
     result = installation.run_module("danji.worker", SECRET_KEY="")
 
