@@ -8,6 +8,10 @@ import { rootReducer } from './rootReducer';
 import { handleUnauthorized } from './session/sessionThunks';
 import type { StoreServices, ThunkExtra } from './types';
 
+// Both checks would traverse every cached record on every action. They still traverse a page of
+// changes, which takes longer than the default `warnAfter`.
+const DEVELOPMENT_CHECK_OPTIONS = { ignoredPaths: ['collections'], warnAfter: 1_000 };
+
 export interface Transport {
   httpAdapter?: AxiosAdapter;
   createSocket: SocketFactory;
@@ -33,9 +37,8 @@ export function createStore(services: StoreServices, transport: Transport = { cr
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument },
-        // Both development checks would traverse every cached record on every action.
-        immutableCheck: { ignoredPaths: ['collections'] },
-        serializableCheck: { ignoredPaths: ['collections'] },
+        immutableCheck: DEVELOPMENT_CHECK_OPTIONS,
+        serializableCheck: DEVELOPMENT_CHECK_OPTIONS,
       })
         .prepend(createListenerMiddleware().middleware)
         .concat(api.middleware),

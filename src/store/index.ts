@@ -3,6 +3,7 @@ export * from './cache/conversationSelectors';
 export { selectCustomerById, selectCustomers } from './cache/customers';
 export { getFirstCachedDate } from './cache/eviction';
 export { selectMenuItemById, selectMenuItems } from './cache/menuItems';
+export { selectCachedOrderForm } from './cache/orderFormSlice';
 export { ordersReceived } from './cache/orders';
 export * from './cache/orderSelectors';
 export { selectSavedReplies } from './cache/savedReplies';
@@ -14,7 +15,7 @@ export type { Command, OrderCommand, OrderEntry, OutboxEntry, ReplyEntry } from 
 export * from './outbox/outboxSelectors';
 export { entryDismissed } from './outbox/outboxSlice';
 export * from './outbox/outboxThunks';
-export { changeReplyDraft, restoreReplyDrafts, selectReplyDraft } from './replyDrafts';
+export { changeReplyDraft, selectReplyDraft } from './replyDrafts';
 export type { RootState } from './rootReducer';
 export * from './session/sessionSelectors';
 export { signIn, signOut } from './session/sessionThunks';

@@ -2,6 +2,7 @@ import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
 import { api } from '../api/generated';
 import { collections } from './cache/collections';
+import { orderFormSlice } from './cache/orderFormSlice';
 import { shopSlice } from './cache/shopSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { replyDraftsSlice } from './replyDrafts';
@@ -15,6 +16,7 @@ const combinedReducer = combineReducers({
   outbox: outboxSlice.reducer,
   replyDrafts: replyDraftsSlice.reducer,
   shop: shopSlice.reducer,
+  orderForm: orderFormSlice.reducer,
   collections: combineReducers(
     Object.fromEntries(collections.map(({ name, reducer }) => [name, reducer])),
   ),

@@ -2,13 +2,14 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Conversation, Order } from '../../api/generated';
 import { isReplyEntry, type ReplyEntry } from '../outbox/commands';
-import { selectOutboxEntries, selectPendingEntries } from '../outbox/outboxSelectors';
+import { selectOutboxEntries } from '../outbox/outboxSelectors';
 import type { RootState } from '../rootReducer';
 import { conversations } from './conversations';
 
 // These selectors return the server's copy with pending read markers applied.
 
-const selectReadSequences = createSelector(selectPendingEntries, entries => {
+// A refused marker counts too; otherwise the open thread would queue it again without end.
+const selectReadSequences = createSelector(selectOutboxEntries, entries => {
   const sequences: Record<string, number | undefined> = {};
   for (const { command } of entries) {
     if (command.type === 'markConversationRead') {

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
-import type { Shop } from '../../api/generated';
+import type { OrderForm, Shop } from '../../api/generated';
 import type { KeyValueStorage } from '../../services';
 import { collections } from '../cache/collections';
 import { outboxEntrySchema, type OutboxEntry } from '../outbox/commands';
@@ -21,6 +21,7 @@ import {
 const DEVICE_ID_KEY = 'deviceId';
 
 const shopSchema = z.looseObject({ name: z.string(), slug: z.string(), hours: z.looseObject({}) });
+const orderFormSchema = z.looseObject({ blocks: z.array(z.looseObject({})) }).nullable();
 
 async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
@@ -35,9 +36,12 @@ async function readCache(storage: KeyValueStorage, prefix: string): Promise<Stor
       .filter(key => key.startsWith(`${prefix}${name}/`))
       .flatMap(key => Object.values(parseValue(values[key], CACHE_VERSION, bucketSchema)));
   }
+  const readValue = <Data>(key: string, schema: z.ZodType<Data>) =>
+    parseValue(values[prefix + key], CACHE_VERSION, schema);
   return {
-    checkpoint: parseValue(values[`${prefix}checkpoint`], CACHE_VERSION, checkpointSchema),
-    shop: parseValue(values[`${prefix}shop`], CACHE_VERSION, shopSchema) as Shop,
+    checkpoint: readValue('checkpoint', checkpointSchema),
+    shop: readValue('shop', shopSchema) as Shop,
+    orderForm: readValue('orderForm', orderFormSchema) as OrderForm | null,
     records,
   };
 }

@@ -24,9 +24,10 @@ function createStoredValuesSelector(accountId: string) {
       (state: RootState) => state.outbox,
       (state: RootState) => state.sync.checkpoint,
       (state: RootState) => state.shop.record,
+      (state: RootState) => state.orderForm,
       (state: RootState) => state.collections,
     ],
-    (outbox, checkpoint, shop, tables) => {
+    (outbox, checkpoint, shop, orderForm, tables) => {
       const values: StoredValues = new Map();
       const setCacheValue = (key: string, data: unknown) =>
         values.set(cachePrefix + key, { version: CACHE_VERSION, data });
@@ -37,6 +38,7 @@ function createStoredValuesSelector(accountId: string) {
       if (checkpoint) {
         setCacheValue('checkpoint', checkpoint);
         setCacheValue('shop', shop);
+        setCacheValue('orderForm', orderForm);
         for (const [name, { buckets }] of Object.entries(tables)) {
           Object.entries(buckets).forEach(([key, data]) => setCacheValue(`${name}/${key}`, data));
         }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Shop } from '../../api/generated';
+import type { OrderForm, Shop } from '../../api/generated';
 import type { SyncedRecord } from '../cache/table';
 import type { OutboxEntry } from '../outbox/commands';
 
@@ -30,6 +30,7 @@ export type Checkpoint = z.infer<typeof checkpointSchema>;
 export interface StoredCache {
   checkpoint: Checkpoint;
   shop: Shop;
+  orderForm: OrderForm | null;
   records: Record<string, SyncedRecord[]>;
 }
 

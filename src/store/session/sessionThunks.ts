@@ -9,6 +9,7 @@ import {
   loadDeviceId,
 } from '../persistence/accountStorage';
 import { startPersister } from '../persistence/persister';
+import { restoreReplyDrafts } from '../replyDrafts';
 import { startConnection } from '../sync/connection';
 import type { AppThunk } from '../types';
 import { getAccountId } from './accountId';
@@ -37,6 +38,7 @@ const startSession =
       },
     };
     dispatch(evictOldRecords());
+    await dispatch(restoreReplyDrafts());
   };
 
 /** Aborts open requests, whose results would otherwise reach the next account's cache. */

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import {
   api,
   useDiscardFormDraftMutation,
-  useGetOrderFormQuery,
   usePublishFormMutation,
   useSaveFormDraftMutation,
   type FormBlock,
@@ -11,6 +10,7 @@ import {
 } from '../../../api/generated';
 import { useRefetchWhileFocused } from '../../../hooks/useRefetchWhileFocused';
 import { useAppDispatch } from '../../../store';
+import { useOrderForm } from './useOrderForm';
 
 export type FormDraft = ReturnType<typeof useFormDraft>;
 
@@ -24,9 +24,9 @@ export function useCacheOrderForm() {
 
 /** The form being edited. Every edit is saved as the shop's draft; a failed action rejects. */
 export function useFormDraft() {
-  const query = useGetOrderFormQuery();
+  const { form, query } = useOrderForm();
   useRefetchWhileFocused(query);
-  const { data: form, error, refetch } = query;
+  const { error, refetch } = query;
   const cacheOrderForm = useCacheOrderForm();
   const [saveFormDraft] = useSaveFormDraftMutation();
   const [discardFormDraft] = useDiscardFormDraftMutation();

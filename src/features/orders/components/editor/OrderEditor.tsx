@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useGetOrderFormQuery, type Order } from '../../../../api/generated';
+import { type Order } from '../../../../api/generated';
 import { Banner } from '../../../../components/Banner';
 import { Card } from '../../../../components/Card';
 import { Form } from '../../../../components/form/Form';
@@ -15,6 +15,7 @@ import { selectIsOnline, selectMenuItems, useAppSelector } from '../../../../sto
 import { palette } from '../../../../theme';
 import { EmptyFieldNotes } from '../../../orderDrafts/components/EmptyFieldNotes';
 import { PasteChatCard } from '../../../orderDrafts/components/PasteChatCard';
+import { useOrderForm } from '../../../orderForm/hooks/useOrderForm';
 import { useSaveOrder } from '../../hooks/useSaveOrder';
 import { buildPrefilledValues, buildStoredValues, type OrderValues } from '../../orderForm';
 import { createOrderSchema } from '../../orderSchema';
@@ -50,8 +51,8 @@ export function OrderEditor({ order, prefill }: OrderEditorProps) {
   const isOnline = useAppSelector(selectIsOnline);
   const menuItems = useAppSelector(selectMenuItems);
   const saveOrder = useSaveOrder(prefill);
-  const formQuery = useGetOrderFormQuery();
-  const blocks = formQuery.data?.blocks ?? [];
+  const { form, query: formQuery } = useOrderForm();
+  const blocks = form?.blocks ?? [];
   const sourceText = prefill.sourceText ? <SourceText text={prefill.sourceText} /> : null;
   const saveBar = <SaveBar isDisabled={!isOnline} />;
 
@@ -62,7 +63,7 @@ export function OrderEditor({ order, prefill }: OrderEditorProps) {
       onSubmit={saveOrder}
     >
       {!isOnline && <Banner icon="cloud-offline-outline" message={t('editor.offline')} />}
-      {isOnline && formQuery.isError && !formQuery.data && (
+      {isOnline && formQuery.isError && !form && (
         <Banner
           tone="warning"
           message={t('editor.questionsFailed')}
