@@ -61,3 +61,15 @@ test('Korean strings use only the parameters of their English counterparts', () 
 
   expect(unknownParameters).toEqual([]);
 });
+
+test.each([
+  'unavailable',
+  'unknown_question',
+  'exceeds_amount_paid',
+  'refund_due',
+  'order_not_deletable',
+])('explains the server error %s', async code => {
+  await i18n.changeLanguage('en');
+
+  expect(getErrorMessage({ code })).not.toBe(en.errors.unknown);
+});

@@ -23,10 +23,17 @@ export interface FormProps<Values, Output> {
   /**
    * Receives the output of `schema`. A rejection is shown beside its fields, or in `FormError`.
    * Resolve to `false` when nothing was saved, so that the edits still count as unsaved.
+   * `editedNames` lists the top-level values that differ from those the owner started from.
    */
-  onSubmit(output: Output, helpers: FormikHelpers<Values>): unknown;
+  onSubmit(output: Output, helpers: FormikHelpers<Values>, editedNames: string[]): unknown;
   warnsBeforeDiscard?: boolean;
   children: ReactNode | ((form: FormikProps<Values>) => ReactNode);
+}
+
+function listEditedNames(values: FormikValues, initialValues: FormikValues): string[] {
+  return Object.keys(values).filter(
+    name => JSON.stringify(values[name]) !== JSON.stringify(initialValues[name]),
+  );
 }
 
 export function Form<Values extends FormikValues, Output>({
@@ -39,7 +46,7 @@ export function Form<Values extends FormikValues, Output>({
   const isMounted = useIsMountedRef();
   const [inputRefs] = useState<InputRef[]>([]);
 
-  const form = useFormik<Values>({
+  const form: ReturnType<typeof useFormik<Values>> = useFormik<Values>({
     initialValues,
     // Validating on blur would erase the server's field errors before the owner changes anything.
     validateOnBlur: false,
@@ -47,7 +54,8 @@ export function Form<Values extends FormikValues, Output>({
     onSubmit: async (values, helpers) => {
       helpers.setStatus(undefined);
       try {
-        const result = await onSubmit(schema.parse(values), helpers);
+        const editedNames = listEditedNames(values, form.initialValues);
+        const result = await onSubmit(schema.parse(values), helpers, editedNames);
         if (result !== false) {
           helpers.resetForm({ values });
         }

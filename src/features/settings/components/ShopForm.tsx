@@ -29,7 +29,11 @@ export function ShopForm({
   const { t } = useTranslation();
   const [updateShop] = useUpdateShopMutation();
 
-  const handleSubmit = async (shopChanges: ShopChanges) => {
+  // Sending only the edited fields keeps another device's changes to the others.
+  const handleSubmit = async (fields: ShopChanges, _helpers: unknown, editedNames: string[]) => {
+    const shopChanges = Object.fromEntries(
+      Object.entries(fields).filter(([name]) => editedNames.includes(name)),
+    );
     await updateShop({ shopChanges }).unwrap();
     showToast({ message: t('saved') });
   };

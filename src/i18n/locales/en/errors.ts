@@ -2,6 +2,7 @@
 export const errors = {
   unknown: 'Something went wrong. Please try again.',
   network_error: "Can't reach the server. Check your connection and try again.",
+  unavailable: 'The server is briefly unavailable. Try again in a moment.',
   not_found: 'This no longer exists.',
   rate_limited: 'Too many attempts. Wait a moment and try again.',
 
@@ -44,11 +45,15 @@ export const errors = {
   choice_unavailable: 'An option is no longer on your menu. Choose again.',
   too_many_choices: 'Too many options are chosen.',
   invalid_choice: 'Choose one of the listed answers.',
+  unknown_question: 'This question is no longer on your order form. Clear the answer.',
   negative_price: 'These options bring the price below zero.',
   negative_total: 'The discount is more than the items cost.',
   total_too_large: 'The total can be at most ₩99,999,999.',
   invalid_cash_receipt_number: 'Enter a mobile number or a business registration number.',
   order_not_editable: 'Only requested and confirmed orders can be edited.',
+  order_not_deletable: 'Only cancelled and rejected orders can be deleted.',
+  refund_due: 'Record the refund before deleting this order.',
+  exceeds_amount_paid: 'This is more than the customer has paid.',
   no_phone: 'The order has no mobile number.',
   template_disabled: 'This type of message is turned off.',
   suppressed_by_owner: 'You chose not to send it.',

@@ -3,6 +3,7 @@ import type { errors as en } from '../en/errors';
 export const errors: typeof en = {
   unknown: '문제가 생겼어요. 다시 시도해 주세요.',
   network_error: '서버에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
+  unavailable: '서버를 잠시 이용할 수 없어요. 조금 뒤에 다시 시도해 주세요.',
   not_found: '삭제되었거나 찾을 수 없어요.',
   rate_limited: '시도가 너무 많아요. 잠시 후 다시 시도해 주세요.',
 
@@ -45,11 +46,15 @@ export const errors: typeof en = {
   choice_unavailable: '메뉴에서 삭제된 옵션이 있어요. 다시 골라 주세요.',
   too_many_choices: '옵션을 너무 많이 골랐어요.',
   invalid_choice: '목록에 있는 답을 골라 주세요.',
+  unknown_question: '주문서에서 빠진 질문이에요. 답을 지워 주세요.',
   negative_price: '이 옵션으로는 가격이 0원보다 낮아져요.',
   negative_total: '할인 금액이 상품 금액보다 커요.',
   total_too_large: '합계는 99,999,999원까지 입력할 수 있어요.',
   invalid_cash_receipt_number: '휴대폰 번호나 사업자등록번호를 입력해 주세요.',
   order_not_editable: '접수 또는 예약 확정 상태의 주문만 수정할 수 있어요.',
+  order_not_deletable: '취소하거나 거절한 주문만 삭제할 수 있어요.',
+  refund_due: '환불을 기록한 뒤에 삭제할 수 있어요.',
+  exceeds_amount_paid: '입금된 금액보다 많아요.',
   no_phone: '주문에 휴대폰 번호가 없어요.',
   template_disabled: '꺼 둔 알림이에요.',
   suppressed_by_owner: '알림 없이 처리했어요.',
