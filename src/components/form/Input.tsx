@@ -11,6 +11,8 @@ export interface InputProps extends FieldFrameProps, Omit<TextInputProps, 'style
   ref?: Ref<TextInput>;
   /** Shows a counter while the input is focused or over the limit. */
   characterLimit?: number;
+  /** Starts a multiline input one line high. It grows with its text. */
+  isCompact?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -23,6 +25,7 @@ export function Input({
   error,
   style,
   characterLimit,
+  isCompact,
   leading,
   trailing,
   textAlign,
@@ -33,6 +36,7 @@ export function Input({
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(props.value ?? '');
   const isOverLimit = characterLimit !== undefined && characterCount > characterLimit;
+  const isTall = props.multiline && !isCompact;
   const showsCounter = characterLimit !== undefined && (isFocused || isOverLimit);
 
   return (
@@ -57,14 +61,19 @@ export function Input({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { textAlign }, props.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            { textAlign },
+            props.multiline && styles.multiline,
+            isTall && styles.tall,
+          ]}
           {...props}
         />
         {showsCounter && (
           <Text
             variant="caption"
             color={isOverLimit ? 'danger' : 'secondaryText'}
-            style={props.multiline && styles.multilineCounter}
+            style={isTall && styles.tallCounter}
           >
             {characterCount}/{characterLimit}
           </Text>
@@ -87,11 +96,10 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: {
-    minHeight: 104,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xxl,
+    paddingVertical: spacing.md,
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },
-  multilineCounter: { position: 'absolute', right: spacing.md, bottom: 6 },
+  tall: { minHeight: 104, paddingBottom: spacing.xxl },
+  tallCounter: { position: 'absolute', right: spacing.md, bottom: 6 },
 });

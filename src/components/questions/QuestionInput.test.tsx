@@ -90,3 +90,9 @@ test('reports an unfinished upload, so that a form can hold back saving', async 
 
   await waitFor(() => expect(selectIsUploading(store.getState())).toBe(true));
 });
+
+test('a short text takes line breaks, as on the order page', () => {
+  renderQuestion({ type: 'shortText' }, '');
+
+  expect(screen.getByLabelText('Lettering')).toHaveProp('multiline', true);
+});

@@ -43,8 +43,9 @@ export function QuestionInput({
           value={text}
           onChangeText={onChange}
           characterLimit={getMaxAnswerLength(question)}
-          // Lettering is piped as typed, with any line breaks that the customer entered.
-          multiline={question.type === 'longText' || text.includes('\n')}
+          // A lettering is usually a short text, and its line breaks matter.
+          multiline
+          isCompact={question.type === 'shortText'}
           autoCapitalize="none"
           autoCorrect={false}
         />
