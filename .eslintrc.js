@@ -48,6 +48,11 @@ module.exports = {
         ],
       },
     },
+    {
+      // A string outside <Text> throws on a device, but renders in the browser preview.
+      files: ['App.tsx', 'src/**'],
+      rules: { 'react-native/no-raw-text': 'error' },
+    },
     { files: ['src/testing/**'], env: { jest: true } },
     { files: ['web/**', 'dev/preview/**', 'e2e/**'], env: { browser: true } },
     { files: ['dev/**', 'e2e/**', 'scripts/**'], env: { node: true } },

@@ -20,6 +20,7 @@ export const push: PushService = {
       });
     }
   },
+  clearNotifications: async () => {},
   subscribeToPress(listener) {
     pressListeners.add(listener);
     return () => pressListeners.delete(listener);

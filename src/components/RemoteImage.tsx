@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useServices } from '../services';
+import { selectIsOnline, useAppSelector } from '../store';
 import { palette, radii } from '../theme';
 import { Icon, type IconName } from './Icon';
 
@@ -26,8 +27,11 @@ export function RemoteImage({
   style,
 }: RemoteImageProps) {
   const { apiUrl } = useServices().config;
+  const isOnline = useAppSelector(selectIsOnline);
   const [failedUri, setFailedUri] = useState<string>();
   const uri = path?.startsWith('/') ? apiUrl + path : path;
+
+  useEffect(() => setFailedUri(undefined), [isOnline]);
 
   return (
     <View

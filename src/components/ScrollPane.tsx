@@ -1,17 +1,17 @@
-import type { Ref } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import type { ComponentProps } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, sizes, spacing } from '../theme';
+import { InputScrollView } from './InputScrollView';
 
-interface ScrollPaneProps extends ScrollViewProps {
-  ref?: Ref<ScrollView>;
+interface ScrollPaneProps extends ComponentProps<typeof InputScrollView> {
   /** Enables pull to refresh. */
   onRefresh?(): void;
   isRefreshing?: boolean;
 }
 
-/** The padded, scrolling body of a pane or form. `KeyboardAvoider` keeps it above the keyboard. */
+/** The padded, scrolling body of a pane or form.  */
 export function ScrollPane({
   onRefresh,
   isRefreshing = false,
@@ -20,8 +20,7 @@ export function ScrollPane({
 }: ScrollPaneProps) {
   const insets = useSafeAreaInsets();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <InputScrollView
       refreshControl={
         onRefresh && (
           <RefreshControl

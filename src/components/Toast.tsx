@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { createRef, useLayoutEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
@@ -29,6 +29,9 @@ export interface Toast {
 
 type ToastMessage = MessageOptions & { toast: Toast };
 
+const modalHostRef = createRef<FlashMessage>();
+const hideModalToast = () => modalHostRef.current?.hideMessage();
+
 export function showToast(toast: Toast): void {
   const needsAttention = toast.onPress || toast.description || toast.tone === 'danger';
   const message: ToastMessage = {
@@ -36,7 +39,13 @@ export function showToast(toast: Toast): void {
     duration: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
     toast,
   };
-  showMessage(message);
+  // A failure leaves its dialog open, which would cover the app's host. A success usually closes it.
+  const isFailure = toast.tone === 'danger' || toast.tone === 'warning';
+  if (isFailure && modalHostRef.current) {
+    modalHostRef.current.showMessage(message);
+  } else {
+    showMessage(message);
+  }
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
@@ -51,6 +60,7 @@ function ToastCard({ message: { toast } }: { message: ToastMessage }) {
 
   const handlePress = () => {
     hideMessage();
+    hideModalToast();
     onPress?.();
   };
 
@@ -73,10 +83,22 @@ function ToastCard({ message: { toast } }: { message: ToastMessage }) {
 }
 
 export function ToastHost() {
-  // FlashMessage does not clear its auto-hide timer when it unmounts.
+  // An opening animation that outlasts FlashMessage would start an auto-hide timer that nothing clears.
   useLayoutEffect(() => hideMessage, []);
-
   return <FlashMessage position="top" MessageComponent={ToastCard} />;
+}
+
+/** Shows failures above the top-most modal. At most one may be mounted. */
+export function ModalToastHost() {
+  useLayoutEffect(() => hideModalToast, []);
+  return (
+    <FlashMessage
+      ref={modalHostRef}
+      canRegisterAsDefault={false}
+      position="top"
+      MessageComponent={ToastCard}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

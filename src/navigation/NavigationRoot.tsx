@@ -2,10 +2,12 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import type { ReactNode } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModalProvider } from '../components/dialog/ModalProvider';
 import { KeyboardAvoider } from '../components/KeyboardAvoider';
 import { ToastHost } from '../components/Toast';
+import { selectSessionStatus, useAppSelector } from '../store';
 import { palette } from '../theme';
 import { navigationRef } from './openSection';
 
@@ -19,14 +21,23 @@ const NAVIGATION_THEME: Theme = {
   },
 };
 
+/** Keeps every screen clear of the keyboard, and of a cutout or navigation bar at the side. */
+function ScreenArea({ children }: { children: ReactNode }) {
+  const { left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoider style={{ paddingLeft: left, paddingRight: right }}>{children}</KeyboardAvoider>
+  );
+}
+
 /** Hosts a navigator together with the dialogs and toasts that appear above its screens. */
 export function NavigationRoot({ children }: { children: ReactNode }) {
+  const sessionStatus = useAppSelector(selectSessionStatus);
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="dark-content" />
       <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME}>
-        <ModalProvider>
-          <KeyboardAvoider>{children}</KeyboardAvoider>
+        <ModalProvider promptScope={sessionStatus}>
+          <ScreenArea>{children}</ScreenArea>
         </ModalProvider>
       </NavigationContainer>
       <ToastHost />

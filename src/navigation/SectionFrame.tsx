@@ -36,7 +36,7 @@ export function SectionFrame({ children }: { children: ReactNode }) {
       <SafeAreaInsetsContext value={hasTabBar ? { ...insets, bottom: 0 } : insets}>
         <PaneBackContext value={isPhone && isUnderMore(route.name) ? openMore : undefined}>
           {isFocused && isPhone && !isCovered && <StatusBar barStyle="light-content" />}
-          <View style={[styles.content, { paddingRight: insets.right }]}>{children}</View>
+          <View style={styles.content}>{children}</View>
         </PaneBackContext>
       </SafeAreaInsetsContext>
     </SetCoveredContext>

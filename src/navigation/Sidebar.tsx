@@ -29,8 +29,7 @@ export function Sidebar({ state, insets }: BottomTabBarProps) {
       style={[
         styles.sidebar,
         {
-          width: (hasSidebar ? SIDEBAR_WIDTH : RAIL_WIDTH) + insets.left,
-          paddingLeft: insets.left,
+          width: hasSidebar ? SIDEBAR_WIDTH : RAIL_WIDTH,
           paddingTop: insets.top,
           paddingBottom: insets.bottom,
         },

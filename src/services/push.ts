@@ -15,6 +15,8 @@ export interface PushService {
   /** Returns the token that identifies this installation, creating it on the first call. */
   registerToken(): Promise<string>;
   deliver(notification: PushNotification): Promise<void>;
+  /** Removes every delivered notification from the system's list. */
+  clearNotifications(): Promise<void>;
   /** Calls `listener` when a notification is tapped. Returns the unsubscribe function. */
   subscribeToPress(listener: (data: PushData) => void): () => void;
   hasPermission(): Promise<boolean>;

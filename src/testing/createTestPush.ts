@@ -5,6 +5,7 @@ export function createTestPush({ isPermitted = true } = {}) {
   return {
     registerToken: async () => 'test-token',
     deliver: jest.fn(),
+    clearNotifications: jest.fn(),
     subscribeToPress: (listener: (data: PushData) => void) => {
       pressListeners.add(listener);
       return () => pressListeners.delete(listener);

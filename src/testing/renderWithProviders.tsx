@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { Dimensions } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, type EdgeInsets } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { i18n, type Language } from '../i18n';
@@ -20,6 +20,7 @@ const Stack = createNativeStackNavigator();
 interface RenderOptions extends TestStoreOptions {
   device?: keyof typeof WINDOW_SIZES;
   language?: Language;
+  insets?: Partial<EdgeInsets>;
   /** Parameters of the route that hosts the element, such as `{ selectedId }`. */
   params?: object;
   /** The element is itself a navigator, so it needs no host route. */
@@ -34,12 +35,19 @@ export function setWindowSize(device: keyof typeof WINDOW_SIZES) {
 /** Renders `element` as a screen of a signed-in app. Returns the test store's handles as well. */
 export function renderWithProviders(
   element: ReactElement,
-  { device = 'tablet', language = 'en', params, isNavigator, ...storeOptions }: RenderOptions = {},
+  {
+    device = 'tablet',
+    language = 'en',
+    insets,
+    params,
+    isNavigator,
+    ...storeOptions
+  }: RenderOptions = {},
 ) {
   const testStore = createTestStore(storeOptions);
   const metrics = {
     frame: { x: 0, y: 0, ...WINDOW_SIZES[device] },
-    insets: { top: 0, right: 0, bottom: 0, left: 0 },
+    insets: { top: 0, right: 0, bottom: 0, left: 0, ...insets },
   };
   setWindowSize(device);
   i18n.changeLanguage(language);

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../hooks/useLayout';
 import { palette, radii, spacing } from '../../theme';
 import { IconButton } from '../IconButton';
+import { InputScrollView } from '../InputScrollView';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 
@@ -57,14 +58,10 @@ export function DialogFrame({
           />
         )}
       </Row>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.body}
-        contentContainerStyle={[styles.inset, styles.content]}
-      >
+      <InputScrollView style={styles.body} contentContainerStyle={[styles.inset, styles.content]}>
         {message ? <Text color="secondaryText">{message}</Text> : null}
         {children}
-      </ScrollView>
+      </InputScrollView>
       {footer ? (
         <Row align="stretch" style={[styles.inset, styles.footer]}>
           {footer}

@@ -1,6 +1,7 @@
 import {
   Fragment,
   useCallback,
+  useEffect,
   useMemo,
   useReducer,
   useRef,
@@ -17,32 +18,40 @@ import {
   type ShowPrompt,
 } from './modalStack';
 
+interface ModalProviderProps {
+  /** An open prompt is dismissed when this changes, so that it cannot outlive its session. */
+  promptScope: string;
+  children: ReactNode;
+}
+
 /**
  * Coordinates modals for iOS, which presents a modal only from the top-most one and never while
  * another is closing. A prompt is therefore rendered inside the top-most open modal, if any.
  */
-export function ModalProvider({ children }: { children: ReactNode }) {
+export function ModalProvider({ promptScope, children }: ModalProviderProps) {
   const windowInsets = useSafeAreaInsets();
   const [entries, dispatch] = useReducer(reduceModalEntries, []);
   const [prompt, setPrompt] = useState<ReactNode>(null);
-  const isPromptOpen = useRef(false);
+  const dismissOpenPrompt = useRef<() => void>(null);
+
+  useEffect(() => dismissOpenPrompt.current?.(), [promptScope]);
 
   const showPrompt = useCallback<ShowPrompt>(
     render =>
       new Promise(resolve => {
         // A double tap asks twice; the second request counts as dismissed.
-        if (isPromptOpen.current) {
+        if (dismissOpenPrompt.current) {
           resolve(undefined);
           return;
         }
-        isPromptOpen.current = true;
-        const element = render(result => {
-          isPromptOpen.current = false;
+        const settle: typeof resolve = result => {
+          dismissOpenPrompt.current = null;
           setPrompt(null);
           resolve(result);
-        });
+        };
+        dismissOpenPrompt.current = () => settle(undefined);
         // The key resets the state when one prompt directly follows another of the same type.
-        setPrompt(<Fragment key={createUuid()}>{element}</Fragment>);
+        setPrompt(<Fragment key={createUuid()}>{render(settle)}</Fragment>);
       }),
     [],
   );

@@ -7,6 +7,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { palette } from '../../theme';
 import { KeyboardAvoider } from '../KeyboardAvoider';
+import { ModalToastHost } from '../Toast';
 import { useModalStack } from './modalStack';
 
 const ANIMATION_DURATION_MS = 180;
@@ -106,6 +107,7 @@ export function ModalSurface({
           <KeyboardAvoider style={[styles.layer, styles[placement]]}>
             {lastChildren.current}
           </KeyboardAvoider>
+          {promptHostId === id && <ModalToastHost />}
         </SafeAreaInsetsContext>
       </GestureHandlerRootView>
       {promptHostId === id && prompt}

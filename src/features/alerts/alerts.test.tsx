@@ -45,6 +45,14 @@ describe('alerts', () => {
     );
   });
 
+  test('removes delivered notifications when the signed-in screens close', () => {
+    const { services, unmount } = renderWithProviders(<AlertHost />);
+
+    unmount();
+
+    expect(services.push.clearNotifications).toHaveBeenCalled();
+  });
+
   test('delivers an alert as a notification, without a toast, and acknowledges it', async () => {
     const { push, server } = await receiveAlert(NEW_MESSAGE);
 

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary, type CameraOptions } from 'react-native-image-picker';
 
 import type { ImagePicker } from '../types';
@@ -11,9 +12,16 @@ const OPTIONS: CameraOptions = {
   assetRepresentationMode: 'compatible',
 };
 
+// The iOS library picker reports its result while it is still closing, and iOS refuses to present
+// a modal until it has closed. The library has no event for that.
+const IOS_DISMISSAL_MS = 600;
+
 export const imagePicker: ImagePicker = {
   async pickImage(source) {
     const response = await (source === 'camera' ? launchCamera : launchImageLibrary)(OPTIONS);
+    if (Platform.OS === 'ios' && source === 'library') {
+      await new Promise<void>(resolve => setTimeout(resolve, IOS_DISMISSAL_MS));
+    }
     if (response.didCancel) {
       return { status: 'cancelled' };
     }

@@ -1,6 +1,6 @@
 import notifee, { EventType } from 'react-native-notify-kit';
 
-import { createMemoryStorage } from '../../testing/createTestServices';
+import { createMemoryStorage } from '../../testing/createMemoryStorage';
 import { createPush } from './push';
 
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));

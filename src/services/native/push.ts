@@ -61,6 +61,7 @@ export function createPush(storage: KeyValueStorage): PushService {
 
   return {
     deliver,
+    clearNotifications: () => notifee.cancelDisplayedNotifications(),
     async registerToken() {
       const token = (await storage.getItem(TOKEN_KEY)) ?? createUuid();
       await storage.setItem(TOKEN_KEY, token);

@@ -25,7 +25,12 @@ export function useOwnerAlerts(): void {
 
   useEffect(() => {
     push.requestPermission();
-    return push.subscribeToPress(openAlertTarget);
+    const unsubscribe = push.subscribeToPress(openAlertTarget);
+    return () => {
+      unsubscribe();
+      // They quote customers, so they must not outlive the session.
+      push.clearNotifications();
+    };
   }, [push]);
 
   useEffect(() => {

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '../../../components/Banner';
 import { ChannelBadge } from '../../../components/ChannelBadge';
@@ -15,12 +16,12 @@ import { useSelection } from '../../../navigation/useSelection';
 import { selectHasFirstSync, useAppSelector, usePullToRefresh, useToday } from '../../../store';
 import { palette, spacing } from '../../../theme';
 import { ReconnectBanner } from '../../channels/components/ReconnectBanner';
+import { CHANNELS } from '../../channels/connectionState';
 import { OfflineBanner } from '../../sync/components/OfflineBanner';
 import { useConversationList, type ConversationFilter } from '../hooks/useConversationList';
 import { ConversationRow } from './ConversationRow';
 import { EmptyInbox } from './EmptyInbox';
 
-const CHANNELS = ['kakao', 'instagram', 'naver'] as const;
 // Anchoring would follow a conversation that a new message moves to the top.
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -30,6 +31,7 @@ export function ConversationList() {
   const { selectedId, select } = useSelection();
   const today = useToday();
   const hasFirstSync = useAppSelector(selectHasFirstSync);
+  const insets = useSafeAreaInsets();
   const pullToRefresh = usePullToRefresh();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<ConversationFilter>('all');
@@ -101,6 +103,7 @@ export function ConversationList() {
             />
           ) : null
         }
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
         onEndReached={list.loadMore}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"

@@ -92,7 +92,6 @@ export function TemplateEditor({ template, sampleValues }: TemplateEditorProps) 
                   <BodyField />
                 </Card>
                 <Column gap="md" style={styles.column}>
-                  {' '}
                   <Card title={t('editor.preview')}>
                     <MessageBubble text={previewText} />
                     {countCharacters(previewText) > MAX_BODY_LENGTH && (

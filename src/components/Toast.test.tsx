@@ -1,0 +1,29 @@
+import { act, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+
+import { renderWithProviders } from '../testing/renderWithProviders';
+import { Sheet } from './dialog/Dialog';
+import { showToast } from './Toast';
+
+async function renderOpenSheet() {
+  renderWithProviders(<Sheet isVisible title="Saved replies" onClose={jest.fn()} />);
+  await screen.findByText('Saved replies');
+  return within(screen.UNSAFE_getByType(Modal));
+}
+
+test('an error appears inside the open sheet, which covers the screen', async () => {
+  const sheet = await renderOpenSheet();
+
+  act(() => showToast({ message: 'Not deleted', tone: 'danger' }));
+
+  expect(await sheet.findByText('Not deleted')).toBeOnTheScreen();
+});
+
+test('a success appears outside the open sheet, which is about to close', async () => {
+  const sheet = await renderOpenSheet();
+
+  act(() => showToast({ message: 'Deleted' }));
+
+  expect(await screen.findByText('Deleted', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(sheet.queryByText('Deleted')).not.toBeOnTheScreen();
+});
