@@ -2127,10 +2127,10 @@ export type DocumentLink = {
   expiresAt: string;
 };
 export type DocumentRequest = {
-  type: "prepSheet" | "boxLabels" | "orderExport";
-  language: "ko" | "en";
   from: string;
   to: string;
+  type: "prepSheet" | "boxLabels" | "orderExport";
+  language: "ko" | "en";
 };
 export type NotificationTemplate = {
   id: string;

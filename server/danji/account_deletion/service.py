@@ -2,7 +2,6 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from danji.account_deletion.tasks import delete_remaining_files
 from danji.accounts.models import Account, AccountSession
 from danji.accounts.sessions import revoke_sessions
 from danji.channels.models import ChannelConnection
@@ -10,6 +9,7 @@ from danji.channels.subscriptions import unsubscribe_after_commit
 from danji.core.database import db, run_after_commit
 from danji.core.tasks import enqueue_after_commit
 from danji.media.service import delete_shop_files
+from danji.media.tasks import delete_remaining_shop_files
 from danji.shops.models import Shop
 from danji.shops.service import lock_shop
 
@@ -25,6 +25,6 @@ def delete_account(account_id: UUID) -> None:
         for connection in db.session.scalars(select(ChannelConnection).filter_by(shop_id=shop_id)):
             unsubscribe_after_commit(connection)
         run_after_commit(lambda: delete_shop_files(shop_id))
-        enqueue_after_commit(delete_remaining_files, str(shop_id))
+        enqueue_after_commit(delete_remaining_shop_files, str(shop_id))
     revoke_sessions(AccountSession.account_id == account_id)
     db.session.execute(delete(Account).filter_by(id=account_id))

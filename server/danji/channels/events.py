@@ -12,7 +12,7 @@ from danji.channels.encryption import decrypt_secret
 from danji.channels.enums import Channel
 from danji.channels.models import ChannelConnection, ChannelEvent
 from danji.channels.registry import get_adapter
-from danji.channels.tasks import record_channel_activity, wake_event_consumer
+from danji.channels.tasks import enqueue_event_consumer, record_channel_activity
 from danji.core.clock import get_now
 from danji.core.database import db
 from danji.core.errors import NotFoundError
@@ -74,6 +74,6 @@ def store_events(connection: ChannelConnection, events: Sequence[InboundEvent]) 
     if not rows:
         return
     db.session.add_all(rows)
-    wake_event_consumer(connection.shop_id)
+    enqueue_event_consumer(connection.shop_id)
     if connection.last_event_at is None or now - connection.last_event_at >= ACTIVITY_INTERVAL:
         enqueue_after_commit(record_channel_activity, str(connection.id), now.isoformat())

@@ -10,7 +10,7 @@ from danji.channels.errors import AuthorizationDeniedError
 from danji.channels.oauth_text import PAGE_TEXT
 from danji.core.errors import ApiError
 from danji.core.security_headers import STATIC_PAGE_HEADERS
-from danji.shops.models import Language
+from danji.shops.languages import get_browser_language
 
 blueprint = Blueprint("channel_oauth", __name__, template_folder="templates")
 
@@ -33,8 +33,7 @@ def render_error(error: ApiError) -> Response:
 
 
 def render_result(result: str, status_code: int, summary: str | None = None) -> Response:
-    browser_language = request.accept_languages.best_match(list(Language), Language.KOREAN)
-    language = Language(g.get("language", browser_language))
+    language = g.get("language") or get_browser_language()
     title, instruction = PAGE_TEXT[language].get(result, PAGE_TEXT[language]["failed"])
     html = render_template(
         "channels/authorization_result.html",

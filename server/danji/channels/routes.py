@@ -13,13 +13,13 @@ from danji.channels.schemas import (
     ChannelWebhookSchema,
 )
 from danji.core.rate_limits import limiter
-from danji.shops.blueprint import OwnerBlueprint, get_current_shop
+from danji.shops.blueprint import OwnerBlueprint, get_current_shop, get_current_shop_key
 from danji.shops.service import get_shop_record
 
 blueprint = OwnerBlueprint("channels", __name__)
 
 # Each attempt calls a provider, which can block the whole server for bursts of requests.
-limit_connect_attempts = limiter.limit("30 per hour", key_func=lambda: str(get_current_shop().id))
+limit_connect_attempts = limiter.limit("30 per hour", key_func=get_current_shop_key)
 
 
 @blueprint.get("/channels")

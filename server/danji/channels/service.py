@@ -26,7 +26,7 @@ from danji.owner_alerts.service import alert_owner
 from danji.shops.service import lock_shop
 
 
-def get_connection(shop_id: UUID, channel: Channel) -> ChannelConnection | None:
+def find_connection(shop_id: UUID, channel: Channel) -> ChannelConnection | None:
     return db.session.scalar(
         select(ChannelConnection)
         .filter_by(shop_id=shop_id, channel=channel)
@@ -44,11 +44,11 @@ def decrypt_account(connection: ChannelConnection) -> ChannelAccount | None:
 def connect_channel(shop_id: UUID, channel: Channel, credential: str) -> ChannelConnection:
     """Verify an OAuth code or a pasted key with the provider, and store its account."""
     adapter = get_adapter(channel)
-    previous = get_connection(shop_id, channel)
+    previous = find_connection(shop_id, channel)
     account = adapter.connect(credential, previous.external_account_id if previous else None)
 
     lock_shop(shop_id)
-    connection = get_connection(shop_id, channel) or ChannelConnection(
+    connection = find_connection(shop_id, channel) or ChannelConnection(
         shop_id=shop_id, channel=channel
     )
     if connection.external_account_id != account.external_id:

@@ -11,6 +11,7 @@ from danji.channels.enums import Channel, ConnectionStatus
 from danji.channels.errors import ProviderUnavailableError
 from danji.channels.models import ChannelConnection, ChannelEvent
 from danji.channels.registry import get_adapter, get_adapters
+from danji.core.beat import build_poll_schedule
 from danji.core.clock import get_now
 from danji.core.database import db, run_after_commit
 from danji.core.tasks import enqueue_after_commit
@@ -18,24 +19,13 @@ from danji.core.tasks import enqueue_after_commit
 logger = logging.getLogger(__name__)
 
 # Defined by the inbox package, which is a higher layer. Its argument is the shop's id.
-EVENT_CONSUMER_TASK = "inbox.consume_channel_events"
-EVENT_SWEEP_INTERVAL = timedelta(seconds=30)
+EVENT_CONSUMER_TASK = "danji.inbox.tasks.consume_channel_events"
+EVENT_POLL_INTERVAL = timedelta(seconds=30)
 # Meta unsubscribes an account after its webhooks have failed for an hour.
 RESUBSCRIPTION_INTERVAL = timedelta(minutes=30)
 
-BEAT_SCHEDULE = {
-    "sweep_channel_events": {
-        "task": "channels.sweep_channel_events",
-        "schedule": EVENT_SWEEP_INTERVAL,
-    },
-    "renew_subscriptions": {
-        "task": "channels.renew_subscriptions",
-        "schedule": RESUBSCRIPTION_INTERVAL,
-    },
-}
 
-
-def wake_event_consumer(shop_id: UUID) -> None:
+def enqueue_event_consumer(shop_id: UUID) -> None:
     celery = current_app.extensions["celery"]
     run_after_commit(
         lambda: celery.send_task(
@@ -44,21 +34,21 @@ def wake_event_consumer(shop_id: UUID) -> None:
     )
 
 
-@shared_task(name="channels.sweep_channel_events")
-def sweep_channel_events() -> None:
-    """Wake the consumer for the events whose task was lost with Redis or with a worker."""
-    is_overdue = ChannelEvent.received_at <= get_now() - EVENT_SWEEP_INTERVAL
+@shared_task
+def poll_channel_events() -> None:
+    """Enqueue the consumer for the events whose task was lost with Redis or with a worker."""
+    is_overdue = ChannelEvent.received_at <= get_now() - EVENT_POLL_INTERVAL
     for shop_id in db.session.scalars(select(ChannelEvent.shop_id).where(is_overdue).distinct()):
-        wake_event_consumer(shop_id)
+        enqueue_event_consumer(shop_id)
 
 
-@shared_task(name="channels.record_channel_activity")
+@shared_task
 def record_channel_activity(connection_id: str, received_at: str) -> None:
     if connection := db.session.get(ChannelConnection, UUID(connection_id)):
         service.set_last_event_time(connection, datetime.fromisoformat(received_at))
 
 
-@shared_task(name="channels.renew_subscriptions")
+@shared_task
 def renew_subscriptions() -> None:
     """Check every Instagram connection. The other providers have no subscription to renew."""
     if Channel.INSTAGRAM not in get_adapters():
@@ -70,7 +60,7 @@ def renew_subscriptions() -> None:
         enqueue_after_commit(check_connection, str(connection_id))
 
 
-@shared_task(name="channels.check_connection")
+@shared_task
 def check_connection(connection_id: str) -> None:
     connection = db.session.get(ChannelConnection, UUID(connection_id))
     if connection is None or connection.status is not ConnectionStatus.CONNECTED:
@@ -82,3 +72,8 @@ def check_connection(connection_id: str) -> None:
             service.expire_connection(connection)
     except ProviderUnavailableError as error:
         logger.warning("connection %s was not checked: %s", connection_id, error.reason)
+
+
+BEAT_SCHEDULE = build_poll_schedule(
+    (poll_channel_events, EVENT_POLL_INTERVAL), (renew_subscriptions, RESUBSCRIPTION_INTERVAL)
+)

@@ -1,0 +1,1 @@
+"""Suggests and merges two records of one customer."""

@@ -1,0 +1,1 @@
+"""Conversations of every channel, their messages and the owner's replies."""

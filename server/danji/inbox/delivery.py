@@ -8,7 +8,7 @@ from sqlalchemy import exists, select, update
 from danji.channels.adapter import OutboundImage, OutboundMessage, SendResult
 from danji.channels.enums import SendOutcome
 from danji.channels.messaging import send_message
-from danji.channels.service import get_connection
+from danji.channels.service import find_connection
 from danji.core.clock import get_now
 from danji.core.database import db
 from danji.core.settings import get_settings
@@ -54,7 +54,7 @@ def claim_next_reply(conversation_id: UUID) -> Message | None:
 
 def send_reply(message: Message) -> SendResult:
     conversation = db.session.get_one(Conversation, message.conversation_id)
-    connection = get_connection(conversation.shop_id, conversation.channel)
+    connection = find_connection(conversation.shop_id, conversation.channel)
     outbound_message = OutboundMessage(
         message.id, conversation.external_thread_id, load_content(message)
     )

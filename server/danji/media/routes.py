@@ -7,7 +7,7 @@ from danji.core.rate_limits import limiter
 from danji.media import service
 from danji.media.models import MediaFile
 from danji.media.schemas import ImageUploadSchema, MediaFileSchema
-from danji.shops.blueprint import OwnerBlueprint, get_current_shop
+from danji.shops.blueprint import OwnerBlueprint, get_current_shop, get_current_shop_key
 
 blueprint = OwnerBlueprint("media", __name__)
 file_blueprint = Blueprint("media_files", __name__)
@@ -20,7 +20,7 @@ def allow_image_upload() -> None:
 
 
 @blueprint.post("/media")
-@limiter.limit("600 per hour", key_func=lambda: str(get_current_shop().id))
+@limiter.limit("600 per hour", key_func=get_current_shop_key)
 @blueprint.arguments(ImageUploadSchema, location="files")
 @blueprint.response(201, MediaFileSchema)
 def upload_image(files: dict[str, FileStorage]) -> MediaFile:

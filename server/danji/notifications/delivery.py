@@ -12,7 +12,7 @@ from danji.notifications.locks import try_advisory_lock
 from danji.notifications.models import NotificationLog, NotificationTemplate
 from danji.notifications.placeholders import MAX_BODY_LENGTH, build_placeholder_values, render_body
 from danji.notifications.provider import OutboundMessage, Outcome, get_message_provider
-from danji.notifications.relevance import get_skip_reason
+from danji.notifications.relevance import find_current_skip_reason
 from danji.notifications.results import record_result
 from danji.notifications.sms import MAX_LMS_BYTES, convert_to_sms_text, count_sms_bytes
 from danji.notifications.templates import load_templates
@@ -74,8 +74,7 @@ def claim_log(log: NotificationLog) -> OutboundMessage | None:
     """Start an attempt and return its message, or finish `log` if nothing is to be sent."""
     shop = db.session.get_one(Shop, log.shop_id)
     template = load_templates(shop)[log.trigger]
-    reason = get_skip_reason(log, get_now()) if template.enabled else ErrorCode.TEMPLATE_DISABLED
-    if reason:
+    if reason := find_current_skip_reason(log, template):
         mark_skipped(log, reason)
         return None
     if get_message_provider() is None:

@@ -11,7 +11,7 @@ from danji.core.database import db
 from danji.core.tasks import enqueue_after_commit
 from danji.notifications.enums import REMINDER_TRIGGERS, ErrorCode, NotificationStatus, Trigger
 from danji.notifications.models import NotificationLog, NotificationTemplate, NotifiedOrder
-from danji.notifications.relevance import get_skip_reason
+from danji.notifications.relevance import find_skip_reason
 from danji.notifications.tasks import send_shop_notifications
 from danji.notifications.templates import load_templates
 from danji.notifications.transitions import mark_queued, mark_skipped
@@ -42,7 +42,7 @@ def schedule_notifications(shop: Shop, order: NotifiedOrder, *, send_message: bo
         update_reminders(shop, order)
 
     if trigger and send_message:
-        queue_or_skip(add_log(order, trigger))
+        queue_or_skip_log(add_log(order, trigger))
         enqueue_after_commit(send_shop_notifications, str(shop.id))
     elif trigger:
         mark_skipped(add_log(order, trigger), ErrorCode.SUPPRESSED_BY_OWNER)
@@ -53,8 +53,8 @@ def update_reminders(shop: Shop, order: NotifiedOrder) -> None:
     for log in lock_unsent_reminders(NotificationLog.order_id == order.id):
         if log.trigger is Trigger.PICKUP_REMINDER and log.pickup_at != order.pickup_at:
             schedule_reminder(log, load_templates(shop)[log.trigger])
-        elif is_waiting(log):
-            queue_or_skip(log)
+        elif is_reschedulable(log):
+            queue_or_skip_log(log)
 
 
 def move_reminders(template: NotificationTemplate) -> None:
@@ -64,11 +64,11 @@ def move_reminders(template: NotificationTemplate) -> None:
         NotificationLog.trigger == template.trigger,
         NotificationLog.pickup_at > get_now(),
     ):
-        if is_waiting(log):
+        if is_reschedulable(log):
             schedule_reminder(log, template)
 
 
-def is_waiting(log: NotificationLog) -> bool:
+def is_reschedulable(log: NotificationLog) -> bool:
     """A skipped reminder can be queued again until its due time, as when paid is undone."""
     return log.status is NotificationStatus.QUEUED or log.due_at > get_now()
 
@@ -106,25 +106,25 @@ def schedule_reminder(log: NotificationLog, template: NotificationTemplate) -> N
     offset = timedelta(hours=template.offset_hours or 0)
     if log.trigger is Trigger.PAYMENT_REMINDER:
         log.due_at = log.created_at + offset
-        queue_or_skip(log)
-    elif due_at := get_pickup_reminder_time(log.order.pickup_at, offset):
+        queue_or_skip_log(log)
+    elif due_at := find_pickup_reminder_time(log.order.pickup_at, offset):
         log.due_at = due_at
-        queue_or_skip(log)
+        queue_or_skip_log(log)
     else:
         log.due_at = get_now()
         log.pickup_at = log.order.pickup_at
-        mark_skipped(log, get_skip_reason(log, get_now()) or ErrorCode.PICKUP_TOO_SOON)
+        mark_skipped(log, find_skip_reason(log, get_now()) or ErrorCode.PICKUP_TOO_SOON)
 
 
-def get_pickup_reminder_time(pickup_at: datetime, offset: timedelta) -> datetime | None:
+def find_pickup_reminder_time(pickup_at: datetime, offset: timedelta) -> datetime | None:
     candidates = (pickup_at - offset, pickup_at - FALLBACK_PICKUP_OFFSET)
     return next((due_at for due_at in candidates if due_at >= get_now()), None)
 
 
-def queue_or_skip(log: NotificationLog) -> None:
+def queue_or_skip_log(log: NotificationLog) -> None:
     log.pickup_at = log.order.pickup_at
     log.phone = log.order.phone
-    if reason := get_skip_reason(log, max(log.due_at, get_now())):
+    if reason := find_skip_reason(log, max(log.due_at, get_now())):
         mark_skipped(log, reason)
     else:
         mark_queued(log, log.due_at)

@@ -3,7 +3,7 @@ from marshmallow import ValidationError, fields
 from danji.core.schemas import BoundedInteger, RequestSchema, ResponseSchema, Text, Timestamp
 from danji.notifications.enums import ErrorCode, NotificationStatus, ReviewStatus, Trigger
 from danji.notifications.placeholders import MAX_BODY_LENGTH, find_unknown_placeholders
-from danji.notifications.service import LogQuery
+from danji.notifications.send_log import LogQuery
 
 MAX_OFFSET_HOURS = 168
 

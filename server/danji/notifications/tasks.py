@@ -1,9 +1,11 @@
 import logging
+from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
 from sqlalchemy import select
 
+from danji.core.beat import POLL_EXPIRY_SECONDS, build_poll_schedule
 from danji.core.clock import get_now
 from danji.core.database import db
 from danji.core.tasks import enqueue_after_commit
@@ -14,9 +16,6 @@ from danji.notifications.models import NotificationLog, NotificationTemplate
 from danji.notifications.provider import ProviderError, get_message_provider
 
 logger = logging.getLogger(__name__)
-
-# The next poll replaces a task that has waited this long, so an outage builds no backlog.
-POLL_EXPIRY_SECONDS = 60
 
 
 @shared_task
@@ -67,11 +66,8 @@ def poll_template_reviews() -> None:
         refresh_template_review.apply_async((str(template_id),), expires=POLL_EXPIRY_SECONDS)
 
 
-BEAT_SCHEDULE = {
-    task.name: {"task": task.name, "schedule": seconds, "options": {"expires": POLL_EXPIRY_SECONDS}}
-    for task, seconds in [
-        (poll_due_notifications, 5),
-        (poll_delivery_results, 5),
-        (poll_template_reviews, 600),
-    ]
-}
+BEAT_SCHEDULE = build_poll_schedule(
+    (poll_due_notifications, timedelta(seconds=5)),
+    (poll_delivery_results, timedelta(seconds=5)),
+    (poll_template_reviews, timedelta(minutes=10)),
+)

@@ -5,6 +5,7 @@ from celery import shared_task
 from sqlalchemy import delete, or_, select
 
 from danji.accounts.models import Account
+from danji.core.beat import build_poll_schedule
 from danji.core.clock import get_now
 from danji.core.database import db
 from danji.core.mail import send_mail
@@ -50,10 +51,4 @@ def enqueue_digest(shop_id: UUID) -> None:
     send_mail.delay(db.session.get_one(Account, shop.owner_id).email, *build_digest(shop, alerts))
 
 
-BEAT_SCHEDULE = {
-    "email-unacknowledged-alerts": {
-        "task": email_unacknowledged_alerts.name,
-        "schedule": 15,
-        "options": {"expires": 60},
-    },
-}
+BEAT_SCHEDULE = build_poll_schedule((email_unacknowledged_alerts, timedelta(seconds=15)))

@@ -2,7 +2,7 @@ from functools import partial
 from io import BytesIO
 from typing import Any
 
-from flask import Blueprint, Response, render_template, request, send_file
+from flask import Blueprint, Response, render_template, send_file
 
 from danji.core.clock import get_now
 from danji.core.phones import format_phone
@@ -12,6 +12,7 @@ from danji.reports.export import build_order_export
 from danji.reports.formats import format_date, format_time, format_won
 from danji.reports.links import DocumentRequest, DocumentType, resolve_document_link
 from danji.reports.texts import TEXTS
+from danji.shops.languages import get_browser_language
 from danji.shops.models import Language, Shop
 
 blueprint = Blueprint(
@@ -42,8 +43,7 @@ def add_privacy_headers(response: Response) -> Response:
 def get_document(token: str) -> Response | str | tuple[str, int]:
     resolved_link = resolve_document_link(token)
     if resolved_link is None:
-        language = Language(request.accept_languages.best_match(list(Language), Language.KOREAN))
-        return render_page("expired.html", language), 410
+        return render_page("expired.html", get_browser_language()), 410
 
     shop, document = resolved_link
     if document.type is DocumentType.ORDER_EXPORT:

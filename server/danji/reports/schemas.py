@@ -1,12 +1,13 @@
 from typing import Any
 
-from marshmallow import ValidationError, fields, validate, validates_schema
+from marshmallow import fields, validate
 
 from danji.channels.enums import Channel
-from danji.core.schemas import CalendarDate, RequestSchema, ResponseSchema, Timestamp
+from danji.core.schemas import ResponseSchema, Timestamp
 from danji.orders.models import OrderSource
 from danji.reports.links import DocumentRequest, DocumentType
 from danji.shops.models import Language
+from danji.shops.schedule_schemas import DateRangeSchema
 
 MAX_PRINTED_DAYS = 31
 
@@ -51,24 +52,16 @@ class SalesReportSchema(ResponseSchema):
     repeat_customers = fields.Nested(RatioSchema)
 
 
-class DocumentRequestSchema(RequestSchema):
+class DocumentRequestSchema(DateRangeSchema):
     """An export may span any range of pickup dates; a printed document at most 31 days."""
 
     target = DocumentRequest
 
     type = fields.Enum(DocumentType, by_value=True, required=True)
     language = fields.Enum(Language, by_value=True, required=True)
-    first_date = CalendarDate(required=True, data_key="from")
-    last_date = CalendarDate(required=True, data_key="to")
 
-    @validates_schema
-    def check_range(self, data: dict[str, Any], **kwargs: Any) -> None:
-        day_count = (data["last_date"] - data["first_date"]).days + 1
-        if day_count < 1:
-            raise ValidationError("end_before_start: to must not be before from", "to")
-        if day_count > MAX_PRINTED_DAYS and data["type"] is not DocumentType.ORDER_EXPORT:
-            message = f"range_too_long: must span at most {MAX_PRINTED_DAYS} days"
-            raise ValidationError(message, "to")
+    def get_max_day_count(self, data: dict[str, Any]) -> int | None:
+        return None if data["type"] is DocumentType.ORDER_EXPORT else MAX_PRINTED_DAYS
 
 
 class DocumentLinkSchema(ResponseSchema):

@@ -39,8 +39,12 @@ class DateRangeSchema(RequestSchema):
         day_count = (data["last_date"] - data["first_date"]).days + 1
         if day_count < 1:
             raise ValidationError("end_before_start: to must not be before from", "to")
-        if day_count > MAX_RANGE_DAYS:
-            raise ValidationError(f"range_too_long: must span at most {MAX_RANGE_DAYS} days", "to")
+        max_day_count = self.get_max_day_count(data)
+        if max_day_count is not None and day_count > max_day_count:
+            raise ValidationError(f"range_too_long: must span at most {max_day_count} days", "to")
+
+    def get_max_day_count(self, data: dict[str, Any]) -> int | None:
+        return MAX_RANGE_DAYS
 
 
 class DateOverrideInputSchema(DateRangeSchema):

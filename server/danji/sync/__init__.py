@@ -1,0 +1,1 @@
+"""The changes that devices fetch to keep their cache current."""

@@ -122,7 +122,7 @@ def get_requested_shop() -> Shop:
 
 def get_requested_connection() -> ChannelConnection:
     shop, channel = get_requested_shop(), Channel(request.values["channel"])
-    connection = service.get_connection(shop.id, channel)
+    connection = service.find_connection(shop.id, channel)
     if connection is None or connection.status is ConnectionStatus.DISCONNECTED:
         abort(404, f"shop {shop.slug} has not connected {channel}")
     return connection

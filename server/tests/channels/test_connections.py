@@ -64,7 +64,7 @@ def test_rejected_key_stores_no_connection(owner_client, shop):
     response = post_key(owner_client, REJECTED_CREDENTIAL)
 
     assert response.json["code"] == "channel_credential_rejected"
-    assert service.get_connection(shop.id, Channel.NAVER) is None
+    assert service.find_connection(shop.id, Channel.NAVER) is None
 
 
 def test_connection_attempts_are_rate_limited(owner_client):

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from danji.channels.enums import Channel
 from danji.channels.events import receive_signed_webhook
 from danji.channels.models import ChannelEvent
-from danji.channels.tasks import sweep_channel_events
+from danji.channels.tasks import poll_channel_events
 from danji.core.database import db
 from danji.core.redis import build_redis_key, get_redis
 from danji.inbox.models import Conversation, DeliveryStatus, Direction, FailureReason
@@ -35,21 +35,6 @@ def set_provider_time(clock):
     clock.now += timedelta(
         milliseconds=instagram.TIMESTAMP + 60_000 - convert_to_milliseconds(clock.now)
     )
-
-
-@pytest.fixture(params=list(Channel))
-def channel(request):
-    return request.param
-
-
-@pytest.fixture
-def provider(real_channels, channel):
-    return real_channels[channel]
-
-
-@pytest.fixture
-def connection(connect_real_channel, channel):
-    return connect_real_channel(channel)
 
 
 @pytest.fixture
@@ -110,14 +95,14 @@ def test_concurrent_first_messages_share_conversation(provider, connection, post
     assert sorted(list_texts(get_conversation())) == [f"Hello {number}" for number in range(4)]
 
 
-def test_sweep_consumes_event_whose_task_was_lost(
+def test_poll_consumes_event_whose_task_was_lost(
     provider, connection, post_webhook, run_queued_tasks, clock
 ):
     post_webhook(connection, provider.build_text_webhook("Hello"))
     assert get_redis().delete(build_redis_key("celery", "celery")) == 1
     clock.advance(seconds=30)
 
-    sweep_channel_events.delay()
+    poll_channel_events.delay()
     run_queued_tasks()
 
     assert list_texts(get_conversation()) == ["Hello"]

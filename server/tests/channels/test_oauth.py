@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID
 
 import httpx
 import pytest
@@ -31,18 +31,18 @@ def open_callback(client):
 def test_callback_connects_shop_that_started_flow(open_callback, state, shop):
     response = open_callback(state=state, code=CODE)
 
-    connection = service.get_connection(shop.id, Channel.INSTAGRAM)
+    connection = service.find_connection(shop.id, Channel.INSTAGRAM)
     assert connection.status is ConnectionStatus.CONNECTED
     assert connection.external_account_id == ACCOUNT_ID
     assert "@butter.moon · Butter Moon" in response.text
 
 
-@pytest.mark.parametrize("other_state", [str(uuid4()), "not-a-state", ""])
+@pytest.mark.parametrize("other_state", [str(UUID(int=1)), "not-a-state", ""])
 def test_unknown_state_connects_nothing(open_callback, state, shop, other_state):
     response = open_callback(state=other_state, code=CODE)
 
     assert response.status_code == 400
-    assert service.get_connection(shop.id, Channel.INSTAGRAM) is None
+    assert service.find_connection(shop.id, Channel.INSTAGRAM) is None
 
 
 def test_state_is_single_use(open_callback, state):

@@ -14,21 +14,6 @@ def list_stored_events():
     return db.session.scalars(select(ChannelEvent).order_by(ChannelEvent.sequence)).all()
 
 
-@pytest.fixture(params=list(Channel))
-def channel(request):
-    return request.param
-
-
-@pytest.fixture
-def provider(real_channels, channel):
-    return real_channels[channel]
-
-
-@pytest.fixture
-def connection(connect_real_channel, channel):
-    return connect_real_channel(channel)
-
-
 def test_message_is_stored_and_answered_with_empty_200(post_webhook, provider, connection):
     response = post_webhook(connection, provider.build_text_webhook("안녕하세요"))
 

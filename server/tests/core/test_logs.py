@@ -83,19 +83,32 @@ def test_provider_secrets_are_not_logged(connect_real_channel, httpserver, read_
     assert ACCESS_TOKEN not in read_log()
 
 
-def test_failed_request_logs_stack_without_path_or_values(
-    client, shop, create_connection, read_log, monkeypatch
-):
-    webhook_url = service.get_webhook_url(create_connection(shop))
-    monkeypatch.setattr(events, "store_events", fail_with_private_text)
+@pytest.fixture
+def post_failing_webhook(client, shop, create_connection, monkeypatch):
+    """Return a function that makes a request with a secret path fail, and returns the secret."""
 
-    client.post(webhook_url, json=[])
+    def post():
+        webhook_url = service.get_webhook_url(create_connection(shop))
+        monkeypatch.setattr(events, "store_events", fail_with_private_text)
+        client.post(webhook_url, json=[])
+        return webhook_url.rpartition("/")[2]
+
+    return post
+
+
+def test_failed_request_logs_its_stack(post_failing_webhook, read_log):
+    post_failing_webhook()
 
     failure, summary = parse_entries(read_log())
     assert summary["status"] == 500
     assert failure["exception"]["cause"]["type"] == "psycopg.errors.InvalidTextRepresentation"
     assert any("fail_with_private_text" in frame for frame in failure["exception"]["stack"])
-    assert webhook_url.rpartition("/")[2] not in read_log()
+
+
+def test_failed_request_logs_neither_path_nor_values(post_failing_webhook, read_log):
+    webhook_secret = post_failing_webhook()
+
+    assert webhook_secret not in read_log()
     assert PRIVATE_TEXT not in read_log()
 
 

@@ -98,6 +98,18 @@ def test_merge_fills_what_the_target_lacks(shop, conversation, create_customer, 
     assert customer["handles"] == {"instagram": "thread-1"}
 
 
+def test_merged_conversation_reaches_other_devices(
+    shop, conversation, create_customer, post_merge, owner_client
+):
+    target = create_customer(shop)
+    cursor = owner_client.get("/changes").json["cursor"]
+
+    post_merge(target, conversation.customer)
+
+    changes = owner_client.get("/changes", query_string={"cursor": cursor}).json
+    assert [item["customerId"] for item in changes["conversations"]] == [str(target.id)]
+
+
 def test_merge_leaves_a_tombstone_for_the_source(shop, conversation, create_customer, post_merge):
     source_id = conversation.customer_id
 

@@ -5,7 +5,7 @@ import pytest
 
 from danji.channels.enums import Channel, EventKind, SendOutcome
 from danji.channels.events import store_events
-from danji.channels.service import get_connection
+from danji.channels.service import find_connection
 from danji.core.database import db
 from danji.inbox import delivery
 from danji.inbox.models import DeliveryStatus, FailureReason
@@ -135,7 +135,7 @@ def test_echo_before_the_send_response_adds_nothing(
     reply = delivery.claim_next_reply(conversation.id)
     result = delivery.send_reply(reply)
     echo = build_event(EventKind.ECHO, text="Yes", external_message_id=result.external_message_id)
-    store_events(get_connection(shop.id, Channel.INSTAGRAM), [echo])
+    store_events(find_connection(shop.id, Channel.INSTAGRAM), [echo])
     db.session.commit()
 
     consume_channel_events(str(shop.id))

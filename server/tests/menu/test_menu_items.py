@@ -118,6 +118,16 @@ def test_reorder_puts_an_unlisted_item_last(owner_client, shop, create_menu_item
     assert list_names(owner_client) == ["C", "B", "A"]
 
 
+def test_reorder_reaches_other_devices(owner_client, shop, create_menu_item):
+    _, second = (create_menu_item(shop, name=name) for name in "AB")
+    cursor = owner_client.get("/changes").json["cursor"]
+
+    owner_client.put("/menu-items/order", json={"menuItemIds": [str(second.id)]})
+
+    items = owner_client.get("/changes", query_string={"cursor": cursor}).json["menuItems"]
+    assert {item["name"]: item["sort"] for item in items} == {"B": 0, "A": 1}
+
+
 def test_deletion_leaves_a_tombstone(owner_client, cake):
     owner_client.delete(f"/menu-items/{cake['id']}")
 

@@ -99,14 +99,19 @@ def test_repeated_result_causes_one_fallback(
     assert list_message_types(approved_bizmessage) == ["AT", "LM"]
 
 
-def test_invalid_number_fails_and_alerts_the_owner(
-    approved_bizmessage, order, run_polls, list_events
-):
+def test_invalid_number_fails_the_message(approved_bizmessage, order, run_polls):
     approved_bizmessage.kakao_code_by_phone[PHONE] = "3008"
 
     run_polls()
 
     assert get_state(order) == ("failed", "invalid_number")
+
+
+def test_failed_message_alerts_the_owner(order, run_polls, list_events):
+    set_send_mode("undeliverable")
+
+    run_polls()
+
     [alert] = list_events("owner:alert")
     assert (alert["kind"], alert["orderId"]) == ("sendFailed", str(order.id))
 

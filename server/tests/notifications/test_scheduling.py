@@ -94,6 +94,12 @@ def test_payment_skips_the_payment_reminder(confirm_order, owner_client):
     assert get_log_state(order, "paymentReminder") == ("skipped", "already_paid")
 
 
+def test_free_order_gets_no_payment_reminder(confirm_order):
+    order = confirm_order(adjustment={"label": "Gift", "amount": -32000})
+
+    assert get_log_state(order, "paymentReminder") == ("skipped", "already_paid")
+
+
 def test_undoing_a_payment_restores_the_payment_reminder(confirm_order, owner_client):
     order = confirm_order(paid=True)
 

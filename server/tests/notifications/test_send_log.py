@@ -1,6 +1,6 @@
 import pytest
 
-from danji.notifications import service
+from danji.notifications import send_log
 from dev.messages import set_send_mode
 from dev.recordings import list_recordings
 from tests.fixtures.notifications import get_log, get_log_state
@@ -30,7 +30,7 @@ def confirmed_order(shop, create_order, change_status, clock, run_polls):
 
 
 @pytest.fixture
-def resend(owner_client):
+def resend_message(owner_client):
     return lambda order, trigger: owner_client.post(
         f"/notification-logs/{get_log(order, trigger).id}/resend"
     )
@@ -78,7 +78,7 @@ def test_log_leaves_out_another_shop(create_shop, create_order, list_triggers):
 def test_pages_hold_each_entry_once_when_due_times_are_equal(
     shop, create_order, owner_client, monkeypatch
 ):
-    monkeypatch.setattr(service, "PAGE_SIZE", 2)
+    monkeypatch.setattr(send_log, "PAGE_SIZE", 2)
     for _ in range(3):
         create_order(shop)
 
@@ -90,31 +90,43 @@ def test_pages_hold_each_entry_once_when_due_times_are_equal(
     assert second_page["nextCursor"] is None
 
 
-def test_resend_after_a_definite_failure_tries_alimtalk_again(confirmed_order, resend, run_polls):
-    resend(confirmed_order, "confirmed")
+def test_resend_after_a_definite_failure_tries_alimtalk_again(
+    confirmed_order, resend_message, run_polls
+):
+    resend_message(confirmed_order, "confirmed")
     run_polls()
 
     assert get_log_state(confirmed_order, "confirmed") == ("sent", None)
 
 
-def test_second_resend_is_refused(confirmed_order, resend):
-    resend(confirmed_order, "confirmed")
+def test_second_resend_is_refused(confirmed_order, resend_message):
+    resend_message(confirmed_order, "confirmed")
 
-    assert resend(confirmed_order, "confirmed").json["code"] == "resend_not_allowed"
-
-
-def test_sent_message_cannot_be_resent(confirmed_order, resend):
-    assert resend(confirmed_order, "orderReceived").status_code == 409
+    assert resend_message(confirmed_order, "confirmed").json["code"] == "resend_not_allowed"
 
 
-def test_message_of_a_cancelled_order_cannot_be_resent(confirmed_order, change_status, resend):
+def test_sent_message_cannot_be_resent(confirmed_order, resend_message):
+    assert resend_message(confirmed_order, "orderReceived").status_code == 409
+
+
+def test_message_of_a_cancelled_order_cannot_be_resent(
+    confirmed_order, change_status, resend_message
+):
     change_status(confirmed_order, "cancelled")
 
-    assert resend(confirmed_order, "confirmed").json["code"] == "order_closed"
+    assert resend_message(confirmed_order, "confirmed").json["code"] == "order_closed"
+
+
+def test_message_of_a_disabled_template_cannot_be_resent(
+    confirmed_order, update_template, resend_message
+):
+    update_template("confirmed", enabled=False)
+
+    assert resend_message(confirmed_order, "confirmed").json["code"] == "template_disabled"
 
 
 def test_message_with_unknown_delivery_cannot_be_resent(
-    shop, create_order, clock, run_polls, resend
+    shop, create_order, clock, run_polls, resend_message
 ):
     set_send_mode("noResult")
     order = create_order(shop)
@@ -122,7 +134,7 @@ def test_message_with_unknown_delivery_cannot_be_resent(
     clock.advance(hours=1)
     run_polls()
 
-    response = resend(order, "orderReceived")
+    response = resend_message(order, "orderReceived")
     run_polls()
 
     assert get_log_state(order, "orderReceived") == ("failed", "delivery_unknown")

@@ -13,7 +13,7 @@ from sqlalchemy import func, select
 from danji.core.database import db
 from danji.notifications.enums import Trigger
 from danji.notifications.models import NotificationLog
-from danji.notifications.scheduling import add_log, queue_or_skip
+from danji.notifications.scheduling import add_log, queue_or_skip_log
 from danji.notifications.tasks import poll_delivery_results, poll_due_notifications
 from danji.orders.models import Order
 from tests.fixtures.notifications import get_log_state
@@ -62,7 +62,7 @@ def create_due_reminders(create_shop, create_customer, clock):
         db.session.add_all(orders)
         db.session.flush()
         for order in orders:
-            queue_or_skip(add_log(order, Trigger.PICKUP_REMINDER))
+            queue_or_skip_log(add_log(order, Trigger.PICKUP_REMINDER))
         db.session.commit()
         return orders
 

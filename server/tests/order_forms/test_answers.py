@@ -11,7 +11,7 @@ CAKE_ID = uuid4()
 COLOURS = ["Pink", "Blue"]
 
 
-def build(**values):
+def build_fixed_question(**values):
     return build_question(id="q", **values)
 
 
@@ -25,12 +25,12 @@ def get_refusal(resolve, *arguments, **options):
 @pytest.mark.parametrize(
     ("question", "value", "expected_values"),
     [
-        (build(), " Happy\r\nBIRTHDAY 👨‍👩‍👧 ", ["Happy\nBIRTHDAY 👨‍👩‍👧"]),
-        (build(max_length=2), unicodedata.normalize("NFD", "축하"), ["축하"]),
-        (build(type="longText"), "<b>{total}</b>", ["<b>{total}</b>"]),
-        (build(type="single", choices=COLOURS), "Blue", ["Blue"]),
-        (build(type="checkbox", choices=COLOURS), COLOURS, COLOURS),
-        (build(type="date"), "1965-03-02", ["1965-03-02"]),
+        (build_fixed_question(), " Happy\r\nBIRTHDAY 👨‍👩‍👧 ", ["Happy\nBIRTHDAY 👨‍👩‍👧"]),
+        (build_fixed_question(max_length=2), unicodedata.normalize("NFD", "축하"), ["축하"]),
+        (build_fixed_question(type="longText"), "<b>{total}</b>", ["<b>{total}</b>"]),
+        (build_fixed_question(type="single", choices=COLOURS), "Blue", ["Blue"]),
+        (build_fixed_question(type="checkbox", choices=COLOURS), COLOURS, COLOURS),
+        (build_fixed_question(type="date"), "1965-03-02", ["1965-03-02"]),
     ],
 )
 def test_valid_answer_is_stored(shop, publish_questions, question, value, expected_values):
@@ -44,16 +44,20 @@ def test_valid_answer_is_stored(shop, publish_questions, question, value, expect
 @pytest.mark.parametrize(
     ("question", "value", "expected_code"),
     [
-        (build(required=True), " \u200b", "required"),
-        (build(type="checkbox", choices=COLOURS, required=True), [], "required"),
-        (build(max_length=2), "축하해", "too_long"),
-        (build(), "a\x00", "invalid_characters"),
-        (build(), ["text"], "invalid"),
-        (build(type="single", choices=COLOURS), "Green", "invalid_choice"),
-        (build(type="checkbox", choices=COLOURS), ["Pink", "Green"], "invalid_choice"),
-        (build(type="checkbox", choices=COLOURS), ["Pink", "Pink"], "duplicate"),
-        (build(type="date"), "2027-02-30", "invalid"),
-        (build(type="photo"), [str(uuid4()) for _ in range(4)], "invalid_count"),
+        (build_fixed_question(required=True), " \u200b", "required"),
+        (build_fixed_question(type="checkbox", choices=COLOURS, required=True), [], "required"),
+        (build_fixed_question(max_length=2), "축하해", "too_long"),
+        (build_fixed_question(), "a\x00", "invalid_characters"),
+        (build_fixed_question(), ["text"], "invalid"),
+        (build_fixed_question(type="single", choices=COLOURS), "Green", "invalid_choice"),
+        (
+            build_fixed_question(type="checkbox", choices=COLOURS),
+            ["Pink", "Green"],
+            "invalid_choice",
+        ),
+        (build_fixed_question(type="checkbox", choices=COLOURS), ["Pink", "Pink"], "duplicate"),
+        (build_fixed_question(type="date"), "2027-02-30", "invalid"),
+        (build_fixed_question(type="photo"), [str(uuid4()) for _ in range(4)], "invalid_count"),
         (build_question(), "text", "unknown_question"),
     ],
 )
@@ -66,7 +70,7 @@ def test_invalid_answer_is_refused(shop, publish_questions, question, value, exp
 
 
 def test_photo_answer_holds_the_image_url(shop, publish_questions, create_media):
-    version = publish_questions(shop, build(type="photo"))
+    version = publish_questions(shop, build_fixed_question(type="photo"))
     media = create_media(shop)
 
     [answer] = resolve_customer_answers(shop, version, {"q": [str(media.id)]}).order
@@ -75,7 +79,7 @@ def test_photo_answer_holds_the_image_url(shop, publish_questions, create_media)
 
 
 def test_photo_of_another_shop_is_refused(shop, publish_questions, create_shop, create_media):
-    version = publish_questions(shop, build(type="photo"))
+    version = publish_questions(shop, build_fixed_question(type="photo"))
     answers = {"q": [str(create_media(create_shop()).id)]}
 
     _, errors = get_refusal(resolve_customer_answers, shop, version, answers)
@@ -84,7 +88,7 @@ def test_photo_of_another_shop_is_refused(shop, publish_questions, create_shop, 
 
 
 def test_each_line_has_its_own_answer(shop, publish_questions):
-    version = publish_questions(shop, build(menu_item_ids=[str(CAKE_ID)]))
+    version = publish_questions(shop, build_fixed_question(menu_item_ids=[str(CAKE_ID)]))
     lines = [(CAKE_ID, {"q": "Mum"}), (CAKE_ID, {"q": "Dad"})]
 
     resolved = resolve_customer_answers(shop, version, {}, lines)
@@ -93,7 +97,9 @@ def test_each_line_has_its_own_answer(shop, publish_questions):
 
 
 def test_item_question_is_required_only_for_lines_of_its_item(shop, publish_questions):
-    version = publish_questions(shop, build(required=True, menu_item_ids=[str(CAKE_ID)]))
+    version = publish_questions(
+        shop, build_fixed_question(required=True, menu_item_ids=[str(CAKE_ID)])
+    )
     lines = [(uuid4(), {}), (CAKE_ID, {})]
 
     _, errors = get_refusal(resolve_customer_answers, shop, version, {}, lines)
@@ -102,10 +108,15 @@ def test_item_question_is_required_only_for_lines_of_its_item(shop, publish_ques
 
 
 @pytest.mark.parametrize(
-    "new_questions", [[], [build(label="Message")], [build(), build_question(label="Optional")]]
+    "new_questions",
+    [
+        [],
+        [build_fixed_question(label="Message")],
+        [build_fixed_question(), build_question(label="Optional")],
+    ],
 )
 def test_compatible_republication_keeps_the_answer_as_given(shop, publish_questions, new_questions):
-    seen_version = publish_questions(shop, build())
+    seen_version = publish_questions(shop, build_fixed_question())
     publish_questions(shop, *new_questions)
 
     [answer] = resolve_customer_answers(shop, seen_version, {"q": "Mum"}).order
@@ -116,13 +127,28 @@ def test_compatible_republication_keeps_the_answer_as_given(shop, publish_questi
 @pytest.mark.parametrize(
     ("seen_questions", "new_question", "value", "expected_code"),
     [
-        ([], build(required=True), "", "question_added"),
-        ([build()], build(required=True), "", "question_now_required"),
-        ([build()], build(type="date"), "Mum", "question_type_changed"),
-        ([build()], build(max_length=2), "Mum", "length_limit_reduced"),
+        ([], build_fixed_question(required=True), "", "question_added"),
         (
-            [build(type="single", choices=COLOURS)],
-            build(type="single", choices=["Pink"]),
+            [build_fixed_question()],
+            build_fixed_question(required=True),
+            "",
+            "question_now_required",
+        ),
+        (
+            [build_fixed_question()],
+            build_fixed_question(type="date"),
+            "Mum",
+            "question_type_changed",
+        ),
+        (
+            [build_fixed_question()],
+            build_fixed_question(max_length=2),
+            "Mum",
+            "length_limit_reduced",
+        ),
+        (
+            [build_fixed_question(type="single", choices=COLOURS)],
+            build_fixed_question(type="single", choices=["Pink"]),
             "Blue",
             "choice_removed",
         ),
@@ -140,7 +166,7 @@ def test_incompatible_republication_names_the_change(
 
 
 def test_owner_may_skip_a_required_question(shop, publish_questions):
-    publish_questions(shop, build(required=True), build_question(id="other"))
+    publish_questions(shop, build_fixed_question(required=True), build_question(id="other"))
 
     answers = resolve_owner_answers(shop, {"other": "Text"})
 
@@ -150,7 +176,7 @@ def test_owner_may_skip_a_required_question(shop, publish_questions):
 @pytest.fixture
 def orphaned_answers(shop, publish_questions):
     """Snapshots of the answer "Mum" to a question that has since been deleted."""
-    publish_questions(shop, build())
+    publish_questions(shop, build_fixed_question())
     answers = resolve_owner_answers(shop, {"q": "Mum"})
     publish_questions(shop)
     return answers

@@ -33,7 +33,7 @@ def save_draft(owner_client):
 
 
 @pytest.fixture
-def publish(owner_client):
+def publish_blocks(owner_client):
     return lambda blocks: owner_client.post("/order-form/publish", json={"blocks": blocks})
 
 
@@ -62,18 +62,18 @@ def test_draft_can_be_discarded(owner_client, save_draft):
     assert owner_client.delete("/order-form/draft").json["draftBlocks"] is None
 
 
-def test_publishing_creates_a_version_and_clears_the_draft(save_draft, publish):
+def test_publishing_creates_a_version_and_clears_the_draft(save_draft, publish_blocks):
     save_draft(BLOCKS)
 
-    form = publish(BLOCKS).json
+    form = publish_blocks(BLOCKS).json
 
     assert (form["version"], form["blocks"], form["draftBlocks"]) == (2, BLOCKS, None)
 
 
-def test_publishing_the_same_blocks_keeps_the_version(publish):
-    publish(BLOCKS)
+def test_publishing_the_same_blocks_keeps_the_version(publish_blocks):
+    publish_blocks(BLOCKS)
 
-    assert publish(BLOCKS).json["version"] == 2
+    assert publish_blocks(BLOCKS).json["version"] == 2
 
 
 def test_draft_notifies_other_devices(shop, list_events, save_draft):
@@ -84,8 +84,8 @@ def test_draft_notifies_other_devices(shop, list_events, save_draft):
     assert list_events("shop:changed") == [{"revision": expected_revision}]
 
 
-def test_settings_of_another_question_type_are_dropped(publish):
-    form = publish([build_block(type="date", choices=["Pink"], maxLength=5), *STANDARD]).json
+def test_settings_of_another_question_type_are_dropped(publish_blocks):
+    form = publish_blocks([build_block(type="date", choices=["Pink"], maxLength=5), *STANDARD]).json
 
     question = form["blocks"][0]["question"]
     assert (question["choices"], question["maxLength"]) == ([], None)
@@ -107,8 +107,8 @@ def test_settings_of_another_question_type_are_dropped(publish):
         ),
     ],
 )
-def test_invalid_form_is_reported_at_its_field(publish, blocks, expected_errors):
-    assert get_field_errors(publish(blocks)) == expected_errors
+def test_invalid_form_is_reported_at_its_field(publish_blocks, blocks, expected_errors):
+    assert get_field_errors(publish_blocks(blocks)) == expected_errors
 
 
 def test_paused_form_refuses_orders(owner_client, shop):

@@ -115,6 +115,14 @@ def test_time_change_checks_the_slot(shop, create_order, move_order):
     assert list_limits(response) == ["offSlot"]
 
 
+def test_order_does_not_count_against_its_own_slot(shop, create_order, move_order):
+    shop.slot_cap = 1
+
+    response = move_order(create_order(shop), SATURDAY_2PM.replace(minute=10))
+
+    assert list_limits(response) == ["offSlot"]
+
+
 def test_added_item_is_checked_against_its_own_lead_time(
     owner_client, shop, create_order, create_menu_item
 ):

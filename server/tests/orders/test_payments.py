@@ -16,7 +16,7 @@ FULL_DISCOUNT = {"label": "Gift", "amount": -32000}
 
 
 @pytest.fixture
-def post(owner_client):
+def post_to_order(owner_client):
     return lambda order, route, **body: owner_client.post(f"/orders/{order.id}/{route}", json=body)
 
 
@@ -24,39 +24,46 @@ def get_money_state(order):
     return order.paid, order.amount_paid, order.balance_due, order.refund_due
 
 
-def test_marking_paid_records_the_total(shop, create_order, post):
-    result = post(create_order(shop), "paid", paid=True).json
+def test_marking_paid_records_the_total(shop, create_order, post_to_order):
+    result = post_to_order(create_order(shop), "paid", paid=True).json
 
     assert (result["paid"], result["amountPaid"]) == (True, 32000)
     assert result["paidAt"] == NOW.isoformat()
 
 
-def test_marking_paid_twice_records_the_total_once(shop, create_order, post):
-    assert post(create_order(shop, paid=True), "paid", paid=True).json["amountPaid"] == 32000
+def test_marking_paid_twice_records_the_total_once(shop, create_order, post_to_order):
+    assert (
+        post_to_order(create_order(shop, paid=True), "paid", paid=True).json["amountPaid"] == 32000
+    )
 
 
-def test_order_with_a_total_of_zero_toggles_paid(shop, create_order, post):
+def test_order_with_a_total_of_zero_toggles_paid(shop, create_order, post_to_order):
     order = create_order(shop, adjustment=FULL_DISCOUNT)
 
-    assert [post(order, "paid", paid=paid).json["paid"] for paid in (True, False)] == [True, False]
+    assert [post_to_order(order, "paid", paid=paid).json["paid"] for paid in (True, False)] == [
+        True,
+        False,
+    ]
 
 
-def test_rejected_order_cannot_be_marked_paid(shop, create_order, post):
+def test_rejected_order_cannot_be_marked_paid(shop, create_order, post_to_order):
     order = create_order(shop, status=OrderStatus.REJECTED)
 
-    assert get_conflict_code(post(order, "paid", paid=True)) == "order_rejected"
+    assert get_conflict_code(post_to_order(order, "paid", paid=True)) == "order_rejected"
 
 
-def test_picked_up_order_can_be_marked_paid(shop, create_order, post):
-    assert post(create_order(shop, status=OrderStatus.PICKED_UP), "paid", paid=True).json["paid"]
+def test_picked_up_order_can_be_marked_paid(shop, create_order, post_to_order):
+    assert post_to_order(create_order(shop, status=OrderStatus.PICKED_UP), "paid", paid=True).json[
+        "paid"
+    ]
 
 
-def test_marking_unpaid_keeps_an_earlier_deposit(shop, create_order, post):
+def test_marking_unpaid_keeps_an_earlier_deposit(shop, create_order, post_to_order):
     order = create_order(shop)
-    post(order, "payments", amount=10000)
-    post(order, "paid", paid=True)
+    post_to_order(order, "payments", amount=10000)
+    post_to_order(order, "paid", paid=True)
 
-    post(order, "paid", paid=False)
+    post_to_order(order, "paid", paid=False)
 
     assert get_money_state(order) == (False, 10000, 22000, 0)
 
@@ -69,10 +76,12 @@ def test_marking_unpaid_keeps_an_earlier_deposit(shop, create_order, post):
         (35000, (True, 35000, 0, 3000)),
     ],
 )
-def test_payment_is_compared_with_the_total(shop, create_order, post, amount, expected_state):
+def test_payment_is_compared_with_the_total(
+    shop, create_order, post_to_order, amount, expected_state
+):
     order = create_order(shop)
 
-    post(order, "payments", amount=amount)
+    post_to_order(order, "payments", amount=amount)
 
     assert get_money_state(order) == expected_state
 
@@ -94,37 +103,39 @@ def test_edit_after_payment_shows_the_difference(
 
 
 @pytest.mark.parametrize("status", ["cancelled", "rejected"])
-def test_ending_a_paid_order_makes_its_refund_due(shop, create_order, post, status):
-    result = post(create_order(shop, paid=True), "status", status=status, reason="Sold out").json
+def test_ending_a_paid_order_makes_its_refund_due(shop, create_order, post_to_order, status):
+    result = post_to_order(
+        create_order(shop, paid=True), "status", status=status, reason="Sold out"
+    ).json
 
     assert result["refundDue"] == 32000
 
 
-def test_money_for_a_rejected_order_is_a_refund_due(shop, create_order, post):
+def test_money_for_a_rejected_order_is_a_refund_due(shop, create_order, post_to_order):
     order = create_order(shop, status=OrderStatus.REJECTED)
 
-    post(order, "payments", amount=32000)
+    post_to_order(order, "payments", amount=32000)
 
     assert get_money_state(order) == (False, 32000, 0, 32000)
 
 
-def test_refund_clears_the_refund_due(shop, create_order, post):
+def test_refund_clears_the_refund_due(shop, create_order, post_to_order):
     order = create_order(shop, paid=True, status=OrderStatus.CANCELLED)
 
-    post(order, "refunds", amount=32000)
+    post_to_order(order, "refunds", amount=32000)
 
     assert get_money_state(order) == (False, 0, 0, 0)
 
 
-def test_refund_cannot_exceed_the_amount_paid(shop, create_order, post):
-    response = post(create_order(shop, paid=True), "refunds", amount=32001)
+def test_refund_cannot_exceed_the_amount_paid(shop, create_order, post_to_order):
+    response = post_to_order(create_order(shop, paid=True), "refunds", amount=32001)
 
     assert get_field_errors(response) == {"amount": "exceeds_amount_paid"}
 
 
 @pytest.mark.parametrize("amount", [0, -1, 1.5, "1000", MAX_AMOUNT])
-def test_invalid_payment_amount_is_refused(shop, create_order, post, amount):
-    response = post(create_order(shop, paid=True), "payments", amount=amount)
+def test_invalid_payment_amount_is_refused(shop, create_order, post_to_order, amount):
+    response = post_to_order(create_order(shop, paid=True), "payments", amount=amount)
 
     assert get_field_errors(response).keys() == {"amount"}
 
@@ -157,11 +168,11 @@ MONEY_ACTIONS = st.one_of(
 
 @settings(max_examples=20)
 @given(actions=st.lists(MONEY_ACTIONS, min_size=3, max_size=8))
-def test_amount_paid_always_equals_the_ledger(shop, create_order, post, actions):
+def test_amount_paid_always_equals_the_ledger(shop, create_order, post_to_order, actions):
     order = create_order(shop)
 
     for route, body in actions:
-        assert post(order, route, **body).status_code in (200, 422)
+        assert post_to_order(order, route, **body).status_code in (200, 422)
 
     ledger_sum = db.session.scalar(
         select(func.sum(OrderPayment.amount)).filter_by(order_id=order.id)

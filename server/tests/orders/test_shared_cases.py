@@ -26,7 +26,7 @@ def parametrize_cases(table_name, id_key="name"):
 
 
 @parametrize_cases("totals")
-def test_total(case):
+def test_total_matches_the_shared_cases(case):
     lines = [
         {**line, "unitPrice": calculate_unit_price(line["basePrice"], line["priceDeltas"])}
         for line in case["lines"]
@@ -36,14 +36,14 @@ def test_total(case):
 
 
 @parametrize_cases("balances")
-def test_balance(case):
+def test_balance_matches_the_shared_cases(case):
     balance = calculate_balance(OrderStatus(case["status"]), case["total"], case["amountPaid"])
 
     assert balance == (case["expected"]["balanceDue"], case["expected"]["refundDue"])
 
 
 @parametrize_cases("optionGroups")
-def test_option_group(case):
+def test_option_group_matches_the_shared_cases(case):
     group = OptionGroup(required=case["required"], multi=case["multi"], max_picks=case["maxPicks"])
 
     assert find_option_error(group, case["pickCount"]) == case["expectedError"]
@@ -70,6 +70,6 @@ def test_transitions_after_the_pickup_time(case):
 
 
 @parametrize_cases("statuses", "status")
-def test_status_groups(case):
+def test_status_groups_match_the_shared_cases(case):
     assert (case["status"] in EDITABLE_STATUSES) == case["isEditable"]
     assert (case["status"] not in INACTIVE_STATUSES) == case["isActive"]

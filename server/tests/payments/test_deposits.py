@@ -73,6 +73,10 @@ def test_deposit_is_refused_if_the_order_was_paid_since_the_review(shop, create_
     assert get_conflict_code(response) == "balance_changed"
 
 
+def test_deposit_cannot_pay_another_shops_order(create_shop, create_order, record):
+    assert record(build_alert(), create_order(create_shop())).status_code == 404
+
+
 def test_undo_makes_the_order_unpaid(shop, create_deposit, owner_client):
     response = owner_client.delete(f"/deposits/{create_deposit(shop).id}")
 

@@ -27,3 +27,13 @@ def test_issued_cash_receipt_leaves_the_list(shop, create_order, owner_client):
     owner_client.post(f"/orders/{order.id}/cash-receipt", json={"issued": True})
 
     assert list_ids(owner_client, "cashReceiptDue") == []
+
+
+def test_issued_cash_receipt_reaches_other_devices(shop, create_order, owner_client):
+    order = create_order(shop, paid=True, cash_receipt_number="01055500142")
+    cursor = owner_client.get("/changes").json["cursor"]
+
+    owner_client.post(f"/orders/{order.id}/cash-receipt", json={"issued": True})
+
+    [changed_order] = owner_client.get("/changes", query_string={"cursor": cursor}).json["orders"]
+    assert changed_order["cashReceiptIssuedAt"]

@@ -46,3 +46,9 @@ def test_file_over_the_size_limit_is_refused(client, shop, photo_question):
 
 def test_form_without_a_photo_question_refuses_uploads(client, shop):
     assert upload_photo(client, shop).json["code"] == "photos_disabled"
+
+
+def test_paused_form_refuses_uploads(client, owner_client, shop, photo_question):
+    owner_client.put("/order-form/pause", json={"isPaused": True})
+
+    assert upload_photo(client, shop).json["code"] == "form_paused"

@@ -13,7 +13,7 @@ DOCUMENT_TYPES = ["prepSheet", "boxLabels"]
 
 
 @pytest.fixture
-def order_lettering(shop, create_menu_item, create_order, publish_questions):
+def create_lettering_order(shop, create_menu_item, create_order, publish_questions):
     def create(text):
         cake = create_menu_item(shop)
         question = build_question(menu_item_ids=[str(cake.id)])
@@ -24,15 +24,15 @@ def order_lettering(shop, create_menu_item, create_order, publish_questions):
 
 
 @pytest.mark.parametrize("document_type", DOCUMENT_TYPES)
-def test_lettering_is_printed_exactly(order_lettering, open_document, document_type):
-    order_lettering("Happy  60th,\n엄마 ♥🎂")
+def test_lettering_is_printed_exactly(create_lettering_order, open_document, document_type):
+    create_lettering_order("Happy  60th,\n엄마 ♥🎂")
 
     assert ">Happy  60th,\n엄마 ♥🎂<" in open_document(document_type).text
 
 
 @pytest.mark.parametrize("document_type", DOCUMENT_TYPES)
-def test_customer_text_cannot_add_markup(order_lettering, open_document, document_type):
-    order_lettering("<img src=x>")
+def test_customer_text_cannot_add_markup(create_lettering_order, open_document, document_type):
+    create_lettering_order("<img src=x>")
 
     assert "&lt;img src=x&gt;" in open_document(document_type).text
 

@@ -34,7 +34,7 @@ def list_available_times(day):
     return [slot.time for slot in day.slots if slot.is_available]
 
 
-def override_saturday(day_rules):
+def build_saturday_rules(day_rules):
     return replace(RULES, overrides={SATURDAY: day_rules})
 
 
@@ -47,7 +47,7 @@ def test_window_follows_the_seoul_date_and_includes_day_60():
 
 
 def test_slots_start_at_opening_time_and_exclude_closing_time():
-    rules = override_saturday(DayRules(hours=(time(10, 15), time(11, 45))))
+    rules = build_saturday_rules(DayRules(hours=(time(10, 15), time(11, 45))))
 
     assert list_available_times(get_day(rules)) == ["10:15", "10:45", "11:15"]
 
@@ -95,7 +95,7 @@ def test_season_includes_both_ends():
 
 
 def test_day_is_full_at_the_daily_cap():
-    rules = override_saturday(replace(OPEN_DAY, daily_cap=2))
+    rules = build_saturday_rules(replace(OPEN_DAY, daily_cap=2))
 
     assert get_day(rules, load={SATURDAY_2PM: 2}).status is DayStatus.FULL
 
@@ -107,7 +107,7 @@ def test_order_between_boundaries_fills_the_slot_containing_it():
 
 
 def test_day_is_full_when_every_slot_is_full():
-    rules = replace(override_saturday(DayRules(hours=(time(14), time(14, 30)))), slot_cap=1)
+    rules = replace(build_saturday_rules(DayRules(hours=(time(14), time(14, 30)))), slot_cap=1)
 
     assert get_day(rules, load={SATURDAY_2PM: 1}).status is DayStatus.FULL
 
@@ -121,7 +121,7 @@ def test_day_is_full_when_every_slot_is_full():
         (replace(RULES, lead_days=5, cutoff_time=time(9)), SATURDAY_2PM, PickupLimit.CUTOFF),
         (RULES, MONDAY_NOON + timedelta(61), PickupLimit.TOO_FAR_AHEAD),
         (replace(RULES, season_end=date(2027, 1, 15)), SATURDAY_2PM, PickupLimit.SEASON),
-        (override_saturday(DayRules(hours=None)), SATURDAY_2PM, PickupLimit.CLOSED),
+        (build_saturday_rules(DayRules(hours=None)), SATURDAY_2PM, PickupLimit.CLOSED),
         (RULES, SATURDAY_2PM.replace(hour=19), PickupLimit.OUTSIDE_HOURS),
         (RULES, SATURDAY_2PM.replace(second=1), PickupLimit.OFF_SLOT),
     ],
@@ -131,7 +131,7 @@ def test_names_the_violated_limit(rules, pickup_at, expected_limit):
 
 
 def test_names_every_limit_violated_at_once():
-    rules = replace(override_saturday(replace(OPEN_DAY, daily_cap=1)), lead_days=6, slot_cap=1)
+    rules = replace(build_saturday_rules(replace(OPEN_DAY, daily_cap=1)), lead_days=6, slot_cap=1)
 
     limits = find_violated_limits(rules, {SATURDAY_2PM: 1}, SATURDAY_2PM, MONDAY_NOON)
 

@@ -1,4 +1,3 @@
-import httpx
 import pytest
 import socketio
 
@@ -28,7 +27,3 @@ def test_sign_out_in_another_process_closes_the_socket(start_server, connect_soc
     owner_client.post("/auth/logout")
 
     assert wait_until(lambda: not socket.connected)
-
-
-def test_control_page_renders(start_server, shop):
-    assert "Advance clock" in httpx.get(f"{start_server()}/dev").text

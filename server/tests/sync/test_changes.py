@@ -1,5 +1,5 @@
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID
 
 import pytest
 from sqlalchemy import update
@@ -177,7 +177,7 @@ def test_cursor_ahead_of_the_shop_restarts_the_sync(commit_menu_items, fetch_cha
     assert fetch_changes(first_page)["isReset"]
 
 
-@pytest.mark.parametrize("cursor", ["", "text", "1.2.3", f"{uuid4().hex}.1.1"])
+@pytest.mark.parametrize("cursor", ["", "text", "1.2.3", f"{UUID(int=1).hex}.1.1"])
 def test_unusable_cursor_restarts_the_sync(fetch_changes, cursor):
     assert fetch_changes({"cursor": cursor})["isReset"]
 

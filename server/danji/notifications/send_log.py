@@ -1,7 +1,6 @@
-"""What the owner does on the Messages screen."""
+"""The owner's list of messages, and the resending of a failed one."""
 
 from dataclasses import dataclass
-from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -10,24 +9,20 @@ from sqlalchemy.orm import joinedload
 
 from danji.core.clock import get_now
 from danji.core.database import db
-from danji.core.errors import ConflictError, FieldError, InvalidFieldsError
-from danji.core.settings import get_settings
+from danji.core.errors import ConflictError
 from danji.core.tasks import enqueue_after_commit
-from danji.notifications import templates
-from danji.notifications.enums import REMINDER_TRIGGERS, ErrorCode, NotificationStatus, Trigger
-from danji.notifications.models import NotificationLog, NotificationTemplate
-from danji.notifications.placeholders import build_placeholder_values
-from danji.notifications.relevance import get_skip_reason
-from danji.notifications.scheduling import move_reminders
-from danji.notifications.tasks import refresh_template_review, send_shop_notifications
+from danji.notifications.enums import ErrorCode, NotificationStatus, Trigger
+from danji.notifications.models import NotificationLog
+from danji.notifications.relevance import find_current_skip_reason
+from danji.notifications.tasks import send_shop_notifications
+from danji.notifications.templates import load_templates
 from danji.notifications.transitions import mark_queued
-from danji.shops.models import Language, Shop
-from danji.shops.service import get_shop_record, lock_shop
+from danji.shops.models import Shop
+from danji.shops.service import get_shop_record
 
 PAGE_SIZE = 50
 # Most orders produce such an entry, so only the status filter and the order's own list show them.
 ROUTINE_SKIP_REASONS = (ErrorCode.ALREADY_PAID, ErrorCode.ORDER_CLOSED)
-SAMPLE_CUSTOMER_NAMES = {Language.KOREAN: "김서연", Language.ENGLISH: "Kim Seoyeon"}
 
 
 @dataclass(frozen=True)
@@ -36,40 +31,6 @@ class LogQuery:
     status: NotificationStatus | None = None
     trigger: Trigger | None = None
     cursor: UUID | None = None
-
-
-def build_sample_values(shop: Shop, language: Language) -> dict[str, str]:
-    return build_placeholder_values(
-        language=language,
-        shop_name=shop.name,
-        bank_info=shop.bank_info,
-        customer_name=SAMPLE_CUSTOMER_NAMES[language],
-        pickup_at=get_now().replace(hour=14, minute=0) + timedelta(days=3),
-        total=58_000,
-        order_link=f"{get_settings().public_url}/o/sample-order-link-0000",
-    )
-
-
-def update_template(shop: Shop, template_id: UUID, changes: dict[str, Any]) -> NotificationTemplate:
-    lock_shop(shop.id)
-    template = get_shop_record(NotificationTemplate, shop, template_id)
-    # The worker that applies a review does not take the shop lock.
-    db.session.refresh(template, with_for_update=True)
-    template.enabled = changes.get("enabled", template.enabled)
-
-    if changes.get("offset_hours", template.offset_hours) != template.offset_hours:
-        if template.trigger not in REMINDER_TRIGGERS:
-            message = f"trigger {template.trigger} has no offsetHours"
-            raise InvalidFieldsError(FieldError("offsetHours", "invalid", message))
-        template.offset_hours = changes["offset_hours"]
-        move_reminders(template)
-
-    if changes.get("body", template.body) != template.body:
-        templates.replace_body(template, changes["body"])
-        enqueue_after_commit(refresh_template_review, str(template.id))
-
-    templates.emit_template_changed(template)
-    return template
 
 
 def list_logs(shop: Shop, query: LogQuery) -> dict[str, Any]:
@@ -118,8 +79,7 @@ def resend_notification(shop: Shop, log_id: UUID) -> NotificationLog:
         )
 
     log.due_at = get_now()
-    is_enabled = templates.load_templates(shop)[log.trigger].enabled
-    if reason := get_skip_reason(log, get_now()) if is_enabled else ErrorCode.TEMPLATE_DISABLED:
+    if reason := find_current_skip_reason(log, load_templates(shop)[log.trigger]):
         raise ConflictError(f"notification {log_id} would be skipped: {reason}", code=reason)
 
     log.is_sms = False
