@@ -1,6 +1,7 @@
 """Issues, verifies and revokes session tokens."""
 
 from dataclasses import dataclass
+from functools import lru_cache
 from uuid import UUID
 
 from flask import request
@@ -31,8 +32,9 @@ def create_session_token(account_id: UUID) -> str:
     return token
 
 
+@lru_cache(maxsize=4096)
 def decode_session_token(token: str) -> TokenClaims:
-    """Check the signature only. The caller must still find the session's row."""
+    """Check the signature only, which never expires. The caller must find the session's row."""
     try:
         claims = decode_token(token)
     except (JWTExtendedException, PyJWTError) as error:

@@ -4,7 +4,7 @@ import hmac
 from uuid import UUID
 
 from flask import Response, g, request
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 from sqlalchemy.dialects.postgresql import insert
 
 from danji.core.database import db
@@ -14,6 +14,19 @@ from danji.core.settings import get_settings
 
 MAX_KEY_LENGTH = 128
 WRITE_METHODS = {"POST", "PUT", "PATCH", "DELETE"}
+
+CLAIM_STATEMENT = (
+    insert(IdempotencyRecord)
+    .on_conflict_do_nothing()
+    .returning(IdempotencyRecord.key)
+    .execution_options(dml_strategy="raw")
+)
+STORE_STATEMENT = (
+    update(IdempotencyRecord)
+    .filter_by(account_id=bindparam("claimed_account_id"), key=bindparam("claimed_key"))
+    .values(status_code=bindparam("status"), response_body=bindparam("body"))
+    .execution_options(synchronize_session=False)
+)
 
 
 def claim_idempotency_key(account_id: UUID) -> Response | None:
@@ -30,7 +43,7 @@ def claim_idempotency_key(account_id: UUID) -> Response | None:
 
     request_digest = compute_request_digest()
     reserved_key = db.session.scalar(
-        insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key),
+        CLAIM_STATEMENT,
         {"account_id": account_id, "key": key, "request_digest": request_digest},
     )
     if reserved_key:
@@ -49,12 +62,9 @@ def store_idempotent_response(response: Response) -> None:
     if "idempotency_claim" not in g:
         return
     account_id, key = g.idempotency_claim
-    db.session.execute(
-        update(IdempotencyRecord)
-        .filter_by(account_id=account_id, key=key)
-        .values(status_code=response.status_code, response_body=response.get_data())
-        .execution_options(synchronize_session=False)
-    )
+    claim = {"claimed_account_id": account_id, "claimed_key": key}
+    result = {"status": response.status_code, "body": response.get_data()}
+    db.session.execute(STORE_STATEMENT, claim | result)
 
 
 def compute_request_digest() -> str:

@@ -1,12 +1,15 @@
 """Base schemas and shared fields. A validation message "some_code: text" sets the error code."""
 
+from collections.abc import Callable
 from datetime import date, datetime
+from functools import cached_property
 from typing import Any, ClassVar
 
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, post_load, validate
 
 from danji.core.clock import SEOUL
 from danji.core.phones import parse_korean_phone, parse_mobile_phone
+from danji.core.serialization import create_serializer
 from danji.core.text import UNSTORABLE_CHARACTERS, normalize_text
 
 MAX_AMOUNT = 99_999_999
@@ -52,6 +55,17 @@ class ResponseSchema(BaseSchema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
+
+    @cached_property
+    def serialize_object(self) -> Callable[[object], dict[str, Any]]:
+        return create_serializer(self)
+
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        if self.many if many is None else many:
+            return [self.dump(item, many=False) for item in obj]
+        if isinstance(obj, dict):
+            return super().dump(obj, many=False)
+        return self.serialize_object(obj)
 
 
 class FieldErrorSchema(ResponseSchema):

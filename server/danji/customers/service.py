@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from danji.core.database import db
 from danji.core.errors import FieldError, InvalidFieldsError
@@ -12,6 +12,10 @@ from danji.shops.models import Shop
 from danji.shops.service import get_shop_record, lock_shop
 
 MAX_SEARCH_RESULT_COUNT = 10
+
+PHONE_QUERY = select(Customer).where(
+    Customer.shop_id == bindparam("shop_id"), Customer.phone == bindparam("phone")
+)
 
 
 def create_customer(shop: Shop, name: str, phone: str | None = None) -> Customer:
@@ -23,7 +27,7 @@ def create_customer(shop: Shop, name: str, phone: str | None = None) -> Customer
 
 
 def find_customer_by_phone(shop: Shop, phone: str) -> Customer | None:
-    return db.session.scalar(select(Customer).filter_by(shop_id=shop.id, phone=phone))
+    return db.session.scalar(PHONE_QUERY, {"shop_id": shop.id, "phone": phone})
 
 
 def resolve_customer(

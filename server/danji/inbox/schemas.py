@@ -73,6 +73,8 @@ class ConversationMatch:
 
 
 class ConversationMatchSchema(ResponseSchema):
+    """`conversation.recentMessages` holds only the last message."""
+
     conversation = fields.Nested(ConversationSchema)
     matched_text = fields.String(allow_none=True)
 

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import null, or_, select
+from sqlalchemy.orm import contains_eager
 
 from danji.core.database import db
 from danji.customers.models import Customer
@@ -10,12 +11,15 @@ from danji.inbox.schemas import ConversationMatch, Page
 from danji.shops.models import Shop
 from danji.shops.service import get_shop_record
 
-CONVERSATION_PAGE_SIZE = 30
+CONVERSATION_PAGE_SIZE = 50
 MESSAGE_PAGE_SIZE = 50
 
 
 def list_conversations(shop: Shop, query: str, offset: int) -> Page[ConversationMatch]:
-    """List conversations, newest first, whose customer or any message matches `query`."""
+    """List conversations, newest first, whose customer or any message matches `query`.
+
+    A row shows one message, so `recent_messages` holds only the last one.
+    """
     matched_text = (
         select(Message.text)
         .where(
@@ -24,11 +28,19 @@ def list_conversations(shop: Shop, query: str, offset: int) -> Page[Conversation
         )
         .order_by(Message.sequence.desc())
         .limit(1)
+        .correlate(Conversation)
         .scalar_subquery()
     )
     statement = (
         select(Conversation, matched_text if query else null())
         .join(Conversation.customer)
+        .outerjoin(
+            Conversation.recent_messages.and_(Message.sequence == Conversation.last_sequence)
+        )
+        .options(
+            contains_eager(Conversation.customer).load_only(Customer.name),
+            contains_eager(Conversation.recent_messages),
+        )
         .where(Conversation.shop_id == shop.id)
         .order_by(Conversation.last_message_at.desc(), Conversation.id)
         .offset(offset)
@@ -37,7 +49,7 @@ def list_conversations(shop: Shop, query: str, offset: int) -> Page[Conversation
     if query:
         is_customer_match = build_contact_filter(Customer.name, Customer.phone, query)
         statement = statement.where(or_(is_customer_match, matched_text.is_not(None)))
-    matches = [ConversationMatch(*row) for row in db.session.execute(statement)]
+    matches = [ConversationMatch(*row) for row in db.session.execute(statement).unique()]
     has_more = len(matches) > CONVERSATION_PAGE_SIZE
     return Page(
         matches[:CONVERSATION_PAGE_SIZE], offset + CONVERSATION_PAGE_SIZE if has_more else None

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from danji.core.database import db
 from danji.core.errors import ConflictError
@@ -12,6 +12,14 @@ from danji.shops.models import Shop
 from danji.shops.service import lock_shop
 
 INITIAL_VERSION = 1
+
+FORM_QUERY = select(OrderForm).where(OrderForm.shop_id == bindparam("shop_id"))
+NEWEST_VERSION_QUERY = (
+    select(FormVersion)
+    .where(FormVersion.shop_id == bindparam("shop_id"))
+    .order_by(FormVersion.number.desc())
+    .limit(1)
+)
 
 
 @dataclass(frozen=True)
@@ -39,10 +47,10 @@ def get_published_form(shop: Shop) -> PublishedForm:
 
 def get_form_version(shop: Shop, number: int | None = None) -> FormVersion:
     """Return version `number`, or the newest version when `number` is None or above it."""
-    query = select(FormVersion).filter_by(shop_id=shop.id).order_by(FormVersion.number.desc())
+    query = NEWEST_VERSION_QUERY
     if number is not None:
         query = query.where(FormVersion.number <= number)
-    version = db.session.scalar(query.limit(1))
+    version = db.session.scalar(query, {"shop_id": shop.id})
     return version or FormVersion(number=INITIAL_VERSION, blocks=list(STANDARD_BLOCKS))
 
 
@@ -75,7 +83,7 @@ def set_pause(shop: Shop, values: dict[str, Any]) -> PublishedForm:
 
 
 def _get_order_form(shop: Shop) -> OrderForm:
-    form = db.session.scalar(select(OrderForm).filter_by(shop_id=shop.id))
+    form = db.session.scalar(FORM_QUERY, {"shop_id": shop.id})
     return form or OrderForm(shop_id=shop.id, is_paused=False, pause_notice="")
 
 

@@ -4,7 +4,7 @@ from collections.abc import Collection, Iterable
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from danji.core.clock import SEOUL, get_now
 from danji.core.database import db
@@ -22,6 +22,17 @@ from danji.shops.availability import (
 from danji.shops.models import Shop
 from danji.shops.schedule import load_pickup_rules
 
+LOAD_QUERY = (
+    select(Order.pickup_at, func.count())
+    .where(
+        Order.shop_id == bindparam("shop_id"),
+        Order.pickup_at >= bindparam("start"),
+        Order.pickup_at < bindparam("end"),
+        Order.status.not_in(INACTIVE_STATUSES),
+    )
+    .group_by(Order.pickup_at)
+)
+
 
 def get_day_start(day: date) -> datetime:
     return datetime.combine(day, time.min, SEOUL)
@@ -35,19 +46,9 @@ def get_day_end(day: date) -> datetime:
 def count_orders_by_pickup_time(
     shop: Shop, first_date: date, last_date: date, excluded_order_id: UUID | None = None
 ) -> PickupLoad:
-    query = (
-        select(Order.pickup_at, func.count())
-        .where(
-            Order.shop_id == shop.id,
-            Order.pickup_at >= get_day_start(first_date),
-            Order.pickup_at < get_day_end(last_date),
-            Order.status.not_in(INACTIVE_STATUSES),
-        )
-        .group_by(Order.pickup_at)
-    )
-    if excluded_order_id:
-        query = query.where(Order.id != excluded_order_id)
-    return dict(db.session.execute(query).all())
+    query = LOAD_QUERY.where(Order.id != excluded_order_id) if excluded_order_id else LOAD_QUERY
+    start, end = get_day_start(first_date), get_day_end(last_date)
+    return dict(db.session.execute(query, {"shop_id": shop.id, "start": start, "end": end}).all())
 
 
 def list_pickup_days(shop: Shop, first_date: date, last_date: date) -> list[PickupDay]:

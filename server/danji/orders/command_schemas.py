@@ -3,7 +3,7 @@ from typing import Any
 from marshmallow import fields
 
 from danji.core.schemas import MAX_AMOUNT, BoundedInteger, RequestSchema, Text, Timestamp
-from danji.orders.commands import CommandResult, Conflict
+from danji.orders.commands import Conflict
 from danji.orders.inputs import PaidCommand, StatusCommand
 from danji.orders.schemas import OrderSchema
 from danji.orders.status import OrderStatus
@@ -40,5 +40,7 @@ class OrderCommandResultSchema(OrderSchema):
 
     conflict = fields.Enum(Conflict, by_value=True, allow_none=True)
 
-    def get_attribute(self, obj: CommandResult, attr: str, default: Any) -> Any:
-        return obj.conflict if attr == "conflict" else getattr(obj.order, attr)
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        super().on_bind_field(field_name, field_obj)
+        if field_name != "conflict":
+            field_obj.attribute = f"order.{field_name}"

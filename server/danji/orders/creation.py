@@ -36,6 +36,7 @@ NEXT_NUMBER_STATEMENT = (
         index_elements=[OrderCounter.shop_id], set_={"last_number": OrderCounter.last_number + 1}
     )
     .returning(OrderCounter.last_number)
+    .execution_options(dml_strategy="raw")
 )
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Iterator, Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from danji.core.database import db
@@ -21,16 +21,18 @@ from danji.shops.models import Shop
 
 MenuItemsById = dict[UUID, MenuItem]
 
+MENU_ITEMS_QUERY = (
+    select(MenuItem)
+    .where(MenuItem.shop_id == bindparam("shop_id"), MenuItem.id.in_(bindparam("ids")))
+    .options(joinedload(MenuItem.option_groups))
+)
+
 
 def load_menu_items(
     shop: Shop, menu_item_ids: Collection[UUID], *, active_only: bool = False
 ) -> MenuItemsById:
-    query = (
-        select(MenuItem)
-        .where(MenuItem.shop_id == shop.id, MenuItem.id.in_(menu_item_ids))
-        .options(joinedload(MenuItem.option_groups))
-    )
-    items = db.session.scalars(query).unique()
+    parameters = {"shop_id": shop.id, "ids": list(menu_item_ids)}
+    items = db.session.scalars(MENU_ITEMS_QUERY, parameters).unique()
     return {item.id: item for item in items if item.active or not active_only}
 
 

@@ -82,10 +82,6 @@ class OrderSchema(ResponseSchema):
     created_at = Timestamp()
     updated_at = Timestamp()
 
-    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
-        # marshmallow's own lookup also tries dotted paths and subscripts, once per field and row.
-        return getattr(obj, attr, default)
-
 
 class OrderEventSchema(ResponseSchema):
     """`status`, `pickupAt` and `total` are the order's values after the change."""

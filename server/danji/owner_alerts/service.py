@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from danji.core.clock import get_now
@@ -9,9 +9,17 @@ from danji.core.database import db
 from danji.core.errors import NotFoundError
 from danji.core.realtime import emit_after_commit
 from danji.owner_alerts.models import AlertKind, AlertSettings, OwnerAlert, PushRegistration
+from danji.shops.models import Shop
 
 ACKNOWLEDGEMENT_TIMEOUT = timedelta(seconds=30)
 MAX_DETAIL_LENGTH = 120
+
+RECIPIENT_QUERY = (
+    select(AlertSettings, exists().where(PushRegistration.shop_id == Shop.id))
+    .select_from(Shop)
+    .outerjoin(AlertSettings)
+    .where(Shop.id == bindparam("shop_id"))
+)
 
 
 def alert_owner(
@@ -28,11 +36,10 @@ def alert_owner(
     A suspended app can keep its socket open without running, so only an acknowledgement counts
     as delivery. An alert without one is e-mailed. `detail` is neither stored nor e-mailed.
     """
-    settings = db.session.get(AlertSettings, shop_id)
+    settings, has_device = db.session.execute(RECIPIENT_QUERY, {"shop_id": shop_id}).one()
     if settings and not settings.is_enabled(kind):
         return
 
-    has_device = db.session.scalar(select(exists().where(PushRegistration.shop_id == shop_id)))
     email_due_at = get_now() + (ACKNOWLEDGEMENT_TIMEOUT if has_device else timedelta())
     alert = OwnerAlert(
         id=uuid4(), shop_id=shop_id, kind=kind, subject=subject, email_due_at=email_due_at

@@ -1,15 +1,16 @@
 import gzip
+import json
 from typing import Any
 
 from flask import Blueprint, Response, render_template, request, send_from_directory
 
 from danji.core.rate_limits import limiter
 from danji.core.settings import get_settings
-from danji.public_orders import assets, service
+from danji.public_orders import assets, page_cache, service
 from danji.public_orders.calendar_file import build_calendar_file
 from danji.public_orders.limits import READ_LIMIT
 from danji.public_orders.page_texts import PAGE_TEXTS
-from danji.public_orders.schemas import PublicOrderSchema, PublicPageSchema
+from danji.public_orders.schemas import PublicOrderSchema
 from danji.shops.models import Language, Shop
 from danji.shops.service import find_shop_by_slug
 
@@ -41,11 +42,11 @@ def show_order_form(slug: str) -> Response:
     shop = find_shop_by_slug(slug)
     if shop is None:
         return render_not_found_page("shopNotFound")
-    page = service.build_public_page(shop)
+    page = json.loads(page_cache.get_page_json(shop))
     texts = PAGE_TEXTS[shop.language]
-    photo_urls = [shop.photo_url, *(item.photo_url for item in page.menu_items)]
+    photo_urls = [shop.photo_url, *(item["photoUrl"] for item in page["menuItems"])]
     html = render_page(
-        {"view": "form", "content": PublicPageSchema().dump(page)},
+        {"view": "form", "content": page},
         shop.language,
         shop=shop,
         title=texts.form_title.format(shop_name=shop.name),

@@ -1,7 +1,7 @@
 from functools import partial
 from uuid import UUID
 
-from flask import Response, request
+from flask import Response, g, request
 from werkzeug.datastructures import FileStorage
 
 from danji.core.api import ApiBlueprint
@@ -10,7 +10,7 @@ from danji.core.rate_limits import limiter
 from danji.media.models import MediaFile
 from danji.media.schemas import ImageUploadSchema, MediaFileSchema
 from danji.media.service import MAX_UPLOAD_BYTES
-from danji.public_orders import limits, service
+from danji.public_orders import limits, page_cache, service
 from danji.public_orders.schemas import (
     PublicOrderRequest,
     PublicOrderRequestSchema,
@@ -31,7 +31,8 @@ def prepare_write() -> Response | None:
     elif request.endpoint == "public.create_public_order" and request.view_args:
         # Read first, so that a slow client does not hold a database connection.
         request.get_data()
-        return claim_idempotency_key(service.get_public_shop(request.view_args["slug"]).owner_id)
+        g.shop = service.get_public_shop(request.view_args["slug"])
+        return claim_idempotency_key(g.shop.owner_id)
     return None
 
 
@@ -39,9 +40,10 @@ def prepare_write() -> Response | None:
 @limiter.limit(limits.READ_LIMIT)
 @blueprint.arguments(PublicPageQuerySchema, location="query")
 @blueprint.response(200, PublicPageSchema)
-def get_public_page(query: dict[str, list[UUID]], slug: str) -> service.PublicPage:
+def get_public_page(query: dict[str, list[UUID]], slug: str) -> Response:
     """`menuItemId` narrows the availability to the lead times and seasons of those items."""
-    return service.build_public_page(service.get_public_shop(slug), query.get("menu_item_ids", []))
+    page = page_cache.get_page_json(service.get_public_shop(slug), query.get("menu_item_ids", []))
+    return Response(page, mimetype="application/json")
 
 
 @blueprint.post("/public/<slug>/orders")
@@ -54,7 +56,7 @@ def get_public_page(query: dict[str, list[UUID]], slug: str) -> service.PublicPa
 @blueprint.arguments(PublicOrderRequestSchema)
 @blueprint.response(201, PublicOrderSchema)
 def create_public_order(order_request: PublicOrderRequest, slug: str) -> service.LinkedOrder:
-    return service.place_order(service.get_public_shop(slug), order_request)
+    return service.place_order(g.shop, order_request)
 
 
 @blueprint.post("/public/<slug>/photos")

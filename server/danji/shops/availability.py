@@ -9,6 +9,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime, time, timedelta
 from enum import StrEnum
+from typing import NamedTuple
 
 from danji.core.clock import SEOUL
 
@@ -77,15 +78,14 @@ class PickupRules:
         return self.overrides.get(day) or self.weekdays[get_weekday_index(day)]
 
 
-@dataclass(frozen=True)
-class PickupSlot:
+class PickupSlot(NamedTuple):
     pickup_at: datetime
     order_count: int
     limits: list[PickupLimit]
 
     @property
     def time(self) -> str:
-        return f"{self.pickup_at:%H:%M}"
+        return self.pickup_at.time().isoformat("minutes")
 
     @property
     def is_available(self) -> bool:
@@ -187,18 +187,16 @@ def _build_slot(
     other_limits: list[PickupLimit],
 ) -> PickupSlot:
     # An order that the owner placed between two boundaries counts toward the slot containing it.
-    slot_length = timedelta(minutes=rules.slot_minutes)
-    order_count = sum(
-        count
-        for pickup_at, count in day_load.items()
-        if timedelta(0) <= pickup_at - slot_start < slot_length
-    )
-    checks = {
-        PickupLimit.PAST: slot_start <= now,
-        PickupLimit.SLOT_CAP: _is_cap_reached(order_count, rules.slot_cap),
-    }
-    slot_limits = [limit for limit, is_violated in checks.items() if is_violated]
-    return PickupSlot(slot_start, order_count, other_limits + slot_limits)
+    order_count = 0
+    for pickup_at, count in day_load.items():
+        if 0 <= (pickup_at - slot_start).total_seconds() < rules.slot_minutes * 60:
+            order_count += count
+    limits = other_limits.copy()
+    if slot_start <= now:
+        limits.append(PickupLimit.PAST)
+    if _is_cap_reached(order_count, rules.slot_cap):
+        limits.append(PickupLimit.SLOT_CAP)
+    return PickupSlot(slot_start, order_count, limits)
 
 
 def _list_slot_starts(rules: PickupRules, day: date) -> list[datetime]:
@@ -216,7 +214,8 @@ def _list_slot_starts(rules: PickupRules, day: date) -> list[datetime]:
 def _group_load_by_date(load: PickupLoad) -> defaultdict[date, dict[datetime, int]]:
     load_by_date: defaultdict[date, dict[datetime, int]] = defaultdict(dict)
     for pickup_at, count in load.items():
-        load_by_date[pickup_at.astimezone(SEOUL).date()][pickup_at] = count
+        seoul_pickup_at = pickup_at.astimezone(SEOUL)
+        load_by_date[seoul_pickup_at.date()][seoul_pickup_at] = count
     return load_by_date
 
 

@@ -6,7 +6,7 @@ from datetime import date, time
 from typing import Protocol
 
 import holidays
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from danji.core.clock import get_today
 from danji.core.database import db
@@ -14,6 +14,15 @@ from danji.shops.availability import DayRules, PickupRules, get_weekday_index, l
 from danji.shops.models import DateOverride, OpeningHours, Shop
 from danji.shops.schedule_schemas import DateOverrideInput, DateRange
 from danji.shops.service import lock_shop
+
+OVERRIDES_QUERY = (
+    select(DateOverride)
+    .where(
+        DateOverride.shop_id == bindparam("shop_id"),
+        DateOverride.date.between(bindparam("first_date"), bindparam("last_date")),
+    )
+    .order_by(DateOverride.date)
+)
 
 
 class ItemLimits(Protocol):
@@ -57,13 +66,8 @@ def load_pickup_rules(shop: Shop, menu_items: Collection[ItemLimits] = ()) -> Pi
 
 
 def list_date_overrides(shop: Shop, dates: DateRange) -> list[DateOverride]:
-    query = (
-        select(DateOverride)
-        .filter_by(shop_id=shop.id)
-        .where(DateOverride.date.between(dates.first_date, dates.last_date))
-        .order_by(DateOverride.date)
-    )
-    return list(db.session.scalars(query))
+    parameters = {"shop_id": shop.id, "first_date": dates.first_date, "last_date": dates.last_date}
+    return list(db.session.scalars(OVERRIDES_QUERY, parameters))
 
 
 def set_date_overrides(shop: Shop, values: DateOverrideInput) -> None:

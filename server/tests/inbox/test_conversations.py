@@ -50,10 +50,16 @@ def test_read_marker_beyond_the_end_does_not_cover_future_messages(
 
 
 def test_conversation_carries_only_its_recent_messages(owner_client, long_conversation):
+    conversation = owner_client.get(f"/conversations/{long_conversation.id}").json
+
+    sequences = [message["sequence"] for message in conversation["recentMessages"]]
+    assert sequences == list(range(26 - RECENT_MESSAGE_COUNT, 26))
+
+
+def test_listed_conversation_carries_only_its_last_message(owner_client, long_conversation):
     [item] = owner_client.get("/conversations").json["items"]
 
-    sequences = [message["sequence"] for message in item["conversation"]["recentMessages"]]
-    assert sequences == list(range(26 - RECENT_MESSAGE_COUNT, 26))
+    assert [message["sequence"] for message in item["conversation"]["recentMessages"]] == [25]
 
 
 def test_history_pages_cover_every_message_once(owner_client, long_conversation, monkeypatch):
