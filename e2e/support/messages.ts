@@ -7,7 +7,7 @@ const OVERRIDDEN_LIMITS = ['leadTime', 'outsideHours', 'offSlot'];
 const HOUR_MS = 3_600_000;
 
 /** Returns the time `hourCount` hours from now, rounded down to the minute. */
-export function getTimeAfter(hourCount: number): string {
+function getTimeAfter(hourCount: number): string {
   const instant = Date.now() + hourCount * HOUR_MS;
   return toSeoulTimestamp(getSeoulDate(instant), getSeoulTime(instant));
 }

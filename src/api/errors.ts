@@ -17,7 +17,7 @@ const apiErrorSchema = errorBodySchema.extend({ status: z.number() });
 export type ApiError = z.infer<typeof apiErrorSchema>;
 export type FieldError = ApiError['fieldErrors'][number];
 
-export function isApiError(error: unknown): error is ApiError {
+function isApiError(error: unknown): error is ApiError {
   // An AxiosError also has `code`, `message` and `status`.
   return !isAxiosError(error) && apiErrorSchema.safeParse(error).success;
 }

@@ -5,6 +5,7 @@ import type { Language } from './language';
 import {
   getSeoulDate,
   getSeoulTime,
+  type DateRange,
   type Instant,
   type SeoulDate,
   type SeoulMonth,
@@ -38,4 +39,10 @@ export function formatSeoulDateTime(instant: Instant, language: Language): strin
 /** Formats 3 as "3rd" in English and as "3" in Korean, where the sentence supplies "번째". */
 export function formatOrdinal(position: number, language: Language): string {
   return String(moment.localeData(language).ordinal(position));
+}
+
+/** Formats a range as "Jan 11 – Jan 13", or as one date when its ends are equal. */
+export function formatDateRange({ from, to }: DateRange, language: Language): string {
+  const dates = from === to ? [from] : [from, to];
+  return dates.map(date => formatSeoulDate(date, 'monthDay', language)).join(' – ');
 }

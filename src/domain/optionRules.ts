@@ -7,7 +7,7 @@ export type OptionGroupRule = {
 
 export type OptionError = 'choice_required' | 'too_many_choices';
 
-export const getPickLimit = (group: OptionGroupRule): number => (group.multi ? group.maxPicks : 1);
+const getPickLimit = (group: OptionGroupRule): number => (group.multi ? group.maxPicks : 1);
 
 export const countPicks = (group: OptionGroupRule, choiceIds: readonly string[]): number =>
   group.choices.filter(({ id }) => choiceIds.includes(id)).length;

@@ -1,5 +1,6 @@
 import { type OrderStatus, isActiveStatus } from './orderStatus';
 
+export const MAX_AMOUNT = 99_999_999;
 export const MAX_QUANTITY = 99;
 export const MAX_LINE_COUNT = 30;
 

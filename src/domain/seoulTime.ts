@@ -7,12 +7,17 @@ export type SeoulMonth = string;
 /** An ISO 8601 timestamp with an offset, epoch milliseconds, or a Date. */
 export type Instant = string | number | Date;
 
-export const SEOUL_OFFSET_MINUTES = 540;
+/** Both ends are included. */
+export interface DateRange {
+  from: SeoulDate;
+  to: SeoulDate;
+}
+
 export const DAYS_PER_WEEK = 7;
 export const SUNDAY = 0;
 export const MONDAY = 1;
 
-const SEOUL_OFFSET_MS = SEOUL_OFFSET_MINUTES * 60_000;
+const SEOUL_OFFSET_MS = 9 * 3_600_000;
 const DAY_MS = 86_400_000;
 
 function toSeoulWallClock(instant: Instant): string {
@@ -61,6 +66,10 @@ export function listWeekDates(date: SeoulDate, firstWeekday = MONDAY): SeoulDate
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDays(date, index - dayIndex));
 }
 
+export function getYear(date: SeoulDate | SeoulMonth): string {
+  return date.slice(0, 4);
+}
+
 export function getMonth(date: SeoulDate): SeoulMonth {
   return date.slice(0, 7);
 }
@@ -69,6 +78,10 @@ export function addMonths(month: SeoulMonth, monthCount: number): SeoulMonth {
   const firstDay = toUtcMidnight(`${month}-01`);
   firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
   return firstDay.toISOString().slice(0, 7);
+}
+
+export function getMonthRange(month: SeoulMonth): DateRange {
+  return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
 
 /** Lists the rows of a month calendar. The first and last include dates of adjacent months. */

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { selectIsUploading } from '../../api/uploads';
 import { useLayout } from '../../hooks/useLayout';
 import { translateErrorCode } from '../../i18n';
 import { useConfirmDiscard } from '../../navigation/unsavedChanges';
+import { useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import { ActionBar } from '../ActionBar';
 import { Banner } from '../Banner';
@@ -24,21 +26,16 @@ export function FormError() {
 
 interface FormActionBarProps {
   submitLabel?: string;
-  isSubmitDisabled?: boolean;
   isDiscardHidden?: boolean;
   /** Content at the start of the bar, such as a delete button. */
   leading?: ReactNode;
 }
 
 /** Docked Discard and Save buttons, under a banner that reports a failed submission. */
-export function FormActionBar({
-  submitLabel,
-  isSubmitDisabled,
-  isDiscardHidden,
-  leading,
-}: FormActionBarProps) {
+export function FormActionBar({ submitLabel, isDiscardHidden, leading }: FormActionBarProps) {
   const { t } = useTranslation();
   const { hasSidebar } = useLayout();
+  const isUploading = useAppSelector(selectIsUploading);
   const confirmDiscard = useConfirmDiscard();
   const { dirty, status, errors, submitCount, isSubmitting, resetForm } = useFormikContext();
 
@@ -67,7 +64,7 @@ export function FormActionBar({
         )}
         <SubmitButton
           label={submitLabel ?? t('save')}
-          disabled={isSubmitDisabled}
+          disabled={isUploading}
           fill={!hasSidebar}
           style={hasSidebar && styles.submitButton}
         />

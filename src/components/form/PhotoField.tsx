@@ -1,5 +1,4 @@
 import { useFormikContext } from 'formik';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -17,20 +16,16 @@ import { useFormField } from './useFormField';
 interface PhotoFieldProps {
   label: string;
   size: number;
-  /** Lets the form hold back Save, which would otherwise store the previous photo. */
-  onUploadingChange(isUploading: boolean): void;
 }
 
 /** Uploads a picked photo into the form's `photoId` and `photoUrl` values. */
-export function PhotoField({ label, size, onUploadingChange }: PhotoFieldProps) {
+export function PhotoField({ label, size }: PhotoFieldProps) {
   const { t } = useTranslation();
   const { setValues } = useFormikContext<object>();
   const { value: photoUrl } = useFormField<string | null>('photoUrl');
   const { error } = useFormField('photoId');
   const pickImage = usePickImage();
   const [uploadImage, { isLoading, originalArgs: pickedImage }] = useUploadPickedImageMutation();
-
-  useEffect(() => onUploadingChange(isLoading), [isLoading, onUploadingChange]);
 
   const setPhoto = (id: string | null, url: string | null) =>
     setValues(values => ({ ...values, photoId: id, photoUrl: url }));

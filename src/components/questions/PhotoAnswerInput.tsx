@@ -5,10 +5,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useUploadPickedImageMutation } from '../../api/uploads';
 import { MAX_PHOTO_COUNT } from '../../domain/questions';
 import { usePickImage } from '../../hooks/usePickImage';
-import { translateErrorCode } from '../../i18n';
+import { getErrorMessage } from '../../i18n';
 import type { PickedImage } from '../../services';
 import { useShop } from '../../store';
-import { toApiError } from '../../api/errors';
 import { palette, radii } from '../../theme';
 import { FieldFrame, type FieldFrameProps } from '../form/FieldFrame';
 import { Icon } from '../Icon';
@@ -48,9 +47,7 @@ export function PhotoAnswerInput({
     }
   };
 
-  const uploadError = upload.error && toApiError(upload.error);
-  const uploadMessage =
-    uploadError && translateErrorCode(uploadError.fieldErrors[0]?.code ?? uploadError.code);
+  const uploadMessage = upload.error && getErrorMessage(upload.error);
 
   return (
     <FieldFrame {...frameProps} error={uploadMessage ?? frameProps.error}>

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { parseShopPhone } from '../../domain/shopPhone';
 import { createTextSchema } from '../form/validation';
 
-export const SHOP_NAME_LIMIT = 40;
+export const MAX_SHOP_NAME_LENGTH = 40;
 
-export const shopNameSchema = createTextSchema(SHOP_NAME_LIMIT);
+export const shopNameSchema = createTextSchema(MAX_SHOP_NAME_LENGTH);
 
 export const shopPhoneSchema = createTextSchema(40).refine(
   text => parseShopPhone(text) !== null,

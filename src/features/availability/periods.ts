@@ -1,11 +1,5 @@
 import type { DateOverride } from '../../api/generated';
-import { addDays, type SeoulDate } from '../../domain/seoulTime';
-
-/** Both ends are included. */
-export interface DateRange {
-  from: SeoulDate;
-  to: SeoulDate;
-}
+import { addDays, type DateRange } from '../../domain/seoulTime';
 
 export interface OverridePeriod extends DateRange, Omit<DateOverride, 'date'> {}
 

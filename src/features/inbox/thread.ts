@@ -16,7 +16,9 @@ export type ThreadItem =
  */
 export function mergeMessages(older: Message[], newer: Message[]): Message[] {
   const bySequence = new Map([...older, ...newer].map(message => [message.sequence, message]));
-  const messages = [...bySequence.values()].sort((left, right) => left.sequence - right.sequence);
+  const messages = [...bySequence.values()].sort(
+    (first, second) => first.sequence - second.sequence,
+  );
   const lastSequence = messages[messages.length - 1]?.sequence;
   return messages.filter(
     (message, index) => lastSequence - message.sequence === messages.length - 1 - index,
@@ -52,8 +54,8 @@ export function listThreadMessages(messages: Message[], entries: ReplyEntry[]): 
   return messages
     .filter(message => !isDiscarded(message))
     .sort(
-      (left, right) =>
-        Date.parse(left.sentAt) - Date.parse(right.sentAt) || left.sequence - right.sequence,
+      (first, second) =>
+        Date.parse(first.sentAt) - Date.parse(second.sentAt) || first.sequence - second.sequence,
     )
     .concat(queuedEntries.map(toThreadMessage));
 }
@@ -81,7 +83,7 @@ export function buildThreadItems(messages: ThreadMessage[], orders: Order[]): Th
     items.push(item);
   };
 
-  const remainingOrders = [...orders].sort((left, right) => left.number - right.number);
+  const remainingOrders = [...orders].sort((first, second) => first.number - second.number);
   const addOrdersBefore = (timeMs: number) => {
     while (remainingOrders.length > 0 && Date.parse(remainingOrders[0].createdAt) < timeMs) {
       const [order] = remainingOrders.splice(0, 1);

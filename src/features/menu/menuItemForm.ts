@@ -3,11 +3,10 @@ import { z } from 'zod';
 
 import type { MenuItem } from '../../api/generated';
 import { createTextSchema } from '../../components/form/validation';
+import { MAX_AMOUNT } from '../../domain/pricing';
 
-const MAX_AMOUNT = 99_999_999;
-
-export const NAME_LIMIT = 40;
-export const DESCRIPTION_LIMIT = 300;
+export const MAX_NAME_LENGTH = 40;
+export const MAX_DESCRIPTION_LENGTH = 300;
 export const MAX_GROUP_COUNT = 20;
 export const MAX_CHOICE_COUNT = 30;
 export const MAX_LEAD_DAYS = 60;
@@ -64,7 +63,7 @@ export interface MenuItemValues
 
 const choiceSchema = z.object({
   id: z.string().nullable(),
-  name: createTextSchema(NAME_LIMIT),
+  name: createTextSchema(MAX_NAME_LENGTH),
   priceDelta: z
     .int()
     .min(-MAX_AMOUNT)
@@ -76,7 +75,7 @@ const choiceSchema = z.object({
 const groupSchema = z
   .object({
     id: z.string().nullable(),
-    name: createTextSchema(NAME_LIMIT),
+    name: createTextSchema(MAX_NAME_LENGTH),
     required: z.boolean(),
     multi: z.boolean(),
     maxPicks: z.int().nullable(),
@@ -86,8 +85,8 @@ const groupSchema = z
 
 export const menuItemSchema = z
   .object({
-    name: createTextSchema(NAME_LIMIT),
-    description: createTextSchema(DESCRIPTION_LIMIT, { isOptional: true }),
+    name: createTextSchema(MAX_NAME_LENGTH),
+    description: createTextSchema(MAX_DESCRIPTION_LENGTH, { isOptional: true }),
     basePrice: z.int().min(0).max(MAX_AMOUNT),
     photoId: z.string().nullable(),
     allergens: z.array(z.enum(ALLERGENS)),

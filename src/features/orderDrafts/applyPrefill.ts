@@ -4,7 +4,7 @@ import {
   moveLetteringToAnswer,
   type FormBlocks,
   type OrderValues,
-} from '../orders/orderForm';
+} from '../orders/orderValues';
 
 /** Fills the editor's empty fields from `prefill`. What the owner has entered stays. */
 export function applyPrefill(

@@ -4,7 +4,7 @@ import { buildOrder } from '../../testing/builders';
 import { TEST_NOW } from '../../testing/createTestStore';
 import { buildConversation, buildMessage } from '../../testing/inboxBuilders';
 import { renderWithProviders } from '../../testing/renderWithProviders';
-import { buildPrefilledValues } from '../orders/orderForm';
+import { buildPrefilledValues } from '../orders/orderValues';
 import { applyPrefill } from './applyPrefill';
 import { DraftCard } from './components/DraftCard';
 import { listDraftMessages } from './draftMessages';

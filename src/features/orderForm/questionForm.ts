@@ -83,7 +83,7 @@ export function toQuestionValues(question: Question, existingItemIds: string[]):
   };
 }
 
-export function toQuestion({ isPerItem, ...values }: QuestionValues): Question {
+function toQuestion({ isPerItem, ...values }: QuestionValues): Question {
   const choices = values.choices.map(choice => normalizeText(choice.text)).filter(Boolean);
   return {
     ...values,

@@ -2,10 +2,14 @@
 import type { Order } from '../../api/generated';
 import type { OrderStatus } from '../../domain/orderStatus';
 import { isCashReceiptDue } from '../../domain/paymentState';
-import { getSeoulDate, toSeoulTimestamp, type SeoulDate } from '../../domain/seoulTime';
+import {
+  getSeoulDate,
+  toSeoulTimestamp,
+  type DateRange,
+  type SeoulDate,
+} from '../../domain/seoulTime';
 import { containsText, normalizeText } from '../../domain/text';
 import { matchesContact } from '../customers/matchesContact';
-import type { DateRange } from './dateRanges';
 
 export interface OrderFilters extends Partial<DateRange> {
   q?: string;

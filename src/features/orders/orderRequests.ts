@@ -3,7 +3,7 @@ import type { NewOrder, Order, OrderChanges } from '../../api/generated';
 import { parseMobilePhone } from '../../domain/phone';
 import { toSeoulTimestamp } from '../../domain/seoulTime';
 import type { OrderPrefill } from '../../navigation/routes';
-import { buildStoredValues, type OrderValues } from './orderForm';
+import { buildStoredValues, type OrderValues } from './orderValues';
 
 function buildFields(values: OrderValues) {
   const { storedOrder, adjustment } = values;

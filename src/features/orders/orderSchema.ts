@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Answer, MenuItem, Question } from '../../api/generated';
 import { createTextSchema } from '../../components/form/validation';
 import { getOptionError } from '../../domain/optionRules';
+import { MAX_AMOUNT } from '../../domain/pricing';
 import {
   listQuestions,
   toAnswerValues,
@@ -14,11 +15,10 @@ import {
   MAX_NOTE_LENGTH,
   optionalMobileSchema,
 } from '../customers/customerSchemas';
-import type { FormBlocks, OrderValues } from './orderForm';
+import type { FormBlocks, OrderValues } from './orderValues';
 import { priceOrder, type EditorLine } from './pricedLines';
 
 export const MAX_LABEL_LENGTH = 40;
-const MAX_AMOUNT = 99_999_999;
 
 type Issue = { path: (string | number)[]; message: string };
 

@@ -1,7 +1,7 @@
 import type { MenuItem, OrderItem } from '../../api/generated';
 import { listPickedChoices } from '../../domain/optionRules';
 import { calculateTotal, calculateUnitPrice, type PricedLine } from '../../domain/pricing';
-import type { LineValues, OrderValues } from './orderForm';
+import type { LineValues, OrderValues } from './orderValues';
 
 export interface EditorLine extends LineValues, PricedLine {
   name: string;

@@ -13,8 +13,7 @@ export interface ItemTotal extends Quantity {
   variants: Quantity[];
 }
 
-export const needsPreparation = ({ status }: Order) =>
-  status === 'requested' || status === 'confirmed';
+const needsPreparation = ({ status }: Order) => status === 'requested' || status === 'confirmed';
 
 export const describeChoices = (item: OrderItem) =>
   item.choices.map(choice => choice.name).join(' · ');

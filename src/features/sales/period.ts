@@ -1,4 +1,10 @@
-import { addDays, addMonths, type SeoulDate, type SeoulMonth } from '../../domain/seoulTime';
+import {
+  addMonths,
+  getMonthRange,
+  getYear,
+  type DateRange,
+  type SeoulMonth,
+} from '../../domain/seoulTime';
 
 /** A month is charted by day, a year by month. */
 export interface Period {
@@ -6,19 +12,14 @@ export interface Period {
   month: SeoulMonth;
 }
 
-export interface DateRange {
-  from: SeoulDate;
-  to: SeoulDate;
-}
-
 const MONTH_COUNTS = { month: 1, year: 12 };
 
 export function getPeriodRange({ unit, month }: Period): DateRange {
-  const firstMonth = unit === 'year' ? `${month.slice(0, 4)}-01` : month;
-  return {
-    from: `${firstMonth}-01`,
-    to: addDays(`${addMonths(firstMonth, MONTH_COUNTS[unit])}-01`, -1),
-  };
+  if (unit === 'month') {
+    return getMonthRange(month);
+  }
+  const year = getYear(month);
+  return { from: `${year}-01-01`, to: `${year}-12-31` };
 }
 
 export function shiftPeriod(period: Period, periodCount: number): Period {

@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Order } from '../../api/generated';
+import { comparePickupTime } from '../../domain/pickupOrder';
 import type { SeoulDate } from '../../domain/seoulTime';
 import { applyOrderEntry } from '../outbox/applyOrderEntry';
 import type { OrderEntry } from '../outbox/commands';
@@ -17,10 +18,6 @@ const applyEntries = weakMapMemoize((order: Order, entries: OrderEntry[] | undef
 
 function applyPendingEntries(state: RootState, order: Order): Order {
   return applyEntries(order, selectPendingEntriesByOrderId(state)[order.id]);
-}
-
-function comparePickupTime(first: Order, second: Order): number {
-  return Date.parse(first.pickupAt) - Date.parse(second.pickupAt) || first.number - second.number;
 }
 
 function selectIndexedOrders(state: RootState, indexKey: string): Order[] {

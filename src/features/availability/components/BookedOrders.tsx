@@ -4,9 +4,9 @@ import { Banner } from '../../../components/Banner';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Column } from '../../../components/Stack';
 import { formatSeoulDateTime } from '../../../domain/dateFormat';
+import type { DateRange } from '../../../domain/seoulTime';
 import { useLanguage } from '../../../i18n';
 import { useOpenOrders } from '../hooks/useOpenOrders';
-import type { DateRange } from '../periods';
 
 interface BookedOrdersProps {
   range: DateRange;

@@ -6,13 +6,12 @@ import { Calendar } from '../../../components/Calendar';
 import type { CalendarDayState } from '../../../components/CalendarDay';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
-import type { SeoulDate, SeoulMonth } from '../../../domain/seoulTime';
+import type { DateRange, SeoulDate, SeoulMonth } from '../../../domain/seoulTime';
 import { useLanguage } from '../../../i18n';
 import { useShop } from '../../../store';
 import { spacing } from '../../../theme';
 import { useOpenOrders } from '../hooks/useOpenOrders';
 import { getHolidayName, isClosedOn } from '../calendarDays';
-import type { DateRange } from '../periods';
 
 interface OverrideCalendarProps {
   calendar: ShopCalendar;

@@ -8,10 +8,11 @@ import {
 import { Button } from '../../../components/Button';
 import { FormDialog } from '../../../components/form/FormDialog';
 import { showErrorToast, showToast } from '../../../components/Toast';
+import type { DateRange } from '../../../domain/seoulTime';
 import { openOrder } from '../../../navigation/openSection';
 import { useShop } from '../../../store';
 import { createOverrideSchema, toOverrideValues } from '../overrideForm';
-import type { DateRange, OverridePeriod } from '../periods';
+import type { OverridePeriod } from '../periods';
 import { BookedOrders } from './BookedOrders';
 import { OverrideFields } from './OverrideFields';
 

@@ -9,9 +9,9 @@ import { TextField } from '../../../components/form/TextField';
 import { PillGroup } from '../../../components/Pill';
 import { DEFAULT_DAILY_CAP, MAX_CAP } from '../../../components/shop/limitFields';
 import { Row } from '../../../components/Stack';
+import type { DateRange } from '../../../domain/seoulTime';
 import { useShop } from '../../../store';
 import { MAX_NOTE_LENGTH, type OverrideValues } from '../overrideForm';
-import type { DateRange } from '../periods';
 
 export function OverrideFields({ allowedRange }: { allowedRange: DateRange }) {
   const { t } = useTranslation('availability');

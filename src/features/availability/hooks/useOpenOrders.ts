@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 
 import type { Order } from '../../../api/generated';
 import { isTerminalStatus } from '../../../domain/orderStatus';
-import { getSeoulDate } from '../../../domain/seoulTime';
+import { comparePickupTime } from '../../../domain/pickupOrder';
+import { getSeoulDate, type DateRange } from '../../../domain/seoulTime';
 import { selectOrders, useAppSelector } from '../../../store';
-import type { DateRange } from '../periods';
 
 /** Returns a function that lists, by pickup time, the unfinished orders of a date range. */
 export function useOpenOrders(): (range: DateRange) => Order[] {
@@ -13,7 +13,7 @@ export function useOpenOrders(): (range: DateRange) => Order[] {
   return useMemo(() => {
     const entries = orders
       .filter(order => !isTerminalStatus(order.status))
-      .sort((first, second) => Date.parse(first.pickupAt) - Date.parse(second.pickupAt))
+      .sort(comparePickupTime)
       .map(order => ({ order, date: getSeoulDate(order.pickupAt) }));
     return ({ from, to }) =>
       entries.filter(({ date }) => from <= date && date <= to).map(({ order }) => order);

@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -15,6 +14,7 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { showErrorToast } from '../../../components/Toast';
 import { useCopyText } from '../../../hooks/useCopyText';
+import { useRefetchOnChange } from '../../../hooks/useRefetchOnChange';
 import { getErrorMessage } from '../../../i18n';
 import { palette, radii, sizes, spacing } from '../../../theme';
 import type { KeyChannel } from '../connectionState';
@@ -23,16 +23,9 @@ import { GuideSteps } from './GuideSteps';
 /** Fetches the secret URL, which is never stored on the device. */
 function useWebhookUrl({ id, revision }: ChannelConnection) {
   const query = useGetChannelWebhookQuery({ connectionId: id });
-  const { refetch } = query;
 
   // Another device can replace the URL, which changes the connection's revision.
-  const fetchedRevision = useRef(revision);
-  useEffect(() => {
-    if (fetchedRevision.current !== revision) {
-      fetchedRevision.current = revision;
-      refetch();
-    }
-  }, [revision, refetch]);
+  useRefetchOnChange(query, revision);
 
   return query;
 }

@@ -11,7 +11,7 @@ import { Row } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
 import { useSheetResult } from '../../../hooks/useSheetResult';
 import { palette, radii, spacing } from '../../../theme';
-import { MAX_ORDER_PHOTO_COUNT } from '../../orders/orderForm';
+import { MAX_ORDER_PHOTO_COUNT } from '../../orders/orderValues';
 
 interface ChatPhotoPickerProps {
   isVisible: boolean;

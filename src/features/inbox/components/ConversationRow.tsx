@@ -11,6 +11,7 @@ import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { getSeoulDate, getSeoulTime, type SeoulDate } from '../../../domain/seoulTime';
+import { useFormatDay } from '../../../hooks/useFormatDay';
 import {
   selectCustomerById,
   selectReplyDraft,
@@ -19,7 +20,6 @@ import {
 } from '../../../store';
 import { palette, spacing } from '../../../theme';
 import { getExcerpt } from '../excerpt';
-import { useFormatDay } from '../hooks/useFormatDay';
 import { listThreadMessages } from '../thread';
 
 interface ConversationRowProps extends ConversationMatch {

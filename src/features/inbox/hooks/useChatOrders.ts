@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import type { Conversation } from '../../../api/generated';
 import { isTerminalStatus } from '../../../domain/orderStatus';
+import { comparePickupTime } from '../../../domain/pickupOrder';
 import { selectOrders, useAppSelector } from '../../../store';
 
 export function useChatOrders({ id, customerId }: Conversation) {
@@ -9,7 +10,7 @@ export function useChatOrders({ id, customerId }: Conversation) {
   return useMemo(() => {
     const relatedOrders = orders
       .filter(order => order.conversationId === id || order.customerId === customerId)
-      .sort((left, right) => Date.parse(left.pickupAt) - Date.parse(right.pickupAt));
+      .sort(comparePickupTime);
     return {
       /** Created from this conversation or through its form link. */
       linkedOrders: relatedOrders.filter(order => order.conversationId === id),

@@ -83,7 +83,7 @@ export function useConversationList(
     const getTime = (match: ConversationMatch) => Date.parse(match.conversation.lastMessageAt);
     return [...matchesById.values()]
       .filter(match => passesFilter(match.conversation))
-      .sort((left, right) => getTime(right) - getTime(left));
+      .sort((first, second) => getTime(second) - getTime(first));
   }, [cachedConversations, customers, serverPages, query, filter, selectedId]);
 
   const loadMore = () => {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -64,7 +63,6 @@ export function MenuItemPane({ itemId }: { itemId: string | undefined }) {
   const [createMenuItem] = useCreateMenuItemMutation();
   const [updateMenuItem] = useUpdateMenuItemMutation();
   const isMounted = useIsMountedRef();
-  const [isUploading, setIsUploading] = useState(false);
 
   if (itemId && !item) {
     return (
@@ -94,15 +92,12 @@ export function MenuItemPane({ itemId }: { itemId: string | undefined }) {
     >
       <PaneHeader title={t(item ? 'editItem' : 'newItem')} isHiddenInSplit />
       <ScrollPane>
-        <BasicsCard onUploadingChange={setIsUploading} />
+        <BasicsCard />
         <OptionGroupList />
         <AllergenCard />
         <AvailabilityCard />
       </ScrollPane>
-      <FormActionBar
-        isSubmitDisabled={isUploading}
-        leading={item && <DeleteItemButton item={item} />}
-      />
+      <FormActionBar leading={item && <DeleteItemButton item={item} />} />
     </Form>
   );
 }

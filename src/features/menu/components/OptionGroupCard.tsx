@@ -14,7 +14,7 @@ import { Switch } from '../../../components/Switch';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { sizes, spacing } from '../../../theme';
-import { getMaxPicks, NAME_LIMIT, type GroupValues } from '../menuItemForm';
+import { getMaxPicks, MAX_NAME_LENGTH, type GroupValues } from '../menuItemForm';
 import { ChoiceList } from './ChoiceList';
 
 interface OptionGroupCardProps {
@@ -71,7 +71,7 @@ export function OptionGroupCard({
           name={`${path}.name`}
           label={t('group.name')}
           placeholder={t('group.namePlaceholder')}
-          characterLimit={NAME_LIMIT}
+          characterLimit={MAX_NAME_LENGTH}
           style={styles.name}
         />
         <IconButton

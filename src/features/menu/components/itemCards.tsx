@@ -16,30 +16,22 @@ import { useLayout } from '../../../hooks/useLayout';
 import { useShop } from '../../../store';
 import {
   ALLERGENS,
-  DESCRIPTION_LIMIT,
+  MAX_DESCRIPTION_LENGTH,
   MAX_LEAD_DAYS,
-  NAME_LIMIT,
+  MAX_NAME_LENGTH,
   type MenuItemValues,
 } from '../menuItemForm';
 
-export function BasicsCard({
-  onUploadingChange,
-}: {
-  onUploadingChange(isUploading: boolean): void;
-}) {
+export function BasicsCard() {
   const { t } = useTranslation('menu');
   const { hasSidebar } = useLayout();
 
   return (
     <Card>
       <Row gap="lg" align="flex-start">
-        <PhotoField
-          label={t('photo')}
-          size={hasSidebar ? 156 : 104}
-          onUploadingChange={onUploadingChange}
-        />
+        <PhotoField label={t('photo')} size={hasSidebar ? 156 : 104} />
         <Column fill gap="md">
-          <TextField name="name" label={t('name')} characterLimit={NAME_LIMIT} />
+          <TextField name="name" label={t('name')} characterLimit={MAX_NAME_LENGTH} />
           <MoneyField name="basePrice" label={t('basePrice')} />
         </Column>
       </Row>
@@ -48,7 +40,7 @@ export function BasicsCard({
         name="description"
         label={t('description')}
         placeholder={t('descriptionPlaceholder')}
-        characterLimit={DESCRIPTION_LIMIT}
+        characterLimit={MAX_DESCRIPTION_LENGTH}
       />
     </Card>
   );

@@ -26,7 +26,7 @@ import {
   renderBody,
 } from '../placeholders';
 import { BodyField } from './BodyField';
-import { MessageBubble } from './MessageBubble';
+import { MessagePreview } from './MessagePreview';
 import { ReviewChip } from './ReviewChip';
 import { TemplateNotices } from './TemplateNotices';
 
@@ -93,14 +93,14 @@ export function TemplateEditor({ template, sampleValues }: TemplateEditorProps) 
                 </Card>
                 <Column gap="md" style={styles.column}>
                   <Card title={t('editor.preview')}>
-                    <MessageBubble text={previewText} />
+                    <MessagePreview text={previewText} />
                     {countCharacters(previewText) > MAX_BODY_LENGTH && (
                       <Banner isInset tone="warning" message={t('editor.previewTooLong')} />
                     )}
                   </Card>
                   {reviewStatus !== 'approved' && (
                     <Card title={t('editor.approvedBody')}>
-                      <MessageBubble text={renderBody(template.approvedBody, sampleValues)} />
+                      <MessagePreview text={renderBody(template.approvedBody, sampleValues)} />
                     </Card>
                   )}
                 </Column>

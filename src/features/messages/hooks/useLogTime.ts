@@ -1,11 +1,7 @@
 import type { NotificationLog } from '../../../api/generated';
-import { getSeoulDate, getSeoulTime } from '../../../domain/seoulTime';
-import { useToday } from '../../../store';
-import { useFormatDay } from '../../inbox/hooks/useFormatDay';
+import { useFormatEventTime } from '../../../hooks/useFormatEventTime';
 
 /** Formats when the message was sent, or else when it is due: "Today 09:41", "Jan 15 14:00". */
 export function useLogTime({ sentAt, dueAt }: NotificationLog): string {
-  const formatDay = useFormatDay(useToday());
-  const time = sentAt ?? dueAt;
-  return `${formatDay(getSeoulDate(time), 'monthDay')} ${getSeoulTime(time)}`;
+  return useFormatEventTime()(sentAt ?? dueAt);
 }

@@ -15,7 +15,7 @@ import { useLanguage } from '../../../i18n';
 import { selectMenuItems, useAppSelector } from '../../../store';
 import { palette, radii, spacing } from '../../../theme';
 import { useOpenOrderEditor } from '../../inbox/hooks/useOpenOrderEditor';
-import { buildPrefilledValues } from '../../orders/orderForm';
+import { buildPrefilledValues } from '../../orders/orderValues';
 import { priceOrder } from '../../orders/pricedLines';
 import { buildDraftPrefill } from '../draftPrefill';
 import { useConversationDraft } from '../hooks/useConversationDraft';

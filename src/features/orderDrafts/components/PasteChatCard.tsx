@@ -11,7 +11,7 @@ import { TextField } from '../../../components/form/TextField';
 import { createTextSchema } from '../../../components/form/validation';
 import { SettingsRow } from '../../../components/SettingsRow';
 import type { OrderPrefill, RootScreenProps } from '../../../navigation/routes';
-import type { FormBlocks, OrderValues } from '../../orders/orderForm';
+import type { FormBlocks, OrderValues } from '../../orders/orderValues';
 import { applyPrefill } from '../applyPrefill';
 import { buildDraftPrefill, hasDetails, MAX_DRAFT_TEXT_LENGTH } from '../draftPrefill';
 

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { openSection } from '../../../navigation/openSection';
 import { selectMenuItems, useAppSelector, useShop } from '../../../store';
+import { hasSellerDetails } from '../../settings/sellerDetails';
 
 /** Names what the order page still lacks. None of it blocks publishing. */
 export function SetupPrompts() {
   const { t } = useTranslation('orderForm');
-  const { businessName, representativeName, businessRegistrationNumber } = useShop();
+  const shop = useShop();
   const hasActiveItem = useAppSelector(selectMenuItems).some(item => item.active);
-  const hasSellerDetails = businessName && representativeName && businessRegistrationNumber;
 
   return (
     <>
@@ -21,7 +21,7 @@ export function SetupPrompts() {
           action={{ label: t('prompts.openMenu'), onPress: () => openSection('Menu') }}
         />
       )}
-      {!hasSellerDetails && (
+      {!hasSellerDetails(shop) && (
         <Banner
           isInset
           tone="info"

@@ -1,7 +1,7 @@
 import { useFormikContext } from 'formik';
 
 import { selectMenuItems, useAppSelector } from '../../../store';
-import type { OrderValues } from '../orderForm';
+import type { OrderValues } from '../orderValues';
 import { priceOrder } from '../pricedLines';
 
 /** Returns the lines and the total of the enclosing editor. */

@@ -8,7 +8,7 @@ import { useLanguage } from '../../../i18n';
 import { openOrder } from '../../../navigation/openSection';
 import type { OrderPrefill } from '../../../navigation/routes';
 import { changeOrderStatus, useAppDispatch } from '../../../store';
-import type { OrderValues } from '../orderForm';
+import type { OrderValues } from '../orderValues';
 import { buildNewOrder, buildOrderChanges } from '../orderRequests';
 import { useOverrideLimits } from './useOverrideLimits';
 

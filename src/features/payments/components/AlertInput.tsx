@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { toApiError } from '../../../api/errors';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Input } from '../../../components/form/Input';
@@ -14,7 +13,7 @@ export function AlertInput({ state }: { state: DepositReviewState }) {
   const { t } = useTranslation('payments');
   const isOnline = useAppSelector(selectIsOnline);
   const { text, checkError } = state;
-  const error = checkError && getErrorMessage(toApiError(checkError).fieldErrors[0] ?? checkError);
+  const error = checkError && getErrorMessage(checkError);
 
   return (
     <Card title={t('match.title')} description={t('match.description')}>

@@ -29,7 +29,7 @@ function ReviewResults({ review, state }: { review: DepositReview; state: Deposi
       {review.skippedAlerts.length > 0 && <SkippedAlerts alerts={review.skippedAlerts} />}
       <Row>
         <Button fill variant="secondary" label={t('match.editText')} onPress={state.editText} />
-        <Button fill variant="tinted" label={t('match.startOver')} onPress={state.startOver} />
+        <Button fill variant="tinted" label={t('match.startOver')} onPress={state.resetReview} />
       </Row>
     </>
   );

@@ -35,7 +35,7 @@ export function ExactMatches({ items, state }: ExactMatchesProps) {
                 icon="close"
                 color="secondaryText"
                 label={t('match.skip')}
-                onPress={() => state.dismiss(item)}
+                onPress={() => state.dismissItem(item)}
               />
             }
           />
@@ -45,7 +45,7 @@ export function ExactMatches({ items, state }: ExactMatchesProps) {
         icon="checkmark"
         label={t('match.recordAll', { count: items.length })}
         isLoading={state.isRecording}
-        onPress={() => state.record(assignments)}
+        onPress={() => state.recordAssignments(assignments)}
       />
     </Card>
   );

@@ -33,7 +33,7 @@ function Candidate({ candidate, item, state }: UncertainMatchProps & { candidate
           variant="tinted"
           label={t('match.record')}
           disabled={state.isRecording}
-          onPress={() => state.record([{ item, order }])}
+          onPress={() => state.recordAssignments([{ item, order }])}
         />
       }
     />
@@ -64,12 +64,12 @@ export function UncertainMatch({ item, state }: UncertainMatchProps) {
           label={t('match.findOrder')}
           onPress={() => setIsPickerVisible(true)}
         />
-        <Button variant="link" label={t('match.skip')} onPress={() => state.dismiss(item)} />
+        <Button variant="link" label={t('match.skip')} onPress={() => state.dismissItem(item)} />
       </Row>
       <OrderPicker
         isVisible={isPickerVisible}
         deposit={item}
-        onPick={order => state.record([{ item, order }])}
+        onPick={order => state.recordAssignments([{ item, order }])}
         onClose={() => setIsPickerVisible(false)}
       />
     </Card>

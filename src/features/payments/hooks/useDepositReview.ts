@@ -34,7 +34,7 @@ export function useDepositReview() {
         current && { ...current, items: current.items.filter(item => !items.includes(item)) },
     );
 
-  const record = async (assignments: DepositAssignment[]) => {
+  const recordAssignments = async (assignments: DepositAssignment[]) => {
     const items = assignments.map(({ item, order }) => ({
       text: item.text,
       orderId: order.id,
@@ -50,7 +50,7 @@ export function useDepositReview() {
     showToast({ message: t('match.recorded', { count: items.length }), tone: 'success' });
   };
 
-  const startOver = () => {
+  const resetReview = () => {
     setText('');
     setReview(undefined);
   };
@@ -63,10 +63,10 @@ export function useDepositReview() {
     isRecording: recordState.isLoading,
     setText,
     checkAlerts,
-    record,
-    dismiss: (item: DepositReviewItem) => removeItems([item]),
+    recordAssignments,
+    dismissItem: (item: DepositReviewItem) => removeItems([item]),
     editText: () => setReview(undefined),
-    startOver,
+    resetReview,
   };
 }
 

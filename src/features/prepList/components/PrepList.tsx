@@ -8,7 +8,7 @@ import { PillGroup } from '../../../components/Pill';
 import { Skeleton } from '../../../components/Skeleton';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { formatSeoulDate } from '../../../domain/dateFormat';
+import { formatDateRange, formatSeoulDate } from '../../../domain/dateFormat';
 import { isActiveStatus } from '../../../domain/orderStatus';
 import { addDays, getSeoulDate, type SeoulDate } from '../../../domain/seoulTime';
 import { useLanguage } from '../../../i18n';
@@ -58,7 +58,7 @@ export function PrepList({ date, viewPicker }: { date: SeoulDate; viewPicker: Re
         <Text role="heading" variant="section">
           {dayCount === 1
             ? formatSeoulDate(date, 'long', language)
-            : [date, lastDate].map(end => formatSeoulDate(end, 'monthDay', language)).join(' – ')}
+            : formatDateRange({ from: date, to: lastDate }, language)}
         </Text>
         {viewPicker}
       </Row>

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { DateTimeField } from '../../../components/form/fields';
 import { FormDialog } from '../../../components/form/FormDialog';
+import type { DateRange } from '../../../domain/seoulTime';
 import { useOpenDocument } from '../../../hooks/useOpenDocument';
-import type { DateRange } from '../period';
 
 const rangeSchema = z
   .object({ from: z.string(), to: z.string() })

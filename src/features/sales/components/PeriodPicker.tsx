@@ -5,6 +5,7 @@ import { PillGroup } from '../../../components/Pill';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { formatSeoulDate } from '../../../domain/dateFormat';
+import { getYear } from '../../../domain/seoulTime';
 import { useLanguage } from '../../../i18n';
 import { shiftPeriod, type Period } from '../period';
 
@@ -31,7 +32,7 @@ export function PeriodPicker({
         />
         <Text role="heading" variant="section">
           {unit === 'year'
-            ? t('period.yearTitle', { year: month.slice(0, 4) })
+            ? t('period.yearTitle', { year: getYear(month) })
             : formatSeoulDate(month, 'yearMonth', language)}
         </Text>
         <IconButton

@@ -9,11 +9,11 @@ import { Text } from '../../../components/Text';
 import { useShop } from '../../../store';
 import { ShopForm } from './ShopForm';
 
-const BANK_INFO_LIMIT = 200;
+const MAX_BANK_INFO_LENGTH = 200;
 const MAX_DEADLINE_HOURS = 168;
 
 const schema = z.object({
-  bankInfo: createTextSchema(BANK_INFO_LIMIT, { isOptional: true }),
+  bankInfo: createTextSchema(MAX_BANK_INFO_LENGTH, { isOptional: true }),
   paymentDeadlineHours: z.int().nullable(),
 });
 
@@ -34,7 +34,7 @@ export function BankDetailsPane() {
           name="bankInfo"
           label={t('bank.field')}
           placeholder={t('bank.placeholder')}
-          characterLimit={BANK_INFO_LIMIT}
+          characterLimit={MAX_BANK_INFO_LENGTH}
         />
       </Card>
       <Card>

@@ -7,17 +7,17 @@ import { createTextSchema } from '../../../components/form/validation';
 import { useShop } from '../../../store';
 import { ShopForm } from './ShopForm';
 
-const BUSINESS_NAME_LIMIT = 60;
-const REPRESENTATIVE_NAME_LIMIT = 40;
-const REFUND_POLICY_LIMIT = 1000;
+const MAX_BUSINESS_NAME_LENGTH = 60;
+const MAX_REPRESENTATIVE_NAME_LENGTH = 40;
+const MAX_REFUND_POLICY_LENGTH = 1000;
 
 // The server checks the formats of the registration number and the e-mail address.
 const schema = z.object({
-  businessName: createTextSchema(BUSINESS_NAME_LIMIT, { isOptional: true }),
-  representativeName: createTextSchema(REPRESENTATIVE_NAME_LIMIT, { isOptional: true }),
+  businessName: createTextSchema(MAX_BUSINESS_NAME_LENGTH, { isOptional: true }),
+  representativeName: createTextSchema(MAX_REPRESENTATIVE_NAME_LENGTH, { isOptional: true }),
   businessRegistrationNumber: z.string(),
   contactEmail: z.string(),
-  refundPolicy: createTextSchema(REFUND_POLICY_LIMIT, { isOptional: true }),
+  refundPolicy: createTextSchema(MAX_REFUND_POLICY_LENGTH, { isOptional: true }),
 });
 
 export function SellerDetailsPane() {
@@ -46,12 +46,12 @@ export function SellerDetailsPane() {
         <TextField
           name="businessName"
           label={t('seller.businessName')}
-          characterLimit={BUSINESS_NAME_LIMIT}
+          characterLimit={MAX_BUSINESS_NAME_LENGTH}
         />
         <TextField
           name="representativeName"
           label={t('seller.representativeName')}
-          characterLimit={REPRESENTATIVE_NAME_LIMIT}
+          characterLimit={MAX_REPRESENTATIVE_NAME_LENGTH}
         />
         <TextField
           name="businessRegistrationNumber"
@@ -68,7 +68,7 @@ export function SellerDetailsPane() {
           name="refundPolicy"
           label={t('seller.refundPolicy')}
           placeholder={t('seller.refundPolicyPlaceholder')}
-          characterLimit={REFUND_POLICY_LIMIT}
+          characterLimit={MAX_REFUND_POLICY_LENGTH}
         />
       </Card>
     </ShopForm>

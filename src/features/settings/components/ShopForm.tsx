@@ -14,18 +14,11 @@ interface ShopFormProps {
   title: string;
   initialValues: FormikValues;
   schema: z.ZodType<ShopChanges>;
-  isSubmitDisabled?: boolean;
   children: ReactNode;
 }
 
 /** A Settings pane that edits some fields of the shop. */
-export function ShopForm({
-  title,
-  initialValues,
-  schema,
-  isSubmitDisabled,
-  children,
-}: ShopFormProps) {
+export function ShopForm({ title, initialValues, schema, children }: ShopFormProps) {
   const { t } = useTranslation();
   const [updateShop] = useUpdateShopMutation();
 
@@ -42,7 +35,7 @@ export function ShopForm({
     <Form initialValues={initialValues} schema={schema} onSubmit={handleSubmit}>
       <PaneHeader title={title} />
       <ScrollPane>{children}</ScrollPane>
-      <FormActionBar isSubmitDisabled={isSubmitDisabled} />
+      <FormActionBar />
     </Form>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -7,7 +6,7 @@ import { PhotoField } from '../../../components/form/PhotoField';
 import { PhoneField, TextField } from '../../../components/form/TextField';
 import { createTextSchema } from '../../../components/form/validation';
 import {
-  SHOP_NAME_LIMIT,
+  MAX_SHOP_NAME_LENGTH,
   shopNameSchema,
   shopPhoneSchema,
   slugSchema,
@@ -19,17 +18,17 @@ import { useLayout } from '../../../hooks/useLayout';
 import { useShop } from '../../../store';
 import { ShopForm } from './ShopForm';
 
-const ADDRESS_LIMIT = 200;
-const PARAGRAPH_LIMIT = 500;
+const MAX_ADDRESS_LENGTH = 200;
+const MAX_PARAGRAPH_LENGTH = 500;
 
 const schema = z.object({
   name: shopNameSchema,
   phone: shopPhoneSchema,
   slug: slugSchema,
   photoId: z.string().nullable(),
-  address: createTextSchema(ADDRESS_LIMIT, { isOptional: true }),
-  introduction: createTextSchema(PARAGRAPH_LIMIT, { isOptional: true }),
-  notice: createTextSchema(PARAGRAPH_LIMIT, { isOptional: true }),
+  address: createTextSchema(MAX_ADDRESS_LENGTH, { isOptional: true }),
+  introduction: createTextSchema(MAX_PARAGRAPH_LENGTH, { isOptional: true }),
+  notice: createTextSchema(MAX_PARAGRAPH_LENGTH, { isOptional: true }),
 });
 
 export function ShopProfilePane() {
@@ -37,7 +36,6 @@ export function ShopProfilePane() {
   const { hasSidebar } = useLayout();
   const shop = useShop();
   const { name, phone, slug, photoId, photoUrl, address, introduction, notice } = shop;
-  const [isUploading, setIsUploading] = useState(false);
 
   return (
     <ShopForm
@@ -53,24 +51,23 @@ export function ShopProfilePane() {
         notice,
       }}
       schema={schema}
-      isSubmitDisabled={isUploading}
     >
       <Card>
         <Row gap="lg" align="flex-start">
-          <PhotoField
-            label={t('profile.photo')}
-            size={hasSidebar ? 156 : 104}
-            onUploadingChange={setIsUploading}
-          />
+          <PhotoField label={t('profile.photo')} size={hasSidebar ? 156 : 104} />
           <Column fill gap="md">
-            <TextField name="name" label={t('shopSetup:name')} characterLimit={SHOP_NAME_LIMIT} />
+            <TextField
+              name="name"
+              label={t('shopSetup:name')}
+              characterLimit={MAX_SHOP_NAME_LENGTH}
+            />
             <PhoneField name="phone" label={t('shopSetup:phone')} placeholder="02-123-4567" />
           </Column>
         </Row>
         <TextField
           name="address"
           label={t('profile.address')}
-          characterLimit={ADDRESS_LIMIT}
+          characterLimit={MAX_ADDRESS_LENGTH}
           autoComplete="street-address"
         />
         <SlugField shop={shop} />
@@ -81,14 +78,14 @@ export function ShopProfilePane() {
           name="introduction"
           label={t('profile.introduction')}
           placeholder={t('profile.introductionPlaceholder')}
-          characterLimit={PARAGRAPH_LIMIT}
+          characterLimit={MAX_PARAGRAPH_LENGTH}
         />
         <TextField
           multiline
           name="notice"
           label={t('profile.notice')}
           placeholder={t('profile.noticePlaceholder')}
-          characterLimit={PARAGRAPH_LIMIT}
+          characterLimit={MAX_PARAGRAPH_LENGTH}
         />
       </Card>
     </ShopForm>

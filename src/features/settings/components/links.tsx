@@ -6,13 +6,12 @@ import { SettingsRow } from '../../../components/SettingsRow';
 import { useLanguage } from '../../../i18n';
 import { useShop } from '../../../store';
 import { useSignOut } from '../../auth/hooks/useSignOut';
+import { hasSellerDetails } from '../sellerDetails';
 import { SettingsLink } from './SettingsLink';
 
 export function ShopLinks() {
   const { t } = useTranslation('settings');
   const shop = useShop();
-  const hasSellerDetails =
-    shop.businessName && shop.representativeName && shop.businessRegistrationNumber;
   const missingChip = <Chip tone="warning" label={t('missing')} />;
 
   return (
@@ -35,7 +34,7 @@ export function ShopLinks() {
         icon="shield-checkmark-outline"
         title={t('seller.title')}
         subtitle={t('seller.summary')}
-        status={!hasSellerDetails && missingChip}
+        status={!hasSellerDetails(shop) && missingChip}
       />
     </>
   );

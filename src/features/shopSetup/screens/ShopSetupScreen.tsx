@@ -13,7 +13,7 @@ import { PhoneField, TextField } from '../../../components/form/TextField';
 import { GradientHeader } from '../../../components/GradientHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
 import {
-  SHOP_NAME_LIMIT,
+  MAX_SHOP_NAME_LENGTH,
   shopNameSchema,
   shopPhoneSchema,
   slugSchema,
@@ -77,7 +77,7 @@ export function ShopSetupScreen() {
           {t('introduction')}
         </Text>
         <Card title={t('shopSection')}>
-          <TextField name="name" label={t('name')} characterLimit={SHOP_NAME_LIMIT} />
+          <TextField name="name" label={t('name')} characterLimit={MAX_SHOP_NAME_LENGTH} />
           <PhoneField
             name="phone"
             label={t('phone')}

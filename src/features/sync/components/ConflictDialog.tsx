@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/dialog/Dialog';
 import { usePromptDialog } from '../../../components/dialog/usePromptDialog';
+import { LabelledValue } from '../../../components/LabelledValue';
 import { PaymentChip, StatusChip } from '../../../components/order/OrderChips';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -27,18 +27,7 @@ interface ConflictDialogProps {
   onSettle(choice: ConflictChoice | undefined): void;
 }
 
-function Fact({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <Column gap="xs">
-      <Text variant="label" color="secondaryText">
-        {label}
-      </Text>
-      {children}
-    </Column>
-  );
-}
-
-function CommandFact({ entry: { command, actedAt } }: { entry: OrderEntry }) {
+function CommandSummary({ entry: { command, actedAt } }: { entry: OrderEntry }) {
   const { t } = useTranslation(['sync', 'orderDetail']);
   const formatEventTime = useFormatEventTime();
   const isStatus = command.type === 'changeOrderStatus';
@@ -47,10 +36,10 @@ function CommandFact({ entry: { command, actedAt } }: { entry: OrderEntry }) {
     : t(command.paid ? 'orderDetail:payment.paid' : 'orderDetail:payment.unpaid');
 
   return (
-    <Fact label={`${t('alert.yourChange')} · ${formatEventTime(actedAt)}`}>
+    <LabelledValue label={`${t('alert.yourChange')} · ${formatEventTime(actedAt)}`}>
       <Text variant="bodyStrong">{change}</Text>
       {isStatus && command.reason ? <Text variant="small">{command.reason}</Text> : null}
-    </Fact>
+    </LabelledValue>
   );
 }
 
@@ -88,19 +77,19 @@ export function ConflictDialog({ entry, onSettle }: ConflictDialogProps) {
     >
       <Column gap="md" style={styles.facts}>
         {order && (
-          <Fact label={`${t('alert.order')} #${order.number}`}>
+          <LabelledValue label={`${t('alert.order')} #${order.number}`}>
             <Text variant="bodyStrong">{order.customerName}</Text>
             <Text variant="small">{formatSeoulDateTime(order.pickupAt, language)}</Text>
-          </Fact>
+          </LabelledValue>
         )}
-        <CommandFact entry={entry} />
+        <CommandSummary entry={entry} />
         {!isOrderDeleted && (
-          <Fact label={t('alert.currentState')}>
+          <LabelledValue label={t('alert.currentState')}>
             <Row wrap gap="xs">
               <StatusChip status={order.status} />
               <PaymentChip showsPaid order={order} />
             </Row>
-          </Fact>
+          </LabelledValue>
         )}
       </Column>
     </Dialog>

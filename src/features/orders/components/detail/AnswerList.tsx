@@ -1,25 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Answer, AnswerPhoto } from '../../../../api/generated';
 import { ImageViewer } from '../../../../components/ImageViewer';
+import { LabelledValue } from '../../../../components/LabelledValue';
 import { RemoteImage } from '../../../../components/RemoteImage';
-import { Column, Row } from '../../../../components/Stack';
+import { Row } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { formatSeoulDate } from '../../../../domain/dateFormat';
 import { useLanguage } from '../../../../i18n';
-
-export function LabelledValue({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <Column gap="xs">
-      <Text variant="label" color="secondaryText">
-        {label}
-      </Text>
-      {children}
-    </Column>
-  );
-}
 
 export function PhotoList({ label, photos }: { label: string; photos: AnswerPhoto[] }) {
   const { t } = useTranslation('orderDetail');

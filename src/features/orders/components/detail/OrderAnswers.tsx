@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Order } from '../../../../api/generated';
 import { Divider } from '../../../../components/Divider';
+import { LabelledValue } from '../../../../components/LabelledValue';
 import { Text } from '../../../../components/Text';
-import { AnswerList, LabelledValue, PhotoList } from './AnswerList';
+import { AnswerList, PhotoList } from './AnswerList';
 
 /** The answers that belong to the whole order, its photos and the owner's note. */
 export function OrderAnswers({ order: { answers, photos, note } }: { order: Order }) {

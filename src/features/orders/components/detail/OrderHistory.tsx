@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { useListOrderHistoryQuery, type Order, type OrderEvent } from '../../../../api/generated';
 import { Banner } from '../../../../components/Banner';
 import { Disclosure } from '../../../../components/Disclosure';
+import { LabelledValue } from '../../../../components/LabelledValue';
 import { Column, Row } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { formatSeoulDateTime } from '../../../../domain/dateFormat';
@@ -13,7 +14,6 @@ import { useFormatEventTime } from '../../../../hooks/useFormatEventTime';
 import { useRefetchOnChange } from '../../../../hooks/useRefetchOnChange';
 import { getErrorMessage, useLanguage } from '../../../../i18n';
 import { palette } from '../../../../theme';
-import { LabelledValue } from './AnswerList';
 
 function EventRow({ event }: { event: OrderEvent }) {
   const { t } = useTranslation('orderDetail');

@@ -16,7 +16,7 @@ import { palette, radii, sizes, spacing } from '../../../../theme';
 import { CustomerRow } from '../../../customers/components/CustomerRow';
 import { MAX_NAME_LENGTH } from '../../../customers/customerSchemas';
 import { useCustomerSearch } from '../../../customers/hooks/useCustomerSearch';
-import type { OrderValues } from '../../orderForm';
+import type { OrderValues } from '../../orderValues';
 import { editorStyles } from './editorStyles';
 
 const MAX_SUGGESTION_COUNT = 4;

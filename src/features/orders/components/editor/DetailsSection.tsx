@@ -8,7 +8,7 @@ import { PhotoAnswerInput } from '../../../../components/questions/PhotoAnswerIn
 import { Row } from '../../../../components/Stack';
 import { listQuestions } from '../../../../domain/questions';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../customers/customerSchemas';
-import { MAX_ORDER_PHOTO_COUNT, type FormBlocks, type OrderValues } from '../../orderForm';
+import { MAX_ORDER_PHOTO_COUNT, type FormBlocks, type OrderValues } from '../../orderValues';
 import { AnswerFields } from './AnswerFields';
 import { editorStyles } from './editorStyles';
 

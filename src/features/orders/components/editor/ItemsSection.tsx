@@ -22,7 +22,7 @@ import {
   moveLetteringToAnswer,
   type FormBlocks,
   type OrderValues,
-} from '../../orderForm';
+} from '../../orderValues';
 import { MAX_LABEL_LENGTH } from '../../orderSchema';
 import { editorStyles } from './editorStyles';
 import { LineFields } from './LineFields';

@@ -13,7 +13,7 @@ import { getOptionError, listPickedChoices } from '../../../../domain/optionRule
 import { calculateLineTotal, MAX_QUANTITY } from '../../../../domain/pricing';
 import { listQuestions } from '../../../../domain/questions';
 import { useLanguage } from '../../../../i18n';
-import type { FormBlocks } from '../../orderForm';
+import type { FormBlocks } from '../../orderValues';
 import type { EditorLine } from '../../pricedLines';
 import { AnswerFields } from './AnswerFields';
 import { OptionGroupField } from './OptionGroupField';

@@ -17,7 +17,7 @@ import { EmptyFieldNotes } from '../../../orderDrafts/components/EmptyFieldNotes
 import { PasteChatCard } from '../../../orderDrafts/components/PasteChatCard';
 import { useOrderForm } from '../../../orderForm/hooks/useOrderForm';
 import { useSaveOrder } from '../../hooks/useSaveOrder';
-import { buildPrefilledValues, buildStoredValues, type OrderValues } from '../../orderForm';
+import { buildPrefilledValues, buildStoredValues, type OrderValues } from '../../orderValues';
 import { createOrderSchema } from '../../orderSchema';
 import { CustomerSection } from './CustomerSection';
 import { DetailsSection } from './DetailsSection';

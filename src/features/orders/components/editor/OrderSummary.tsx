@@ -12,7 +12,7 @@ import { parseMobilePhone } from '../../../../domain/phone';
 import { calculateBalance, calculateLineTotal } from '../../../../domain/pricing';
 import { useLanguage } from '../../../../i18n';
 import { usePricedOrder } from '../../hooks/usePricedOrder';
-import type { OrderValues } from '../../orderForm';
+import type { OrderValues } from '../../orderValues';
 import { AmountRow } from '../detail/AmountRow';
 
 /** What the edited total means for the money that has already been received. */

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useGetShopCalendarQuery, useListPickupDaysQuery } from '../../../../api/generated';
 import { Calendar } from '../../../../components/Calendar';
 import type { CalendarDayState } from '../../../../components/CalendarDay';
-import { getMonth, type SeoulDate } from '../../../../domain/seoulTime';
+import { getMonth, getMonthRange, type SeoulDate } from '../../../../domain/seoulTime';
 import { useToday } from '../../../../store';
-import { getMonthRange } from '../../dateRanges';
 
 interface PickupCalendarProps {
   selectedDate: SeoulDate | null;

@@ -7,7 +7,7 @@ import { FieldError } from '../../../../components/form/fields';
 import { Column, Row } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import type { SeoulDate } from '../../../../domain/seoulTime';
-import type { OrderValues } from '../../orderForm';
+import type { OrderValues } from '../../orderValues';
 import { editorStyles } from './editorStyles';
 import { PickupCalendar } from './PickupCalendar';
 import { PickupTimeField } from './PickupTimeField';

@@ -10,11 +10,15 @@ import { Column } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { formatSeoulDate } from '../../../../domain/dateFormat';
-import { getMonth, getSeoulDate, type SeoulDate } from '../../../../domain/seoulTime';
+import {
+  getMonth,
+  getMonthRange,
+  getSeoulDate,
+  type SeoulDate,
+} from '../../../../domain/seoulTime';
 import { useLanguage } from '../../../../i18n';
 import { palette, radii, sizes, spacing } from '../../../../theme';
-import { getMonthRange } from '../../dateRanges';
-import type { OrderValues } from '../../orderForm';
+import type { OrderValues } from '../../orderValues';
 
 interface SlotButtonProps {
   slot: PickupSlot;

@@ -12,7 +12,7 @@ import { formatWon } from '../../../../domain/money';
 import { useLanguage } from '../../../../i18n';
 import { useAppSelector } from '../../../../store';
 import { usePricedOrder } from '../../hooks/usePricedOrder';
-import type { OrderValues } from '../../orderForm';
+import type { OrderValues } from '../../orderValues';
 
 const SECTIONS = [
   { key: 'customer', fields: ['customerName', 'phone'] },

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { formatSeoulDate } from '../../../../domain/dateFormat';
-import { countDaysBetween, type SeoulDate } from '../../../../domain/seoulTime';
+import { countDaysBetween, getYear, type SeoulDate } from '../../../../domain/seoulTime';
 import { useLanguage } from '../../../../i18n';
 import { spacing } from '../../../../theme';
 
@@ -21,7 +21,7 @@ export function DateHeading({ date, today, isFirstPastDate }: DateHeadingProps) 
   const { t } = useTranslation(['orders', 'common']);
   const language = useLanguage();
   const relativeDayKey = RELATIVE_DAY_KEYS[countDaysBetween(today, date) + 1];
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  const isThisYear = getYear(date) === getYear(today);
 
   return (
     <Column gap="sm" style={styles.heading}>

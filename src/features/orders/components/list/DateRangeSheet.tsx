@@ -7,9 +7,15 @@ import { Sheet } from '../../../../components/dialog/Dialog';
 import { Pill } from '../../../../components/Pill';
 import { Row } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
-import { addMonths, getMonth, listWeekDates, type SeoulDate } from '../../../../domain/seoulTime';
+import {
+  addMonths,
+  getMonth,
+  getMonthRange,
+  listWeekDates,
+  type DateRange,
+  type SeoulDate,
+} from '../../../../domain/seoulTime';
 import { useToday } from '../../../../store';
-import { getMonthRange, type DateRange } from '../../dateRanges';
 
 interface DateRangeSheetProps {
   isVisible: boolean;

@@ -4,10 +4,10 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Pill } from '../../../../components/Pill';
 import { Row } from '../../../../components/Stack';
+import { formatDateRange } from '../../../../domain/dateFormat';
 import { ORDER_STATUSES } from '../../../../domain/orderStatus';
 import { useLanguage } from '../../../../i18n';
 import { palette, spacing } from '../../../../theme';
-import { formatDateRange } from '../../dateRanges';
 import type { OrderFilters } from '../../orderFilters';
 import { DateRangeSheet } from './DateRangeSheet';
 

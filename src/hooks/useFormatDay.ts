@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatSeoulDate, type DateStyle } from '../../../domain/dateFormat';
-import { addDays, type SeoulDate } from '../../../domain/seoulTime';
-import { useLanguage } from '../../../i18n';
-
-const getYear = (date: SeoulDate) => date.slice(0, 4);
+import { formatSeoulDate, type DateStyle } from '../domain/dateFormat';
+import { addDays, getYear, type SeoulDate } from '../domain/seoulTime';
+import { useLanguage } from '../i18n';
 
 /** Returns a function that names a past day: Today, Yesterday, or its date in `style`. */
 export function useFormatDay(today: SeoulDate) {

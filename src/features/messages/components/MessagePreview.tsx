@@ -5,7 +5,7 @@ import { Text } from '../../../components/Text';
 import { channelPalette, palette, radii, spacing, tonePalette } from '../../../theme';
 
 /** A message as KakaoTalk shows it to the customer. */
-export function MessageBubble({ text }: { text: string }) {
+export function MessagePreview({ text }: { text: string }) {
   const { t } = useTranslation('messages');
   return (
     <View style={styles.chat}>
