@@ -4,7 +4,7 @@ from sqlalchemy import delete, select
 
 from danji.accounts.models import Account, AccountSession
 from danji.accounts.sessions import revoke_sessions
-from danji.channels.models import ChannelConnection
+from danji.channels.models import ChannelConnection, ChannelEvent
 from danji.channels.subscriptions import unsubscribe_after_commit
 from danji.core.database import db, run_after_commit
 from danji.core.tasks import enqueue_after_commit
@@ -20,6 +20,8 @@ def delete_account(account_id: UUID) -> None:
         # A write locks the account through its idempotency record, then the shop. Taking the
         # locks in that order avoids a deadlock with another device's write.
         db.session.get_one(Account, account_id, with_for_update=True)
+        # The inbox's worker locks an event, then the shop.
+        db.session.execute(delete(ChannelEvent).filter_by(shop_id=shop_id))
         # The shop:changed event makes other devices sync and receive account_deleted.
         lock_shop(shop_id)
         for connection in db.session.scalars(select(ChannelConnection).filter_by(shop_id=shop_id)):

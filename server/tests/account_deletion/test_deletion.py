@@ -2,16 +2,21 @@ from datetime import date, datetime
 from enum import Enum
 from itertools import count
 from pathlib import Path
+from threading import Thread
 from uuid import UUID, uuid4
 
 import pytest
-from sqlalchemy import JSON, insert, select
+from sqlalchemy import JSON, insert, select, text
 
 from danji.account_deletion import service
 from danji.channels.enums import Channel
+from danji.channels.events import store_events
 from danji.core.database import Base, db
+from danji.inbox import ingestion
+from danji.inbox.tasks import consume_channel_events
 from danji.media.service import get_storage_url
 from tests.fixtures.app import NOW
+from tests.fixtures.inbox import build_event
 from tests.fixtures.processes import wait_until
 
 # The operator's data, which belongs to no account.
@@ -148,3 +153,37 @@ def test_instagram_webhooks_are_unsubscribed(
     run_queued_tasks()
 
     assert instagram_mock.subscribed_account_ids == set()
+
+
+def is_any_query_blocked():
+    with db.engine.connect() as connection:
+        return connection.scalar(
+            text(
+                "SELECT count(*) > 0 FROM pg_stat_activity"
+                " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+            )
+        )
+
+
+def test_deletion_waits_for_a_worker_that_is_storing_a_message(
+    owner_client, shop, connect_channel, monkeypatch
+):
+    responses = []
+
+    def start_deletion(connection, thread_id):
+        deletion.start()
+        wait_until(is_any_query_blocked)
+
+    def delete_account():
+        with owner_client.application.app_context():
+            responses.append(owner_client.delete("/account"))
+
+    deletion = Thread(target=delete_account)
+    monkeypatch.setattr(ingestion, "fetch_customer_name", start_deletion)
+    store_events(connect_channel(shop, Channel.INSTAGRAM), [build_event(text="Hello")])
+    db.session.commit()
+
+    consume_channel_events(str(shop.id))
+    deletion.join()
+
+    assert responses[0].status_code == 204

@@ -117,10 +117,9 @@ def test_time_change_checks_the_slot(shop, create_order, move_order):
 
 def test_order_does_not_count_against_its_own_slot(shop, create_order, move_order):
     shop.slot_cap = 1
+    order = create_order(shop, pickup_at=SATURDAY_2PM.replace(minute=10))
 
-    response = move_order(create_order(shop), SATURDAY_2PM.replace(minute=10))
-
-    assert list_limits(response) == ["offSlot"]
+    assert move_order(order, SATURDAY_2PM).status_code == 200
 
 
 def test_added_item_is_checked_against_its_own_lead_time(
