@@ -36,7 +36,7 @@ export interface Draft {
   privacyConsent: boolean;
   /** The text that was agreed to, so that a changed policy needs a new consent. */
   acceptedRefundPolicy: string | null;
-  /** Replaced on every edit: a retry repeats it, a changed order does not. */
+  /** Replaced whenever the order changes: a retry repeats it, a changed order does not. */
   idempotencyKey: string;
 }
 
@@ -56,6 +56,18 @@ export function createDraft(): Draft {
     acceptedRefundPolicy: null,
     idempotencyKey: createUuid(),
   };
+}
+
+function serializeOrderFields(draft: Draft): string {
+  return JSON.stringify({ ...draft, editedLine: null, thumbnailUrls: null });
+}
+
+/** Looking at a line's sheet keeps the key, so that a retry after it cannot place a second order. */
+export function applyDraftChanges(draft: Draft, changes: Partial<Draft>): Draft {
+  const changedDraft = { ...draft, ...changes };
+  return serializeOrderFields(changedDraft) === serializeOrderFields(draft)
+    ? changedDraft
+    : { ...changedDraft, idempotencyKey: createUuid() };
 }
 
 const getStorageKey = (slug: string) => `danji:draft:${slug}`;

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
-import { v4 as createUuid } from 'uuid';
 
-import { loadDraft, saveDraft, type Draft } from './draft';
+import { applyDraftChanges, loadDraft, saveDraft, type Draft } from './draft';
 import type { UpdateDraft } from './OrderFormContext';
 
 /** Holds the draft and stores every change, so that it survives a reload. */
@@ -11,11 +10,9 @@ export function useDraft(slug: string): [Draft, UpdateDraft] {
   useEffect(() => saveDraft(slug, draft), [slug, draft]);
 
   const updateDraft: UpdateDraft = changes =>
-    setDraft(current => ({
-      ...current,
-      ...(typeof changes === 'function' ? changes(current) : changes),
-      idempotencyKey: createUuid(),
-    }));
+    setDraft(current =>
+      applyDraftChanges(current, typeof changes === 'function' ? changes(current) : changes),
+    );
 
   return [draft, updateDraft];
 }
