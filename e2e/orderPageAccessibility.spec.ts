@@ -15,7 +15,7 @@ async function expectNoViolations(page: Page) {
   expect(violations.map(({ id, nodes }) => [id, nodes.map(node => node.html)])).toEqual([]);
 }
 
-async function tabTo(target: Locator) {
+async function pressTabUntilFocused(target: Locator) {
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
     if (await target.evaluate(element => element.contains(document.activeElement))) {
       return;
@@ -81,7 +81,7 @@ test('an order can be placed with the keyboard alone', async ({ page, owner }) =
   await createCake(owner);
   const orderPage = new OrderPage(page);
   const pressOn = async (target: Locator, key: string) => {
-    await tabTo(target);
+    await pressTabUntilFocused(target);
     await page.keyboard.press(key);
   };
   await orderPage.open(owner);
@@ -93,9 +93,9 @@ test('an order can be placed with the keyboard alone', async ({ page, owner }) =
   await pressOn(page.getByRole('radiogroup', { name: 'Pickup date' }), 'Space');
   await pressOn(page.getByRole('radiogroup', { name: 'Pickup time' }), 'ArrowRight');
   await pressOn(orderPage.continueButton, 'Enter');
-  await tabTo(page.getByLabel('Name', { exact: true }));
+  await pressTabUntilFocused(page.getByLabel('Name', { exact: true }));
   await page.keyboard.type('Kim Seoyeon');
-  await tabTo(page.getByLabel('Mobile number'));
+  await pressTabUntilFocused(page.getByLabel('Mobile number'));
   await page.keyboard.type('01055500142');
   await pressOn(page.getByRole('checkbox', { name: 'personal information' }), 'Space');
   await pressOn(orderPage.continueButton, 'Enter');

@@ -55,7 +55,10 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized, adapter }: 
       : idempotencyKeys.getKey(url, JSON.stringify([method, body]));
   }
 
-  async function send<Data>(request: ApiRequest, signal?: AbortSignal): Promise<ApiResult<Data>> {
+  async function sendHttpRequest<Data>(
+    request: ApiRequest,
+    signal?: AbortSignal,
+  ): Promise<ApiResult<Data>> {
     const token = getToken();
     try {
       const response = await http.request<Data>({
@@ -85,7 +88,7 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized, adapter }: 
   return {
     /** Sends `request` and resolves to its data or an ApiError. Never rejects. */
     async sendRequest<Data>(request: ApiRequest, signal?: AbortSignal): Promise<ApiResult<Data>> {
-      const result = await send<Data>(request, signal);
+      const result = await sendHttpRequest<Data>(request, signal);
       const isWrite = (request.method ?? 'GET') !== 'GET';
       if (isWrite && !(result.error && isRetryableError(result.error))) {
         idempotencyKeys.releaseKey(request.url);

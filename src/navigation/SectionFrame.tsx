@@ -4,8 +4,8 @@ import { createContext, useLayoutEffect, useState, type ReactNode } from 'react'
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsKeyboardVisible } from '../components/KeyboardAvoider';
 import { PaneBackContext } from '../components/PaneHeader';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useLayout } from '../hooks/useLayout';
 import { openSection } from './openSection';
 import type { SectionParamList } from './routes';

@@ -25,7 +25,7 @@ export function createTestDevice() {
     return { socket, store };
   }
 
-  const settle = () => jest.advanceTimersByTimeAsync(0);
+  const flushPendingWork = () => jest.advanceTimersByTimeAsync(0);
 
   const device = {
     ...createProcess(),
@@ -35,7 +35,7 @@ export function createTestDevice() {
 
     async dispatch(action) {
       device.store.dispatch(action);
-      await settle();
+      await flushPendingWork();
     },
 
     /** Signs in to an account whose `GET /changes` returns `changes`. */
@@ -47,7 +47,7 @@ export function createTestDevice() {
     async setOnline(isOnline: boolean) {
       isReachable = isOnline;
       services.setOnline(isOnline);
-      await settle();
+      await flushPendingWork();
     },
 
     async restart() {

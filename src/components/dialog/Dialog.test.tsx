@@ -24,11 +24,11 @@ test('opens a dialog only after the previous one has closed', async () => {
 test('shows a confirmation that directly follows another', async () => {
   function DoubleCheck() {
     const confirm = useConfirm();
-    const askTwice = async () => {
+    const showTwoConfirmations = async () => {
       await confirm({ title: 'Delete?', confirmLabel: 'Yes' });
       await confirm({ title: 'Really?', confirmLabel: 'Yes' });
     };
-    return <Button label="Delete" onPress={askTwice} />;
+    return <Button label="Delete" onPress={showTwoConfirmations} />;
   }
   renderWithProviders(<DoubleCheck />);
 

@@ -186,12 +186,21 @@ describe('a new order', () => {
 });
 
 describe('a limit warning', () => {
-  test('names each limit, and going back saves nothing', async () => {
+  test('names each limit', async () => {
     const responses = { 'POST /orders': buildLimitResponse('leadTime', 'dailyCap') };
-    const { server } = await renderEditor({ prefill: COMPLETE_PREFILL }, { responses });
+    await renderEditor({ prefill: COMPLETE_PREFILL }, { responses });
 
     await pressButton('Save order');
+
     expect(await screen.findByText(/lead time[^]*daily cap/)).toBeOnTheScreen();
+  });
+
+  test('saves nothing when the owner goes back', async () => {
+    const responses = { 'POST /orders': buildLimitResponse('leadTime') };
+    const { server } = await renderEditor({ prefill: COMPLETE_PREFILL }, { responses });
+    await pressButton('Save order');
+    await screen.findByText(/lead time/);
+
     await pressButton('Go back');
 
     await waitFor(() => expect(screen.getByRole('button', { name: 'Save order' })).toBeEnabled());
@@ -199,9 +208,9 @@ describe('a limit warning', () => {
   });
 
   test('is not repeated after a lost response, so the retry keeps its key', async () => {
-    const respond = ({ body }) =>
+    const respondToOrder = ({ body }) =>
       body.overriddenLimits ? NO_RESPONSE : buildLimitResponse('past');
-    const responses = { 'POST /orders': respond };
+    const responses = { 'POST /orders': respondToOrder };
     const { server } = await renderEditor({ prefill: COMPLETE_PREFILL }, { responses });
     await pressButton('Save order');
     await pressButton('Save anyway');

@@ -23,12 +23,20 @@ async function insertSavedReply(title) {
   await userEvent.press(await screen.findByText(title));
 }
 
-test('shows an offline reply as pending and sends it on reconnect', async () => {
-  const { server, setOnline } = renderComposer({}, { isOnline: false });
+test('shows an offline reply as pending', async () => {
+  renderComposer({}, { isOnline: false });
 
+  await userEvent.paste(getInput(), 'Yes, it is');
+  await userEvent.press(getButton('Send'));
+
+  expect(screen.getByText('10:00 · Pending')).toBeOnTheScreen();
+});
+
+test('sends an offline reply on reconnect', async () => {
+  const { server, setOnline } = renderComposer({}, { isOnline: false });
   await userEvent.paste(getInput(), ' Yes, it is ');
   await userEvent.press(getButton('Send'));
-  expect(screen.getByText('10:00 · Pending')).toBeOnTheScreen();
+
   act(() => setOnline(true));
 
   await waitFor(() => expect(server.listRequests(REPLY_ROUTE)).toHaveLength(1));

@@ -2,10 +2,10 @@ import { StyleSheet } from 'react-native';
 
 import { useGetConversationQuery, type Conversation } from '../../../api/generated';
 import { ErrorState } from '../../../components/ErrorState';
-import { useIsKeyboardVisible } from '../../../components/KeyboardAvoider';
 import { PaneHeader } from '../../../components/PaneHeader';
 import { Skeleton } from '../../../components/Skeleton';
 import { Column } from '../../../components/Stack';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { useLayout } from '../../../hooks/useLayout';
 import { selectConversationById, useAppSelector } from '../../../store';
 import { palette } from '../../../theme';

@@ -10,7 +10,7 @@ import type { ThreadMessage } from '../thread';
 
 export function FailedReplyActions({ message }: { message: ThreadMessage }) {
   const { t } = useTranslation(['inbox', 'common']);
-  const { retry, isRetrying, showMenu } = useFailedReplyActions(message);
+  const { resendMessage, isRetrying, showMenu } = useFailedReplyActions(message);
   return (
     <Row justify="flex-end" style={styles.row}>
       <Text variant="caption" color="danger" align="right" style={styles.reason}>
@@ -21,7 +21,7 @@ export function FailedReplyActions({ message }: { message: ThreadMessage }) {
         icon="refresh"
         label={t('common:retry')}
         isLoading={isRetrying}
-        onPress={retry}
+        onPress={resendMessage}
       />
       <IconButton
         icon="ellipsis-horizontal"

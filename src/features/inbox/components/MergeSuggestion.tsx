@@ -43,7 +43,7 @@ export function MergeSuggestion({ conversation, linkedOrders }: MergeSuggestionP
   const { customer, reason } = data.suggestion;
   const phone = formatPhone(customer.phone ?? mentionedPhone ?? '');
 
-  const dismiss = () =>
+  const handleDismiss = () =>
     dismissSuggestion({ conversationId, mergeDismissal: { customerId: customer.id } })
       .unwrap()
       .catch(showErrorToast);
@@ -65,7 +65,7 @@ export function MergeSuggestion({ conversation, linkedOrders }: MergeSuggestionP
         color="secondaryText"
         label={t('merge.dismiss')}
         disabled={isDismissing}
-        onPress={dismiss}
+        onPress={handleDismiss}
       />
     </Row>
   );

@@ -30,7 +30,7 @@ export function useFailedReplyActions({
       confirmLabel: t('resend.confirm'),
     });
 
-  const retry = async () => {
+  const resendMessage = async () => {
     if (entry) {
       dispatch(queueCommand(entry.command));
       dispatch(entryDismissed(entry.id));
@@ -39,7 +39,7 @@ export function useFailedReplyActions({
     }
   };
 
-  const discard = () =>
+  const discardMessage = () =>
     entry
       ? dispatch(entryDismissed(entry.id))
       : discardReply({ messageId }).unwrap().catch(showErrorToast);
@@ -57,10 +57,10 @@ export function useFailedReplyActions({
           label: t('message.discard'),
           icon: 'trash-outline',
           isDestructive: true,
-          onPress: discard,
+          onPress: discardMessage,
         },
       ],
     });
 
-  return { retry, isRetrying, showMenu };
+  return { resendMessage, isRetrying, showMenu };
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { NotificationTemplate } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
-import { useToggleTemplate } from '../hooks/useTemplates';
+import { useToggleTemplate } from '../hooks/useToggleTemplate';
 
 /** Says why customers do not get the text that the editor shows. */
 export function TemplateNotices({ template }: { template: NotificationTemplate }) {

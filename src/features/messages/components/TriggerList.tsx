@@ -12,7 +12,8 @@ import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSelection } from '../../../navigation/useSelection';
 import { spacing } from '../../../theme';
-import { useTemplates, useToggleTemplate } from '../hooks/useTemplates';
+import { useTemplates } from '../hooks/useTemplates';
+import { useToggleTemplate } from '../hooks/useToggleTemplate';
 import { TRIGGER_ICONS } from '../triggers';
 import { ReviewChip } from './ReviewChip';
 

@@ -1,9 +1,4 @@
-import {
-  api,
-  useListNotificationTemplatesQuery,
-  useUpdateNotificationTemplateMutation,
-} from '../../../api/generated';
-import { showErrorToast } from '../../../components/Toast';
+import { api, useListNotificationTemplatesQuery } from '../../../api/generated';
 import { useAppDispatch, useRealtimeEvent } from '../../../store';
 
 /** The shop's templates, refetched when a review ends or another device edits one. */
@@ -13,28 +8,4 @@ export function useTemplates() {
     dispatch(api.util.invalidateTags(['notification_templates'])),
   );
   return useListNotificationTemplatesQuery();
-}
-
-/** Returns a function that switches a template at once, and back if the server refuses. */
-export function useToggleTemplate() {
-  const dispatch = useAppDispatch();
-  const [updateTemplate] = useUpdateNotificationTemplateMutation();
-
-  return async (templateId: string, enabled: boolean) => {
-    const patch = dispatch(
-      api.util.updateQueryData('listNotificationTemplates', undefined, draft => {
-        draft.items = draft.items.map(item =>
-          item.id === templateId ? { ...item, enabled } : item,
-        );
-      }),
-    );
-    const { error } = await updateTemplate({
-      notificationTemplateId: templateId,
-      notificationTemplateChanges: { enabled },
-    });
-    if (error) {
-      patch.undo();
-      showErrorToast(error);
-    }
-  };
 }

@@ -11,10 +11,11 @@ import { showErrorToast } from '../../../components/Toast';
 import { selectMenuItems, useAppSelector } from '../../../store';
 import { spacing } from '../../../theme';
 import { getBlockKey, isItemBlock } from '../blocks';
+import { useBlockLabel } from '../hooks/useBlockLabel';
 import type { FormDraft } from '../hooks/useFormDraft';
 import type { QuestionEditor } from '../hooks/useQuestionEditor';
 import { LIMITS } from '../questionForm';
-import { BlockRow, useBlockLabel } from './BlockRow';
+import { BlockRow } from './BlockRow';
 
 interface BlockEditorProps {
   draft: FormDraft;

@@ -5,18 +5,13 @@ import type { FormBlock, Question } from '../../../api/generated';
 import { Chip } from '../../../components/Chip';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { selectMenuItems, useAppSelector } from '../../../store';
+import { useBlockLabel } from '../hooks/useBlockLabel';
 import { BLOCK_ICONS } from '../questionForm';
 
 interface BlockRowProps {
   block: FormBlock;
   handle: ReactNode;
   onEditQuestion(question: Question): void;
-}
-
-export function useBlockLabel() {
-  const { t } = useTranslation('orderForm');
-  return ({ type, question }: FormBlock) =>
-    type === 'question' ? question?.label ?? '' : t(`blocks.${type}`);
 }
 
 export function BlockRow({ block, handle, onEditQuestion }: BlockRowProps) {

@@ -1,45 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteOrderMutation, type Order } from '../../../api/generated';
+import { type Order } from '../../../api/generated';
 import { useActionMenu } from '../../../components/dialog/useActionMenu';
 import { useConfirm } from '../../../components/dialog/useConfirm';
-import { showErrorToast, showToast } from '../../../components/Toast';
-import { canDeleteOrder, isActiveStatus, listNextStatuses } from '../../../domain/orderStatus';
+import { isActiveStatus, listNextStatuses } from '../../../domain/orderStatus';
 import { useCopyText } from '../../../hooks/useCopyText';
-import { useSelection } from '../../../navigation/useSelection';
 import { changeOrderPaid, changeOrderStatus, useAppDispatch, useNow } from '../../../store';
 import type { OrderDialogName } from '../components/detail/OrderDialogs';
+import { useDeleteOrder } from './useDeleteOrder';
 import { useStatusChange } from './useStatusChange';
-
-function useDeleteOrder(order: Order) {
-  const { t } = useTranslation(['orderDetail', 'common']);
-  const confirm = useConfirm();
-  const { replaceSelection } = useSelection();
-  const [deleteOrder] = useDeleteOrderMutation();
-
-  return async () => {
-    if (!canDeleteOrder(order)) {
-      showToast({ message: t('refundBeforeDelete'), tone: 'warning' });
-      return;
-    }
-    const isConfirmed = await confirm({
-      title: t('ask.delete.title', { number: order.number }),
-      message: t('ask.delete.message'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    const { error } = await deleteOrder({ orderId: order.id });
-    if (error) {
-      showErrorToast(error);
-    } else {
-      replaceSelection(undefined);
-      showToast({ message: t('deleted') });
-    }
-  };
-}
 
 /** Returns a function that shows the legal actions that have no button of their own. */
 export function useOrderMenu(order: Order, openDialog: (name: OrderDialogName) => void) {

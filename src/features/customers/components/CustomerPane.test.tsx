@@ -1,10 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildCustomer } from '../../testing/builders';
-import { buildErrorResponse, NO_RESPONSE } from '../../testing/fakeServer';
-import { renderWithProviders } from '../../testing/renderWithProviders';
-import { CustomerPane } from './components/CustomerPane';
+import { buildCustomer } from '../../../testing/builders';
+import { buildErrorResponse, NO_RESPONSE } from '../../../testing/fakeServer';
+import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { CustomerPane } from './CustomerPane';
 
 const customer = buildCustomer({ orderCount: 3, totalSpent: 120000, noShowCount: 1 });
 const updateRoute = `PATCH /customers/${customer.id}`;

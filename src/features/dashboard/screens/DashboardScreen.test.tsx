@@ -1,12 +1,12 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import * as itemDescriptions from '../../components/order/describeItems';
-import { selectOrderById } from '../../store';
-import { buildOrder, buildShop } from '../../testing/builders';
-import { NO_RESPONSE } from '../../testing/fakeServer';
-import { renderWithProviders } from '../../testing/renderWithProviders';
-import { DashboardScreen } from './screens/DashboardScreen';
+import * as itemDescriptions from '../../../components/order/describeItems';
+import { selectOrderById } from '../../../store';
+import { buildOrder, buildShop } from '../../../testing/builders';
+import { NO_RESPONSE } from '../../../testing/fakeServer';
+import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { DashboardScreen } from './DashboardScreen';
 
 const NEXT_MONTH = '2027-02-14T14:00:00+09:00';
 const OLD_DATE = '2026-10-10';

@@ -1,10 +1,10 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { changeOrderStatus, selectOutboxEntries } from '../../store';
-import { buildOrder } from '../../testing/builders';
-import { buildErrorResponse } from '../../testing/fakeServer';
-import { renderWithProviders } from '../../testing/renderWithProviders';
-import { ConflictAlerts } from './components/ConflictAlerts';
+import { changeOrderStatus, selectOutboxEntries } from '../../../store';
+import { buildOrder } from '../../../testing/builders';
+import { buildErrorResponse } from '../../../testing/fakeServer';
+import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { ConflictAlerts } from './ConflictAlerts';
 
 const order = buildOrder();
 const ROUTE = `POST /orders/${order.id}/status`;

@@ -1,10 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { selectPendingEntries } from '../../store';
-import { buildOrder, buildOrderItem } from '../../testing/builders';
-import { buildErrorResponse } from '../../testing/fakeServer';
-import { renderWithProviders } from '../../testing/renderWithProviders';
-import { OrderDetailPane } from './components/OrderDetailPane';
+import { selectPendingEntries } from '../../../store';
+import { buildOrder, buildOrderItem } from '../../../testing/builders';
+import { buildErrorResponse } from '../../../testing/fakeServer';
+import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { OrderDetailPane } from './OrderDetailPane';
 
 const ORDER_ID = 'order';
 const PAST_PICKUP = '2027-01-10T14:00:00+09:00';
