@@ -1363,8 +1363,8 @@ export type Customer = {
   createdAt: string;
 };
 export type CustomerList = {
-  items: Customer[];
   nextCursor: string | null;
+  items: Customer[];
 };
 export type CustomerChanges = {
   name?: string;
@@ -1614,8 +1614,8 @@ export type OrderEvent = {
   changedFields: string[];
 };
 export type OrderHistory = {
-  items: OrderEvent[];
   nextCursor: string | null;
+  items: OrderEvent[];
 };
 export type PickupSlot = {
   time: string;
@@ -1645,8 +1645,8 @@ export type PickupDay = {
   dailyCap: number | null;
 };
 export type PickupDayList = {
-  items: PickupDay[];
   nextCursor: string | null;
+  items: PickupDay[];
 };
 export type DraftLine = {
   menuItemId: string;
@@ -1762,8 +1762,8 @@ export type Deposit = {
   order: Order;
 };
 export type DepositList = {
-  items: Deposit[];
   nextCursor: string | null;
+  items: Deposit[];
 };
 export type DepositInput = {
   text: string;
@@ -1905,8 +1905,8 @@ export type MenuItem = {
   optionGroups: OptionGroup[];
 };
 export type MenuItemList = {
-  items: MenuItem[];
   nextCursor: string | null;
+  items: MenuItem[];
 };
 export type OptionChoiceInput = {
   id?: string | null;
@@ -2150,8 +2150,8 @@ export type NotificationTemplate = {
   reviewComment: string | null;
 };
 export type NotificationTemplateList = {
-  items: NotificationTemplate[];
   nextCursor: string | null;
+  items: NotificationTemplate[];
   sampleValues: {
     [key: string]: string;
   };

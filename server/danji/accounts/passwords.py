@@ -26,7 +26,7 @@ def change_password(claims: TokenClaims, change: PasswordChange) -> None:
         raise InvalidFieldsError(
             FieldError("currentPassword", "wrong_password", "currentPassword is wrong")
         )
-    _set_password(account.id, change.new_password, AccountSession.id != claims.session_id)
+    set_password(account.id, change.new_password, AccountSession.id != claims.session_id)
 
 
 def create_reset_token(account_id: UUID) -> str:
@@ -34,7 +34,7 @@ def create_reset_token(account_id: UUID) -> str:
     token = secrets.token_urlsafe(32)
     db.session.add(
         PasswordResetToken(
-            digest=_compute_digest(token),
+            digest=compute_digest(token),
             account_id=account_id,
             expires_at=get_now() + RESET_TOKEN_LIFETIME,
         )
@@ -44,33 +44,33 @@ def create_reset_token(account_id: UUID) -> str:
 
 def find_reset_account(token: str) -> Account | None:
     """Return the account that `token` can reset, without using the token up."""
-    return db.session.scalar(select(Account).join(PasswordResetToken).where(_match_token(token)))
+    return db.session.scalar(select(Account).join(PasswordResetToken).where(match_token(token)))
 
 
 def reset_password(token: str, new_password: str) -> bool:
     """Use `token` up and sign out every device. Return False if it is unknown, used or expired."""
     account_id = db.session.scalar(
         delete(PasswordResetToken)
-        .where(_match_token(token))
+        .where(match_token(token))
         .returning(PasswordResetToken.account_id)
     )
     if account_id is None:
         return False
-    _set_password(account_id, new_password)
+    set_password(account_id, new_password)
     return True
 
 
-def _set_password(account_id: UUID, password: str, *session_filters: ColumnElement[bool]) -> None:
+def set_password(account_id: UUID, password: str, *session_filters: ColumnElement[bool]) -> None:
     password_hash = run_in_thread(generate_password_hash, password)
     db.session.execute(update(Account).filter_by(id=account_id).values(password_hash=password_hash))
     db.session.execute(delete(PasswordResetToken).filter_by(account_id=account_id))
     revoke_sessions(AccountSession.account_id == account_id, *session_filters)
 
 
-def _match_token(token: str) -> ColumnElement[bool]:
+def match_token(token: str) -> ColumnElement[bool]:
     is_unexpired = PasswordResetToken.expires_at > get_now()
-    return (PasswordResetToken.digest == _compute_digest(token)) & is_unexpired
+    return (PasswordResetToken.digest == compute_digest(token)) & is_unexpired
 
 
-def _compute_digest(token: str) -> str:
+def compute_digest(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()

@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time, timedelta
 from typing import Protocol
 from zoneinfo import ZoneInfo
 
@@ -24,3 +24,12 @@ def get_now() -> datetime:
 
 def get_today() -> date:
     return get_now().date()
+
+
+def get_day_start(day: date) -> datetime:
+    return datetime.combine(day, time.min, SEOUL)
+
+
+def get_day_end(day: date) -> datetime:
+    """Return the first instant after `day`."""
+    return get_day_start(day + timedelta(days=1))

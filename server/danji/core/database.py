@@ -51,7 +51,7 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 
 
 @sa.event.listens_for(Session, "after_commit")
-def _run_commit_callbacks(session: Session) -> None:
+def run_commit_callbacks(session: Session) -> None:
     if session.in_nested_transaction():
         return
     for callback in session.info.get("commit_callbacks", []):
@@ -63,6 +63,6 @@ def _run_commit_callbacks(session: Session) -> None:
 
 
 @sa.event.listens_for(Session, "after_transaction_end")
-def _clear_transaction_state(session: Session, transaction: SessionTransaction) -> None:
+def clear_transaction_state(session: Session, transaction: SessionTransaction) -> None:
     if transaction.parent is None:
         session.info.clear()

@@ -41,7 +41,7 @@ class RequestSchema(BaseSchema):
         return self.target(**data) if self.target else data
 
 
-class ChangesSchema(RequestSchema):
+class PartialRequestSchema(RequestSchema):
     """Makes every top-level field optional. A nested value is still replaced as a whole."""
 
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
@@ -66,6 +66,12 @@ class ResponseSchema(BaseSchema):
         if isinstance(obj, dict):
             return super().dump(obj, many=False)
         return self.serialize_object(obj)
+
+
+class UnpagedListSchema(ResponseSchema):
+    """A complete list in the shape of a page. A subclass declares `items`."""
+
+    next_cursor = fields.String(allow_none=True, dump_default=None)
 
 
 class FieldErrorSchema(ResponseSchema):

@@ -19,7 +19,7 @@ blueprint = OwnerBlueprint("customers", __name__, url_prefix="/customers")
 @blueprint.arguments(CustomerQuerySchema, location="query")
 @blueprint.response(200, CustomerListSchema)
 def search_customers(query: dict[str, str]) -> dict[str, Any]:
-    return {"items": service.search_customers(get_current_shop(), query["q"]), "next_cursor": None}
+    return {"items": service.search_customers(get_current_shop(), query["q"])}
 
 
 @blueprint.get("/<uuid:customer_id>")

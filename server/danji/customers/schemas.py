@@ -7,6 +7,7 @@ from danji.core.schemas import (
     ResponseSchema,
     Text,
     Timestamp,
+    UnpagedListSchema,
 )
 
 MAX_NAME_LENGTH = 40
@@ -33,9 +34,8 @@ class CustomerSchema(ResponseSchema):
     created_at = Timestamp()
 
 
-class CustomerListSchema(ResponseSchema):
+class CustomerListSchema(UnpagedListSchema):
     items = fields.List(fields.Nested(CustomerSchema))
-    next_cursor = fields.String(allow_none=True)
 
 
 class CustomerQuerySchema(RequestSchema):

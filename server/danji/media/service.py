@@ -1,8 +1,10 @@
+from collections.abc import Collection
 from threading import Lock
 from typing import IO
 from uuid import UUID, uuid4
 
 import fsspec
+from sqlalchemy import func, select
 
 from danji.core.database import db
 from danji.core.errors import FieldError, InvalidFieldsError, NotFoundError
@@ -31,6 +33,12 @@ def store_image(shop_id: UUID, stream: IO[bytes]) -> MediaFile:
     write_file(shop_id, f"{media_file.id}-thumbnail.jpg", image.thumbnail_content)
     db.session.add(media_file)
     return media_file
+
+
+def are_shop_images(shop_id: UUID, media_ids: Collection[UUID]) -> bool:
+    """Return whether each of the distinct `media_ids` names an image of the shop."""
+    query = select(func.count()).where(MediaFile.shop_id == shop_id, MediaFile.id.in_(media_ids))
+    return not media_ids or db.session.scalar(query) == len(media_ids)
 
 
 def write_file(shop_id: UUID, file_name: str, content: bytes) -> None:

@@ -6,11 +6,12 @@ from marshmallow import fields
 from danji.core.schemas import (
     BoundedInteger,
     CalendarDate,
-    ChangesSchema,
     Money,
+    PartialRequestSchema,
     RequestSchema,
     ResponseSchema,
     Text,
+    UnpagedListSchema,
     check_unique,
     limit_count,
 )
@@ -77,7 +78,7 @@ class MenuItemInputSchema(RequestSchema):
     )
 
 
-class MenuItemChangesSchema(ChangesSchema, MenuItemInputSchema):
+class MenuItemChangesSchema(PartialRequestSchema, MenuItemInputSchema):
     """`optionGroups` is replaced as a whole; a group or choice sent with its id keeps that id."""
 
 
@@ -120,8 +121,5 @@ class MenuItemSchema(ResponseSchema):
     option_groups = fields.List(fields.Nested(OptionGroupSchema))
 
 
-class MenuItemListSchema(ResponseSchema):
-    """The whole menu. `nextCursor` is always null."""
-
+class MenuItemListSchema(UnpagedListSchema):
     items = fields.List(fields.Nested(MenuItemSchema))
-    next_cursor = fields.String(allow_none=True, dump_default=None)

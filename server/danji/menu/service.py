@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 
 from danji.core.database import db
 from danji.core.errors import ConflictError, FieldError, InvalidFieldsError
-from danji.media.models import MediaFile
+from danji.media.service import are_shop_images
 from danji.menu.models import MenuItem, OptionChoice, OptionGroup
 from danji.menu.schemas import MAX_ITEM_COUNT, ChoiceInput, GroupInput
 from danji.shops.models import Shop
@@ -24,12 +24,12 @@ def create_menu_item(shop: Shop, values: dict[str, Any]) -> MenuItem:
     ).one()
     if item_count >= MAX_ITEM_COUNT:
         raise ConflictError(f"a menu has at most {MAX_ITEM_COUNT} items", code="menu_full")
-    return _save_item(shop, MenuItem(shop_id=shop.id, sort=last_sort + 1), values)
+    return save_item(shop, MenuItem(shop_id=shop.id, sort=last_sort + 1), values)
 
 
 def update_menu_item(shop: Shop, menu_item_id: UUID, changes: dict[str, Any]) -> MenuItem:
     shop = lock_shop(shop.id)
-    return _save_item(shop, get_shop_record(MenuItem, shop, menu_item_id), changes)
+    return save_item(shop, get_shop_record(MenuItem, shop, menu_item_id), changes)
 
 
 def delete_menu_item(shop: Shop, menu_item_id: UUID) -> None:
@@ -51,12 +51,15 @@ def reorder_menu_items(shop: Shop, menu_item_ids: list[UUID]) -> list[MenuItem]:
     return items
 
 
-def _save_item(shop: Shop, item: MenuItem, values: dict[str, Any]) -> MenuItem:
-    if photo_id := values.get("photo_id"):
-        _check_photo(shop, photo_id)
+def save_item(shop: Shop, item: MenuItem, values: dict[str, Any]) -> MenuItem:
+    photo_id = values.get("photo_id")
+    if photo_id and not are_shop_images(shop.id, [photo_id]):
+        raise InvalidFieldsError(
+            FieldError("photoId", "unknown_photo", f"image {photo_id} does not exist")
+        )
     for name, value in values.items():
         if name == "option_groups":
-            item.option_groups = _merge_groups(item.option_groups, value)
+            item.option_groups = merge_groups(item.option_groups, value)
         else:
             setattr(item, name, value)
     if item.season_start and item.season_end and item.season_end < item.season_start:
@@ -69,14 +72,7 @@ def _save_item(shop: Shop, item: MenuItem, values: dict[str, Any]) -> MenuItem:
     return item
 
 
-def _check_photo(shop: Shop, photo_id: UUID) -> None:
-    if not db.session.scalar(select(MediaFile.id).filter_by(id=photo_id, shop_id=shop.id)):
-        raise InvalidFieldsError(
-            FieldError("photoId", "unknown_photo", f"image {photo_id} does not exist")
-        )
-
-
-def _merge_groups(groups: list[OptionGroup], inputs: list[GroupInput]) -> list[OptionGroup]:
+def merge_groups(groups: list[OptionGroup], inputs: list[GroupInput]) -> list[OptionGroup]:
     """Reuse the rows that `inputs` name by id, so that customers' open carts stay valid."""
     unused_groups: dict[UUID | None, OptionGroup] = {group.id: group for group in groups}
     merged_groups = []
@@ -87,12 +83,12 @@ def _merge_groups(groups: list[OptionGroup], inputs: list[GroupInput]) -> list[O
         group.multi = values.multi
         group.max_picks = (values.max_picks or len(values.choices)) if values.multi else 1
         group.sort = index
-        group.choices = _merge_choices(group.choices, values.choices)
+        group.choices = merge_choices(group.choices, values.choices)
         merged_groups.append(group)
     return merged_groups
 
 
-def _merge_choices(choices: list[OptionChoice], inputs: list[ChoiceInput]) -> list[OptionChoice]:
+def merge_choices(choices: list[OptionChoice], inputs: list[ChoiceInput]) -> list[OptionChoice]:
     unused_choices: dict[UUID | None, OptionChoice] = {choice.id: choice for choice in choices}
     merged_choices = []
     for index, values in enumerate(inputs):

@@ -30,7 +30,6 @@ def list_notification_templates() -> dict[str, Any]:
     language = templates[Trigger.CONFIRMED].language
     return {
         "items": list(templates.values()),
-        "next_cursor": None,
         "sample_values": template_editing.build_sample_values(shop, language),
         "is_provider_configured": get_message_provider() is not None,
     }

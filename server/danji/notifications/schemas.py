@@ -1,6 +1,13 @@
 from marshmallow import ValidationError, fields
 
-from danji.core.schemas import BoundedInteger, RequestSchema, ResponseSchema, Text, Timestamp
+from danji.core.schemas import (
+    BoundedInteger,
+    RequestSchema,
+    ResponseSchema,
+    Text,
+    Timestamp,
+    UnpagedListSchema,
+)
 from danji.notifications.enums import ErrorCode, NotificationStatus, ReviewStatus, Trigger
 from danji.notifications.placeholders import MAX_BODY_LENGTH, find_unknown_placeholders
 from danji.notifications.send_log import LogQuery
@@ -25,9 +32,8 @@ class NotificationTemplateSchema(ResponseSchema):
     review_comment = fields.String(allow_none=True)
 
 
-class NotificationTemplateListSchema(ResponseSchema):
+class NotificationTemplateListSchema(UnpagedListSchema):
     items = fields.List(fields.Nested(NotificationTemplateSchema))
-    next_cursor = fields.String(allow_none=True)
     # Placeholder values of a sample order, formatted as in a real message.
     sample_values = fields.Dict(fields.String(), fields.String())
     is_provider_configured = fields.Boolean()

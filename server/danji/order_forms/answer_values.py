@@ -4,14 +4,12 @@ from typing import Any
 from uuid import UUID
 
 from marshmallow import ValidationError, fields, validate
-from sqlalchemy import func, select
 
-from danji.core.database import db
 from danji.core.error_handlers import flatten_messages
 from danji.core.errors import FieldError
 from danji.core.media_urls import get_image_url, get_thumbnail_url
 from danji.core.schemas import Text, check_unique, limit_count
-from danji.media.models import MediaFile
+from danji.media.service import are_shop_images
 from danji.order_forms.blocks import (
     MAX_ANSWER_LENGTH,
     MAX_CHOICE_COUNT,
@@ -32,7 +30,7 @@ def parse_answer(
 ) -> Answer | FieldError | None:
     """Return the snapshot of `value`, the reason to refuse it, or None if it may stay blank."""
     try:
-        parsed: Any = "" if is_blank(value) else _build_field(question).deserialize(value)
+        parsed: Any = "" if is_blank(value) else build_field(question).deserialize(value)
     except ValidationError as error:
         first_error = next(flatten_messages(error.messages))
         return FieldError(path, first_error.code, first_error.message)
@@ -40,18 +38,18 @@ def parse_answer(
         return FieldError(path, "required", "must be answered") if question["required"] else None
 
     photo_ids: list[UUID] = parsed if question["type"] == QuestionType.PHOTO else []
-    if photo_ids and _count_photos(shop_id, photo_ids) != len(photo_ids):
+    if not are_shop_images(shop_id, photo_ids):
         return FieldError(path, "unknown_photo", "names an image that does not exist")
     return Answer(
         questionId=question["id"],
         label=question["label"],
         type=question["type"],
         values=[str(entry) for entry in (parsed if isinstance(parsed, list) else [parsed])],
-        photos=[_build_photo(shop_id, photo_id) for photo_id in photo_ids],
+        photos=[build_photo(shop_id, photo_id) for photo_id in photo_ids],
     )
 
 
-def _build_field(question: Question) -> fields.Field[Any]:
+def build_field(question: Question) -> fields.Field[Any]:
     is_choice = validate.OneOf(question["choices"], error="invalid_choice: is not a listed choice")
     match question["type"]:
         case QuestionType.SINGLE:
@@ -72,12 +70,7 @@ def _build_field(question: Question) -> fields.Field[Any]:
             return Text(max_length, allow_blank=True, multiline=True)
 
 
-def _count_photos(shop_id: UUID, photo_ids: list[UUID]) -> int:
-    query = select(func.count()).where(MediaFile.shop_id == shop_id, MediaFile.id.in_(photo_ids))
-    return db.session.scalars(query).one()
-
-
-def _build_photo(shop_id: UUID, photo_id: UUID) -> AnswerPhoto:
+def build_photo(shop_id: UUID, photo_id: UUID) -> AnswerPhoto:
     return AnswerPhoto(
         id=str(photo_id),
         url=get_image_url(shop_id, photo_id),

@@ -48,14 +48,14 @@ def resolve_customer_answers(
     for path, menu_item_id, values in scopes:
         seen_questions = select_questions(seen_version.blocks, menu_item_id)
         newest_questions = select_questions(newest_version.blocks, menu_item_id)
-        results.append(list(_parse_answers(shop, seen_questions, values, path)))
-        changes += _find_changes(shop, seen_questions, newest_questions, values, path)
+        results.append(list(parse_answers(shop, seen_questions, values, path)))
+        changes += find_changes(shop, seen_questions, newest_questions, values, path)
 
-    _raise_field_errors(result for scope_results in results for result in scope_results)
+    raise_field_errors(result for scope_results in results for result in scope_results)
     if changes:
         message = f"form version {form_version} was replaced by {newest_version.number}"
         raise ConflictError(message, *changes, code="form_changed")
-    order_answers, *line_answers = map(_select_answers, results)
+    order_answers, *line_answers = map(select_answers, results)
     return ResolvedAnswers(order_answers, line_answers)
 
 
@@ -83,14 +83,14 @@ def resolve_owner_answers(
     optional_questions: dict[str, Question] = {
         question_id: {**question, "required": False} for question_id, question in questions.items()
     }
-    results = list(_parse_answers(shop, optional_questions, changed_values, path))
-    _raise_field_errors(results)
-    snapshots |= {answer["questionId"]: answer for answer in _select_answers(results)}
+    results = list(parse_answers(shop, optional_questions, changed_values, path))
+    raise_field_errors(results)
+    snapshots |= {answer["questionId"]: answer for answer in select_answers(results)}
     removed_ids = {key for key, value in changed_values.items() if is_blank(value)}
     return [answer for key, answer in snapshots.items() if key not in removed_ids]
 
 
-def _parse_answers(
+def parse_answers(
     shop: Shop, questions: dict[str, Question], values: AnswerValues, path: str
 ) -> Iterator[Answer | FieldError]:
     for question_id, question in questions.items():
@@ -102,7 +102,7 @@ def _parse_answers(
             yield FieldError(f"{path}.{question_id}", "unknown_question", "is not on the form")
 
 
-def _find_changes(
+def find_changes(
     shop: Shop,
     seen_questions: dict[str, Question],
     newest_questions: dict[str, Question],
@@ -126,10 +126,10 @@ def _find_changes(
         yield FieldError(error.path, code, f"{question['label']!r} {error.message}")
 
 
-def _raise_field_errors(results: Iterable[Answer | FieldError]) -> None:
+def raise_field_errors(results: Iterable[Answer | FieldError]) -> None:
     if errors := [result for result in results if isinstance(result, FieldError)]:
         raise InvalidFieldsError(*errors)
 
 
-def _select_answers(results: Iterable[Answer | FieldError]) -> list[Answer]:
+def select_answers(results: Iterable[Answer | FieldError]) -> list[Answer]:
     return [result for result in results if not isinstance(result, FieldError)]

@@ -33,7 +33,7 @@ class PublishedForm:
 
 
 def get_published_form(shop: Shop) -> PublishedForm:
-    form = _get_order_form(shop)
+    form = get_order_form(shop)
     version = get_form_version(shop)
     return PublishedForm(
         version=version.number,
@@ -55,20 +55,20 @@ def get_form_version(shop: Shop, number: int | None = None) -> FormVersion:
 
 
 def require_accepting_orders(shop: Shop) -> None:
-    if _get_order_form(shop).is_paused:
+    if get_order_form(shop).is_paused:
         raise ConflictError(f"shop {shop.slug} has paused its order form", code="form_paused")
 
 
 def save_draft(shop: Shop, blocks: list[Block] | None) -> PublishedForm:
     """Store `blocks` as the draft. None, or blocks equal to the published ones, discards it."""
-    form = _lock_order_form(shop)
+    form = lock_order_form(shop)
     form.draft_blocks = None if blocks == get_form_version(shop).blocks else blocks
     return get_published_form(shop)
 
 
 def publish_form(shop: Shop, blocks: list[Block]) -> PublishedForm:
     """Publish the blocks that the owner sees, whatever draft another device has saved."""
-    _lock_order_form(shop).draft_blocks = None
+    lock_order_form(shop).draft_blocks = None
     version = get_form_version(shop)
     if blocks != version.blocks:
         db.session.add(FormVersion(shop_id=shop.id, number=version.number + 1, blocks=blocks))
@@ -76,18 +76,18 @@ def publish_form(shop: Shop, blocks: list[Block]) -> PublishedForm:
 
 
 def set_pause(shop: Shop, values: dict[str, Any]) -> PublishedForm:
-    form = _lock_order_form(shop)
+    form = lock_order_form(shop)
     form.is_paused = values["is_paused"]
     form.pause_notice = values.get("pause_notice", form.pause_notice)
     return get_published_form(shop)
 
 
-def _get_order_form(shop: Shop) -> OrderForm:
+def get_order_form(shop: Shop) -> OrderForm:
     form = db.session.scalar(FORM_QUERY, {"shop_id": shop.id})
     return form or OrderForm(shop_id=shop.id, is_paused=False, pause_notice="")
 
 
-def _lock_order_form(shop: Shop) -> OrderForm:
-    form = _get_order_form(lock_shop(shop.id))
+def lock_order_form(shop: Shop) -> OrderForm:
+    form = get_order_form(lock_shop(shop.id))
     db.session.add(form)
     return form

@@ -1,12 +1,12 @@
 """Counts the orders that hold capacity, and checks a pickup time against the shop's limits."""
 
 from collections.abc import Collection, Iterable
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 
-from danji.core.clock import SEOUL, get_now
+from danji.core.clock import SEOUL, get_day_end, get_day_start, get_now
 from danji.core.database import db
 from danji.core.errors import FieldError, InvalidFieldsError
 from danji.menu.models import MenuItem
@@ -32,15 +32,6 @@ LOAD_QUERY = (
     )
     .group_by(Order.pickup_at)
 )
-
-
-def get_day_start(day: date) -> datetime:
-    return datetime.combine(day, time.min, SEOUL)
-
-
-def get_day_end(day: date) -> datetime:
-    """Return the first instant after `day`."""
-    return get_day_start(day + timedelta(days=1))
 
 
 def count_orders_by_pickup_time(

@@ -31,7 +31,7 @@ class CommandResult:
 
 def apply_status_command(shop: Shop, order_id: UUID, command: StatusCommand) -> CommandResult:
     order = lock_order(shop, order_id)
-    return _apply_unless_superseded(
+    return apply_unless_superseded(
         order,
         command,
         is_value_set=order.status is command.status,
@@ -42,7 +42,7 @@ def apply_status_command(shop: Shop, order_id: UUID, command: StatusCommand) -> 
 def apply_paid_command(shop: Shop, order_id: UUID, command: PaidCommand) -> CommandResult:
     order = lock_order(shop, order_id)
     change_paid = mark_paid if command.paid else mark_unpaid
-    return _apply_unless_superseded(
+    return apply_unless_superseded(
         order,
         command,
         is_value_set=order.paid == command.paid,
@@ -50,10 +50,10 @@ def apply_paid_command(shop: Shop, order_id: UUID, command: PaidCommand) -> Comm
     )
 
 
-def _apply_unless_superseded(
+def apply_unless_superseded(
     order: Order, command: Command, *, is_value_set: bool, apply_change: Callable[[], None]
 ) -> CommandResult:
-    competing_change_at = _find_competing_change_time(order, command)
+    competing_change_at = find_competing_change_time(order, command)
     if competing_change_at is None:
         apply_change()
         return CommandResult(order)
@@ -66,7 +66,7 @@ def _apply_unless_superseded(
     return CommandResult(order, Conflict.COMMAND_WON)
 
 
-def _find_competing_change_time(order: Order, command: Command) -> datetime | None:
+def find_competing_change_time(order: Order, command: Command) -> datetime | None:
     """Return the time of the newest change by another writer that the device has not seen.
 
     Changes before the device's own last one were settled, and reported, with that command.

@@ -45,7 +45,7 @@ def create_order(shop: Shop, values: NewOrder) -> Order:
     menu_item_ids = [line.menu_item_id for line in values.items]
     menu_items = load_menu_items(shop, menu_item_ids, active_only=values.source is OrderSource.FORM)
     items = build_order_items(values.items, menu_items)
-    answers = _apply_answers(shop, values, items)
+    answers = apply_answers(shop, values, items)
     total = calculate_valid_total(items, values.adjustment)
     photos = build_photos(shop, values.photo_ids)
     violated_limits = find_pickup_limits(shop, values.pickup_at, menu_items.values())
@@ -62,7 +62,7 @@ def create_order(shop: Shop, values: NewOrder) -> Order:
         customer_name=values.customer_name,
         phone=values.phone,
         source=values.source,
-        channel=_get_channel(shop, values),
+        channel=get_channel(shop, values),
         conversation_id=values.conversation_id,
         pickup_at=values.pickup_at,
         items=items,
@@ -71,7 +71,7 @@ def create_order(shop: Shop, values: NewOrder) -> Order:
         adjustment=values.adjustment,
         note=values.note,
         total=total,
-        payment_due_at=_get_payment_deadline(shop, values.pickup_at),
+        payment_due_at=get_payment_deadline(shop, values.pickup_at),
         depositor_name=values.depositor_name,
         cash_receipt_number=values.cash_receipt_number,
         accepted_refund_policy=values.accepted_refund_policy,
@@ -85,19 +85,19 @@ def create_order(shop: Shop, values: NewOrder) -> Order:
     return order
 
 
-def _get_channel(shop: Shop, values: NewOrder) -> Channel | None:
+def get_channel(shop: Shop, values: NewOrder) -> Channel | None:
     if values.conversation_id is None:
         return values.channel
     return get_shop_record(Conversation, shop, values.conversation_id).channel
 
 
-def _get_payment_deadline(shop: Shop, pickup_at: datetime) -> datetime | None:
+def get_payment_deadline(shop: Shop, pickup_at: datetime) -> datetime | None:
     if shop.payment_deadline_hours is None:
         return None
     return min(get_now() + timedelta(hours=shop.payment_deadline_hours), pickup_at)
 
 
-def _apply_answers(shop: Shop, values: NewOrder, items: list[OrderItem]) -> list[Answer]:
+def apply_answers(shop: Shop, values: NewOrder, items: list[OrderItem]) -> list[Answer]:
     """Store each line's answers in `items`, and return the answers of the order itself."""
     if values.source is not OrderSource.FORM:
         apply_owner_line_answers(shop, items, values.items)

@@ -45,11 +45,11 @@ def update_order(shop: Shop, order_id: UUID, changes: dict[str, Any]) -> Order:
     if order.status not in EDITABLE_STATUSES and not changes.keys() <= ALWAYS_EDITABLE_FIELDS:
         raise ConflictError(f"cannot edit a {order.status} order", code="order_not_editable")
 
-    values = _resolve_values(shop, order, changes)
+    values = resolve_values(shop, order, changes)
     total = calculate_valid_total(
         values.get("items", order.items), values.get("adjustment", order.adjustment)
     )
-    enforce_limits(_find_new_limits(shop, order, values), changes.get("overridden_limits", ()))
+    enforce_limits(find_new_limits(shop, order, values), changes.get("overridden_limits", ()))
 
     changed_values = {
         name: value for name, value in values.items() if value != getattr(order, name)
@@ -62,7 +62,7 @@ def update_order(shop: Shop, order_id: UUID, changes: dict[str, Any]) -> Order:
     refresh_paid_state(order)
     changed_fields = sorted(map(convert_to_camel_case, changed_values))
     if "phone" in changed_values or "customer_id" in changes:
-        changed_fields += _rejoin_customer(shop, order, changes.get("customer_id"))
+        changed_fields += rejoin_customer(shop, order, changes.get("customer_id"))
     if changed_fields:
         record_change(shop, order, OrderEventType.EDITED, changed_fields=changed_fields)
     return order
@@ -77,7 +77,7 @@ def delete_order(shop: Shop, order_id: UUID) -> None:
     delete_synced_record(shop, order)
 
 
-def _resolve_values(shop: Shop, order: Order, changes: dict[str, Any]) -> dict[str, Any]:
+def resolve_values(shop: Shop, order: Order, changes: dict[str, Any]) -> dict[str, Any]:
     """Return the new column values, with lines, answers and photos turned into snapshots."""
     values = {name: changes[name] for name in COPIED_FIELDS & changes.keys()}
     if lines := changes.get("items"):
@@ -91,7 +91,7 @@ def _resolve_values(shop: Shop, order: Order, changes: dict[str, Any]) -> dict[s
     return values
 
 
-def _find_new_limits(shop: Shop, order: Order, values: dict[str, Any]) -> list[PickupLimit]:
+def find_new_limits(shop: Shop, order: Order, values: dict[str, Any]) -> list[PickupLimit]:
     """Return the limits that the edit violates. What the order already had is not checked again."""
     pickup_at: datetime = values.get("pickup_at", order.pickup_at)
     item_ids = {UUID(item["menuItemId"]) for item in values.get("items", order.items)}
@@ -109,7 +109,7 @@ def _find_new_limits(shop: Shop, order: Order, values: dict[str, Any]) -> list[P
     return [limit for limit in limits if limit in checked_limits]
 
 
-def _rejoin_customer(shop: Shop, order: Order, selected_customer_id: UUID | None) -> list[str]:
+def rejoin_customer(shop: Shop, order: Order, selected_customer_id: UUID | None) -> list[str]:
     """Join the order to the customer of its phone. Return the changed API fields."""
     previous_id = order.customer_id
     customer = resolve_customer(

@@ -10,9 +10,9 @@ from marshmallow import ValidationError, fields, validates_schema
 from danji.channels.enums import Channel
 from danji.core.schemas import (
     BoundedInteger,
-    ChangesSchema,
     MobilePhone,
     Money,
+    PartialRequestSchema,
     RequestSchema,
     Text,
     Timestamp,
@@ -104,5 +104,5 @@ class NewOrderSchema(OwnerOrderFieldsSchema):
             raise ValidationError("invalid: only the public form creates form orders", "source")
 
 
-class OrderChangesSchema(ChangesSchema, OwnerOrderFieldsSchema):
+class OrderChangesSchema(PartialRequestSchema, OwnerOrderFieldsSchema):
     """Every field is optional. `items` and `photoIds` are replaced as a whole."""

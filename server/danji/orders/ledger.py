@@ -22,8 +22,8 @@ def record_payment(
     if order.amount_paid + amount > MAX_AMOUNT:
         message = f"amountPaid would exceed {MAX_AMOUNT}"
         raise InvalidFieldsError(FieldError("amount", "out_of_range", message))
-    payment = _add_entry(order, amount, origin.occurred_at)
-    _record_ledger_change(shop, order, OrderEventType.PAYMENT_RECORDED, amount, origin)
+    payment = add_entry(order, amount, origin.occurred_at)
+    record_ledger_change(shop, order, OrderEventType.PAYMENT_RECORDED, amount, origin)
     return payment
 
 
@@ -31,8 +31,8 @@ def record_refund(shop: Shop, order: Order, amount: int) -> OrderPayment:
     if amount > order.amount_paid:
         message = f"amount {amount} exceeds amountPaid {order.amount_paid}"
         raise InvalidFieldsError(FieldError("amount", "exceeds_amount_paid", message))
-    refund = _add_entry(order, -amount, get_now())
-    _record_ledger_change(shop, order, OrderEventType.REFUND_RECORDED, amount)
+    refund = add_entry(order, -amount, get_now())
+    record_ledger_change(shop, order, OrderEventType.REFUND_RECORDED, amount)
     return refund
 
 
@@ -41,8 +41,8 @@ def delete_payment(shop: Shop, payment: OrderPayment) -> Order:
     order = lock_order(shop, payment.order_id)
     if payment.amount > order.amount_paid:
         raise ConflictError(f"payment {payment.id} was already refunded", code="already_refunded")
-    _remove_entry(order, payment)
-    _record_ledger_change(shop, order, OrderEventType.PAYMENT_REMOVED, payment.amount)
+    remove_entry(order, payment)
+    record_ledger_change(shop, order, OrderEventType.PAYMENT_REMOVED, payment.amount)
     return order
 
 
@@ -64,12 +64,12 @@ def mark_unpaid(shop: Shop, order: Order, origin: ChangeOrigin = DIRECT_ORIGIN) 
     previous_amount_paid = order.amount_paid
     entries = select(OrderPayment).filter_by(order_id=order.id)
     for entry in db.session.scalars(entries.order_by(OrderPayment.sequence.desc())).all():
-        _remove_entry(order, entry)
+        remove_entry(order, entry)
         if 0 <= order.amount_paid < order.total:
             break
     order.paid_at = None
     removed_amount = previous_amount_paid - order.amount_paid
-    _record_ledger_change(shop, order, OrderEventType.PAYMENT_REMOVED, removed_amount, origin)
+    record_ledger_change(shop, order, OrderEventType.PAYMENT_REMOVED, removed_amount, origin)
 
 
 def refresh_paid_state(order: Order) -> None:
@@ -80,7 +80,7 @@ def refresh_paid_state(order: Order) -> None:
         order.paid_at = order.paid_at or get_now()
 
 
-def _add_entry(order: Order, amount: int, occurred_at: datetime) -> OrderPayment:
+def add_entry(order: Order, amount: int, occurred_at: datetime) -> OrderPayment:
     entry = OrderPayment(
         shop_id=order.shop_id, order_id=order.id, amount=amount, occurred_at=occurred_at
     )
@@ -89,12 +89,12 @@ def _add_entry(order: Order, amount: int, occurred_at: datetime) -> OrderPayment
     return entry
 
 
-def _remove_entry(order: Order, entry: OrderPayment) -> None:
+def remove_entry(order: Order, entry: OrderPayment) -> None:
     db.session.delete(entry)
     order.amount_paid -= entry.amount
 
 
-def _record_ledger_change(
+def record_ledger_change(
     shop: Shop,
     order: Order,
     event_type: OrderEventType,

@@ -9,8 +9,9 @@ from sqlalchemy.orm import joinedload
 from danji.core.database import db
 from danji.core.errors import FieldError, InvalidFieldsError
 from danji.core.schemas import MAX_AMOUNT
-from danji.media.models import MediaFile
+from danji.media.service import are_shop_images
 from danji.menu.models import MenuItem
+from danji.order_forms.answer_values import build_photo
 from danji.order_forms.answers import resolve_owner_answers
 from danji.order_forms.blocks import AnswerPhoto
 from danji.orders.inputs import LineInput
@@ -51,12 +52,12 @@ def build_order_items(
         stored_item = unused_items.pop(str(line.id), None)
         if stored_item and stored_item["menuItemId"] != str(line.menu_item_id):
             stored_item = None
-        if stored_item and _has_same_choices(stored_item, line):
+        if stored_item and has_same_choices(stored_item, line):
             items.append({**stored_item, "qty": line.qty})
-        elif line_errors := list(_find_line_errors(line, menu_items, f"items.{index}")):
+        elif line_errors := list(find_line_errors(line, menu_items, f"items.{index}")):
             errors += line_errors
         else:
-            items.append(_build_order_item(line, menu_items[line.menu_item_id], stored_item))
+            items.append(build_order_item(line, menu_items[line.menu_item_id], stored_item))
     if errors:
         raise InvalidFieldsError(*errors)
     return items
@@ -85,27 +86,18 @@ def calculate_valid_total(items: Sequence[OrderItem], adjustment: Adjustment | N
 
 
 def build_photos(shop: Shop, photo_ids: Sequence[UUID]) -> list[AnswerPhoto]:
-    if not photo_ids:
-        return []
-    query = select(MediaFile).where(MediaFile.shop_id == shop.id, MediaFile.id.in_(photo_ids))
-    photos = {
-        file.id: AnswerPhoto(id=str(file.id), url=file.url, thumbnailUrl=file.thumbnail_url)
-        for file in db.session.scalars(query)
-    }
-    if photos.keys() != set(photo_ids):
+    if not are_shop_images(shop.id, photo_ids):
         raise InvalidFieldsError(
             FieldError("photoIds", "unknown_photo", "names an image that does not exist")
         )
-    return [photos[photo_id] for photo_id in photo_ids]
+    return [build_photo(shop.id, photo_id) for photo_id in photo_ids]
 
 
-def _has_same_choices(item: OrderItem, line: LineInput) -> bool:
+def has_same_choices(item: OrderItem, line: LineInput) -> bool:
     return {UUID(choice["choiceId"]) for choice in item["choices"]} == set(line.choice_ids)
 
 
-def _find_line_errors(
-    line: LineInput, menu_items: MenuItemsById, path: str
-) -> Iterator[FieldError]:
+def find_line_errors(line: LineInput, menu_items: MenuItemsById, path: str) -> Iterator[FieldError]:
     menu_item = menu_items.get(line.menu_item_id)
     if menu_item is None:
         message = f"menu item {line.menu_item_id} is not on the menu"
@@ -113,7 +105,7 @@ def _find_line_errors(
         return
 
     choices_path = f"{path}.choiceIds"
-    choices = _build_choices(line, menu_item)
+    choices = build_choices(line, menu_item)
     if len(choices) != len(line.choice_ids):
         message = f"names a choice that {menu_item.name!r} does not have"
         yield FieldError(choices_path, "choice_unavailable", message)
@@ -122,11 +114,11 @@ def _find_line_errors(
         pick_count = sum(choice.id in line.choice_ids for choice in group.choices)
         if code := find_option_error(group, pick_count):
             yield FieldError(choices_path, code, f"{group.name!r} has {pick_count} picks")
-    if (unit_price := _calculate_line_unit_price(menu_item, choices)) < 0:
+    if (unit_price := calculate_line_unit_price(menu_item, choices)) < 0:
         yield FieldError(choices_path, "negative_price", f"unit price {unit_price} is below 0")
 
 
-def _build_choices(line: LineInput, menu_item: MenuItem) -> list[PickedChoice]:
+def build_choices(line: LineInput, menu_item: MenuItem) -> list[PickedChoice]:
     return [
         PickedChoice(
             choiceId=str(choice.id),
@@ -140,21 +132,21 @@ def _build_choices(line: LineInput, menu_item: MenuItem) -> list[PickedChoice]:
     ]
 
 
-def _calculate_line_unit_price(menu_item: MenuItem, choices: list[PickedChoice]) -> int:
+def calculate_line_unit_price(menu_item: MenuItem, choices: list[PickedChoice]) -> int:
     return calculate_unit_price(menu_item.base_price, (choice["priceDelta"] for choice in choices))
 
 
-def _build_order_item(
+def build_order_item(
     line: LineInput, menu_item: MenuItem, stored_item: OrderItem | None
 ) -> OrderItem:
-    choices = _build_choices(line, menu_item)
+    choices = build_choices(line, menu_item)
     return OrderItem(
         id=stored_item["id"] if stored_item else str(uuid4()),
         menuItemId=str(menu_item.id),
         nameSnapshot=menu_item.name,
         photoUrl=menu_item.thumbnail_url,
         qty=line.qty,
-        unitPrice=_calculate_line_unit_price(menu_item, choices),
+        unitPrice=calculate_line_unit_price(menu_item, choices),
         choices=choices,
         answers=stored_item["answers"] if stored_item else [],
     )

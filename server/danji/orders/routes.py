@@ -95,7 +95,7 @@ def record_order_refund(values: dict[str, int], order_id: UUID) -> Order:
 @blueprint.response(200, OrderHistorySchema)
 def list_order_history(order_id: UUID) -> dict[str, Any]:
     order = get_shop_record(Order, get_current_shop(), order_id)
-    return {"items": list_history(order), "next_cursor": None}
+    return {"items": list_history(order)}
 
 
 @blueprint.get("/pickup-days")
@@ -103,4 +103,4 @@ def list_order_history(order_id: UUID) -> dict[str, Any]:
 @blueprint.response(200, PickupDayListSchema)
 def list_pickup_days(dates: DateRange) -> dict[str, Any]:
     days = capacity.list_pickup_days(get_current_shop(), dates.first_date, dates.last_date)
-    return {"items": days, "next_cursor": None}
+    return {"items": days}

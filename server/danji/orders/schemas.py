@@ -5,7 +5,7 @@ from typing import Any
 from marshmallow import fields
 
 from danji.channels.enums import Channel
-from danji.core.schemas import ResponseSchema, Timestamp
+from danji.core.schemas import ResponseSchema, Timestamp, UnpagedListSchema
 from danji.order_forms.schemas import AnswerPhotoSchema, AnswerSchema
 from danji.orders.models import OrderEventType, OrderSource
 from danji.orders.status import OrderStatus
@@ -96,11 +96,9 @@ class OrderEventSchema(ResponseSchema):
     changed_fields = fields.List(fields.String())
 
 
-class OrderHistorySchema(ResponseSchema):
+class OrderHistorySchema(UnpagedListSchema):
     items = fields.Nested(OrderEventSchema, many=True)
-    next_cursor = fields.String(allow_none=True)
 
 
-class PickupDayListSchema(ResponseSchema):
+class PickupDayListSchema(UnpagedListSchema):
     items = fields.Nested(PickupDaySchema, many=True)
-    next_cursor = fields.String(allow_none=True)

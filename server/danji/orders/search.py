@@ -11,9 +11,9 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, case, or_, select, tuple_
 
+from danji.core.clock import get_day_end, get_day_start
 from danji.core.database import db
 from danji.customers.search import build_contact_filter
-from danji.orders.capacity import get_day_end, get_day_start
 from danji.orders.models import Order
 from danji.orders.status import INACTIVE_STATUSES, OrderStatus
 from danji.shops.models import Shop
@@ -60,7 +60,7 @@ class OrderPage:
 
 
 def search_orders(shop: Shop, query: OrderQuery) -> OrderPage:
-    statement = select(Order).where(Order.shop_id == shop.id, *_build_filters(query))
+    statement = select(Order).where(Order.shop_id == shop.id, *build_filters(query))
     sort_key = tuple_(Order.pickup_at, Order.number)
     if query.direction is SortDirection.ASCENDING:
         statement = statement.order_by(Order.pickup_at, Order.number)
@@ -78,9 +78,9 @@ def search_orders(shop: Shop, query: OrderQuery) -> OrderPage:
     return OrderPage(orders[: query.limit], OrderCursor(last_order.pickup_at, last_order.number))
 
 
-def _build_filters(query: OrderQuery) -> Iterator[ColumnElement[bool]]:
+def build_filters(query: OrderQuery) -> Iterator[ColumnElement[bool]]:
     if query.q:
-        yield _build_text_filter(query.q)
+        yield build_text_filter(query.q)
     if query.status:
         yield Order.status == query.status
     if query.unpaid:
@@ -98,7 +98,7 @@ def _build_filters(query: OrderQuery) -> Iterator[ColumnElement[bool]]:
         yield Order.customer_id == query.customer_id
 
 
-def _build_text_filter(text: str) -> ColumnElement[bool]:
+def build_text_filter(text: str) -> ColumnElement[bool]:
     filters = [
         build_contact_filter(Order.customer_name, Order.phone, text),
         Order.depositor_name.icontains(text, autoescape=True),

@@ -31,13 +31,13 @@ def parse_deposits(values: dict[str, str]) -> Review:
 @blueprint.response(201, DepositListSchema)
 def record_deposits(values: dict[str, list[DepositInput]]) -> dict[str, object]:
     deposits = service.record_deposits(get_current_shop(), values["items"])
-    return {"items": deposits, "next_cursor": None}
+    return {"items": deposits}
 
 
 @blueprint.get("/deposits")
 @blueprint.response(200, DepositListSchema)
 def list_recent_deposits() -> dict[str, object]:
-    return {"items": service.list_recent_deposits(get_current_shop()), "next_cursor": None}
+    return {"items": service.list_recent_deposits(get_current_shop())}
 
 
 @blueprint.delete("/deposits/<uuid:deposit_id>")

@@ -3,7 +3,15 @@ from uuid import UUID
 
 from marshmallow import fields
 
-from danji.core.schemas import Money, RequestSchema, ResponseSchema, Text, Timestamp, limit_count
+from danji.core.schemas import (
+    Money,
+    RequestSchema,
+    ResponseSchema,
+    Text,
+    Timestamp,
+    UnpagedListSchema,
+    limit_count,
+)
 from danji.orders.schemas import OrderSchema
 from danji.payments.alert_parser import MAX_TEXT_LENGTH, SkipReason
 from danji.payments.matching import MatchKind
@@ -69,9 +77,8 @@ class DepositSchema(ResponseSchema):
     order = fields.Nested(OrderSchema)
 
 
-class DepositListSchema(ResponseSchema):
+class DepositListSchema(UnpagedListSchema):
     items = fields.Nested(DepositSchema, many=True)
-    next_cursor = fields.String(allow_none=True)
 
 
 class CashReceiptChangeSchema(RequestSchema):

@@ -35,10 +35,10 @@ class PageKey:
 def get_page_json(shop: Shop, cart_item_ids: Collection[UUID] = ()) -> str:
     minute = get_now().replace(second=0, microsecond=0)
     key = PageKey(shop, shop.sync_epoch, shop.revision, minute, frozenset(cart_item_ids))
-    return _build_page_json(key)
+    return build_page_json(key)
 
 
 @lru_cache(maxsize=MAX_ENTRY_COUNT)
-def _build_page_json(key: PageKey) -> str:
+def build_page_json(key: PageKey) -> str:
     page = build_public_page(key.shop, key.cart_item_ids)
     return json.dumps(PAGE_SCHEMA.dump(page), separators=(",", ":"))

@@ -7,9 +7,8 @@ from datetime import date
 from sqlalchemy import BigInteger, ColumnElement, Date, and_, cast, column, func, select, true
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, aggregate_order_by
 
-from danji.core.clock import SEOUL
+from danji.core.clock import SEOUL, get_day_end, get_day_start
 from danji.core.database import db
-from danji.orders.capacity import get_day_end, get_day_start
 from danji.orders.models import Order
 from danji.orders.status import OrderStatus
 from danji.shops.availability import list_dates

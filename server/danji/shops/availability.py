@@ -42,7 +42,7 @@ class DayStatus(StrEnum):
     OUT_OF_SEASON = "outOfSeason"
 
 
-_STATUS_BY_DATE_LIMIT = {
+STATUS_BY_DATE_LIMIT = {
     PickupLimit.LEAD_TIME: DayStatus.TOO_SOON,
     PickupLimit.ITEM_LEAD_TIME: DayStatus.TOO_SOON,
     PickupLimit.CUTOFF: DayStatus.TOO_SOON,
@@ -112,14 +112,19 @@ def find_violated_limits(
     """Return every limit that one more order at `pickup_at` would violate."""
     pickup_at = pickup_at.astimezone(SEOUL)
     day = pickup_at.date()
-    day_load = _group_load_by_date(load)[day]
-    limits = _find_date_limits(rules, day_load, day, now)
+    day_load = group_load_by_date(load)[day]
+    limits = find_date_limits(rules, day_load, day, now)
     hours = rules.get_day_rules(day).hours
+    slot_start = pickup_at
     if hours is not None and not hours[0] <= pickup_at.time() < hours[1]:
         limits.append(PickupLimit.OUTSIDE_HOURS)
-    elif hours is not None and pickup_at not in _list_slot_starts(rules, day):
-        limits.append(PickupLimit.OFF_SLOT)
-    return _build_slot(rules, day_load, pickup_at, now, limits).limits
+    elif hours is not None:
+        slot_start = max(start for start in list_slot_starts(rules, day) if start <= pickup_at)
+        if slot_start != pickup_at:
+            limits.append(PickupLimit.OFF_SLOT)
+
+    order_count = count_slot_orders(rules, day_load, slot_start)
+    return limits + find_slot_limits(rules, order_count, pickup_at, now)
 
 
 def list_days(
@@ -131,23 +136,23 @@ def list_days(
 ) -> list[PickupDay]:
     """List each date of the inclusive range, by default from today to the last bookable date."""
     today = now.astimezone(SEOUL).date()
-    load_by_date = _group_load_by_date(load)
+    load_by_date = group_load_by_date(load)
     dates = list_dates(first_date or today, last_date or today + timedelta(BOOKING_WINDOW_DAYS))
-    return [_build_day(rules, load_by_date[day], day, now) for day in dates]
+    return [build_day(rules, load_by_date[day], day, now) for day in dates]
 
 
 def list_dates(first_date: date, last_date: date) -> list[date]:
     return [first_date + timedelta(offset) for offset in range((last_date - first_date).days + 1)]
 
 
-def _build_day(rules: PickupRules, day_load: PickupLoad, day: date, now: datetime) -> PickupDay:
-    date_limits = _find_date_limits(rules, day_load, day, now)
+def build_day(rules: PickupRules, day_load: PickupLoad, day: date, now: datetime) -> PickupDay:
+    date_limits = find_date_limits(rules, day_load, day, now)
     slots = [
-        _build_slot(rules, day_load, slot_start, now, date_limits)
-        for slot_start in _list_slot_starts(rules, day)
+        build_slot(rules, day_load, slot_start, now, date_limits)
+        for slot_start in list_slot_starts(rules, day)
     ]
     if date_limits:
-        status = _STATUS_BY_DATE_LIMIT[date_limits[0]]
+        status = STATUS_BY_DATE_LIMIT[date_limits[0]]
     elif any(slot.is_available for slot in slots):
         status = DayStatus.OPEN
     elif all(PickupLimit.PAST in slot.limits for slot in slots):
@@ -157,7 +162,7 @@ def _build_day(rules: PickupRules, day_load: PickupLoad, day: date, now: datetim
     return PickupDay(day, status, sum(day_load.values()), rules.get_day_rules(day).daily_cap, slots)
 
 
-def _find_date_limits(
+def find_date_limits(
     rules: PickupRules, day_load: PickupLoad, day: date, now: datetime
 ) -> list[PickupLimit]:
     """Return the limits that apply to the whole date; the first one decides its status."""
@@ -174,32 +179,44 @@ def _find_date_limits(
         PickupLimit.TOO_FAR_AHEAD: days_ahead > BOOKING_WINDOW_DAYS,
         PickupLimit.CLOSED: day_rules.hours is None,
         PickupLimit.SEASON: not rules.season_start <= day <= rules.season_end,
-        PickupLimit.DAILY_CAP: _is_cap_reached(sum(day_load.values()), day_rules.daily_cap),
+        PickupLimit.DAILY_CAP: is_cap_reached(sum(day_load.values()), day_rules.daily_cap),
     }
     return [limit for limit, is_violated in checks.items() if is_violated]
 
 
-def _build_slot(
+def build_slot(
     rules: PickupRules,
     day_load: PickupLoad,
     slot_start: datetime,
     now: datetime,
-    other_limits: list[PickupLimit],
+    date_limits: list[PickupLimit],
 ) -> PickupSlot:
-    # An order that the owner placed between two boundaries counts toward the slot containing it.
+    order_count = count_slot_orders(rules, day_load, slot_start)
+    slot_limits = find_slot_limits(rules, order_count, slot_start, now)
+    return PickupSlot(slot_start, order_count, date_limits + slot_limits)
+
+
+def count_slot_orders(rules: PickupRules, day_load: PickupLoad, slot_start: datetime) -> int:
+    """An order that the owner placed between two boundaries counts toward the slot it is in."""
     order_count = 0
     for pickup_at, count in day_load.items():
         if 0 <= (pickup_at - slot_start).total_seconds() < rules.slot_minutes * 60:
             order_count += count
-    limits = other_limits.copy()
-    if slot_start <= now:
+    return order_count
+
+
+def find_slot_limits(
+    rules: PickupRules, order_count: int, pickup_at: datetime, now: datetime
+) -> list[PickupLimit]:
+    limits = []
+    if pickup_at <= now:
         limits.append(PickupLimit.PAST)
-    if _is_cap_reached(order_count, rules.slot_cap):
+    if is_cap_reached(order_count, rules.slot_cap):
         limits.append(PickupLimit.SLOT_CAP)
-    return PickupSlot(slot_start, order_count, limits)
+    return limits
 
 
-def _list_slot_starts(rules: PickupRules, day: date) -> list[datetime]:
+def list_slot_starts(rules: PickupRules, day: date) -> list[datetime]:
     hours = rules.get_day_rules(day).hours
     if hours is None:
         return []
@@ -211,7 +228,7 @@ def _list_slot_starts(rules: PickupRules, day: date) -> list[datetime]:
     ]
 
 
-def _group_load_by_date(load: PickupLoad) -> defaultdict[date, dict[datetime, int]]:
+def group_load_by_date(load: PickupLoad) -> defaultdict[date, dict[datetime, int]]:
     load_by_date: defaultdict[date, dict[datetime, int]] = defaultdict(dict)
     for pickup_at, count in load.items():
         seoul_pickup_at = pickup_at.astimezone(SEOUL)
@@ -219,5 +236,5 @@ def _group_load_by_date(load: PickupLoad) -> defaultdict[date, dict[datetime, in
     return load_by_date
 
 
-def _is_cap_reached(order_count: int, cap: int | None) -> bool:
+def is_cap_reached(order_count: int, cap: int | None) -> bool:
     return cap is not None and order_count >= cap

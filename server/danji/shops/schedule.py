@@ -45,11 +45,9 @@ class Holiday:
 
 def load_pickup_rules(shop: Shop, menu_items: Collection[ItemLimits] = ()) -> PickupRules:
     """Combine the shop's settings with the strictest limits of the items being ordered."""
-    weekdays = [
-        DayRules(_parse_hours(shop.hours[str(index)]), shop.daily_cap) for index in range(7)
-    ]
+    weekdays = [DayRules(parse_hours(shop.hours[str(index)]), shop.daily_cap) for index in range(7)]
     overrides = {
-        override.date: _apply_override(weekdays[get_weekday_index(override.date)], override)
+        override.date: apply_override(weekdays[get_weekday_index(override.date)], override)
         for override in list_date_overrides(shop, DateRange(get_today(), date.max))
     }
     return PickupRules(
@@ -108,14 +106,14 @@ def list_holidays(dates: DateRange) -> list[Holiday]:
     ]
 
 
-def _apply_override(weekday: DayRules, override: DateOverride) -> DayRules:
+def apply_override(weekday: DayRules, override: DateOverride) -> DayRules:
     if override.is_closed:
         return DayRules(hours=None)
-    hours = _parse_hours(override.hours) or weekday.hours
+    hours = parse_hours(override.hours) or weekday.hours
     return DayRules(hours, override.daily_cap or weekday.daily_cap)
 
 
-def _parse_hours(hours: OpeningHours | None) -> tuple[time, time] | None:
+def parse_hours(hours: OpeningHours | None) -> tuple[time, time] | None:
     if hours is None:
         return None
     return time.fromisoformat(hours["open"]), time.fromisoformat(hours["close"])

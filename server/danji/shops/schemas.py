@@ -8,8 +8,8 @@ from danji.accounts.schemas import IS_EMAIL
 from danji.core.schemas import (
     BaseSchema,
     BoundedInteger,
-    ChangesSchema,
     KoreanPhone,
+    PartialRequestSchema,
     RequestSchema,
     ResponseSchema,
     Text,
@@ -89,7 +89,7 @@ class ShopInputSchema(RequestSchema):
     bank_info = Text(200, allow_blank=True, multiline=True)
 
 
-class ShopChangesSchema(ChangesSchema, ShopInputSchema):
+class ShopChangesSchema(PartialRequestSchema, ShopInputSchema):
     cutoff_time = TimeOfDay(allow_none=True)
     slot_cap = BoundedInteger(1, MAX_CAP, allow_none=True)
     payment_deadline_hours = BoundedInteger(1, MAX_PAYMENT_DEADLINE_HOURS, allow_none=True)

@@ -1,12 +1,12 @@
 from collections.abc import Sequence
 from dataclasses import replace
-from datetime import datetime, time, timedelta
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, false, func, literal, select, union_all, update
 
-from danji.core.clock import SEOUL, get_now, get_today
+from danji.core.clock import get_day_start, get_now, get_today
 from danji.core.database import db
 from danji.core.models import SyncedRecord, Tombstone
 from danji.shops.models import Shop
@@ -76,7 +76,7 @@ def build_change_condition(
     condition = (model.shop_id == shop.id) & (model.revision > cursor.revision)
     if cursor.revision >= cursor.initial_revision:
         return condition
-    since = datetime.combine(get_today() - timedelta(days=RECENT_DAY_COUNT), time.min, SEOUL)
+    since = get_day_start(get_today() - timedelta(days=RECENT_DAY_COUNT))
     return condition & ((model.revision > cursor.initial_revision) | collection.is_recent(since))
 
 

@@ -106,6 +106,15 @@ def test_order_between_boundaries_fills_the_slot_containing_it():
     assert [slot.time for slot in day.slots if not slot.is_available] == ["14:00"]
 
 
+def test_time_between_boundaries_is_checked_against_the_slot_containing_it():
+    rules = replace(RULES, slot_cap=1)
+    pickup_at = SATURDAY_2PM.replace(minute=10)
+
+    limits = find_violated_limits(rules, {SATURDAY_2PM: 1}, pickup_at, MONDAY_NOON)
+
+    assert limits == ["offSlot", "slotCap"]
+
+
 def test_day_is_full_when_every_slot_is_full():
     rules = replace(build_saturday_rules(DayRules(hours=(time(14), time(14, 30)))), slot_cap=1)
 
