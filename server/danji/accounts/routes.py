@@ -26,6 +26,12 @@ public_blueprint = ApiBlueprint("auth", __name__)
 blueprint = AccountBlueprint("account", __name__)
 
 
+@public_blueprint.before_request
+def read_body() -> None:
+    """Refuse an oversized body here: the limiter takes a key function's error for an outage."""
+    request.get_data()
+
+
 def get_submitted_email() -> str:
     """Return the rate limit key of the account that the unvalidated body names."""
     body = request.get_json(silent=True)

@@ -26,10 +26,13 @@ ROW_NAMES = [
 
 
 @pytest.fixture(autouse=True)
-def without_rate_limits(app, monkeypatch):
+def without_rate_limits(app, monkeypatch, caplog):
     """Accept every request, but still compute the limits' keys from the unvalidated input."""
     for method_name in ("hit", "test"):
         monkeypatch.setattr(limiter.limiter, method_name, lambda *args, **kwargs: True)
+    yield
+    # The limiter logs a key function's exception instead of raising it.
+    assert not [record for record in caplog.get_records("call") if record.name == "flask-limiter"]
 
 
 @pytest.fixture

@@ -17,6 +17,7 @@ from tests.fixtures.processes import find_free_port, is_healthy, wait_until
 pytestmark = pytest.mark.skipif(sys.platform != "linux", reason="reads peak memory from /proc")
 
 MIB = 1024 * 1024
+CHUNK_SIZE = 16 * 1024
 REFUSAL_MEMORY_CAP = 64 * MIB
 DECODING_MEMORY_CAP = 400 * MIB
 
@@ -68,9 +69,9 @@ def build_png_bomb(side):
 
 
 def post_chunked_body(url, path, content_type, prefix, headers):
-    """Send 256 MiB without a Content-Length, stopping early if the server hangs up."""
+    """Send 128 MiB without a Content-Length, stopping early if the server hangs up."""
     connection = HTTPConnection(url.host, url.port, timeout=120)
-    chunks = [prefix, *[b" " * MIB] * 256]
+    chunks = [prefix, *[b" " * CHUNK_SIZE] * (128 * MIB // CHUNK_SIZE)]
     with suppress(ConnectionError):
         connection.request("POST", path, iter(chunks), {**headers, "Content-Type": content_type})
     return connection.getresponse().status
