@@ -5,7 +5,6 @@ from typing import Any, Literal
 
 from flask import Flask
 from flask_jwt_extended import JWTManager
-from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from danji.account_deletion import routes as account_deletion_routes
@@ -148,6 +147,8 @@ def create_app(
     app.after_request(add_security_headers)
     JWTManager(app)
     configure_database(app, settings)
+    if async_mode != "gevent":
+        configure_migrations(app)
     configure_mail(app, settings, adapters.mail_sender)
     configure_rate_limits(app, settings)
     configure_realtime(app, settings, async_mode)
@@ -171,8 +172,14 @@ def configure_database(app: Flask, settings: Settings) -> None:
         },
     )
     db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     app.after_request(finish_request_transaction)
+
+
+def configure_migrations(app: Flask) -> None:
+    # Imported here because Alembic takes 7 MiB and an API worker runs no migration.
+    from flask_migrate import Migrate
+
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
 
 
 def configure_realtime(app: Flask, settings: Settings, async_mode: AsyncMode) -> None:

@@ -8,7 +8,6 @@ from danji.core.clock import get_now
 from danji.core.phones import format_phone
 from danji.core.rate_limits import limiter
 from danji.reports import prep
-from danji.reports.export import build_order_export
 from danji.reports.formats import format_date, format_time, format_won
 from danji.reports.links import DocumentRequest, DocumentType, resolve_document_link
 from danji.reports.texts import TEXTS
@@ -64,6 +63,9 @@ def get_document(token: str) -> Response | str | tuple[str, int]:
 
 
 def send_order_export(shop: Shop, document: DocumentRequest) -> Response:
+    # Imported on first use because openpyxl takes 8 MiB and exports are rare.
+    from danji.reports.export import build_order_export
+
     content = build_order_export(shop, document, document.language)
     file_name = f"{shop.slug}-orders-{get_now():%Y%m%d-%H%M}.xlsx"
     return send_file(BytesIO(content), XLSX_MIMETYPE, as_attachment=True, download_name=file_name)
