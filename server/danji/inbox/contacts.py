@@ -15,7 +15,7 @@ from danji.inbox.models import Conversation
 from danji.shops.models import Language, Shop
 
 # KakaoTalk and Naver TalkTalk never send a name.
-PLACEHOLDER_NAMES = {Language.KOREAN: "고객 {number}", Language.ENGLISH: "Customer {number}"}
+PLACEHOLDER_NAMES = {Language.KOREAN: "손님 {number}", Language.ENGLISH: "Customer {number}"}
 # libphonenumber's own matcher misses a spaced number that is followed by other digits.
 PHONE_CANDIDATE = re.compile(
     r"(?<![\d-])(?:\+82[ -]?0?|0)1\d[ .-]{0,3}\d{3,4}[ .-]{0,3}\d{4}(?!-?\d)"

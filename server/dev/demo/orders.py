@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
+from itertools import cycle
 from random import Random
 
 from flask import current_app
@@ -27,9 +28,18 @@ from dev.demo.localization import localize
 
 HISTORY_DAY_COUNT = 60
 UPCOMING_DAY_COUNT = 12
+TODAY_ORDER_COUNT = 6
 # Monday to Sunday. The week around today is twice as busy.
 ORDER_COUNTS_BY_WEEKDAY = [0, 1, 2, 2, 2, 3, 3]
-ITEM_WEIGHTS = {"lettering-cake": 8, "strawberry-cake": 4, "chocolate-cake": 3, "macarons": 2}
+ITEM_SEQUENCE = [
+    "lettering-cake",
+    "strawberry-cake",
+    "macarons",
+    "lettering-cake",
+    "chocolate-cake",
+    "lettering-cake",
+    "strawberry-cake",
+]
 
 STATUS_PATHS = {
     OrderStatus.REQUESTED: [],
@@ -67,6 +77,7 @@ class DemoOrderFactory:
     menu: dict[str, MenuItem]
     questions: dict[str, Question]
     random: Random
+    item_names: Iterator[str] = field(default_factory=lambda: cycle(ITEM_SEQUENCE))
     no_show_customer_indexes: list[int] = field(default_factory=list)
 
     def list_pickup_times(self) -> Iterator[datetime]:
@@ -109,7 +120,7 @@ class DemoOrderFactory:
         name = localize(self.shop, f"{surname[0]} {given_name[0]}", surname[1] + given_name[1])
         phone_digits = f"105550{1000 + 97 * customer_index}"
 
-        item_names = self.random.choices(list(ITEM_WEIGHTS), list(ITEM_WEIGHTS.values()))
+        item_names = [next(self.item_names)]
         if self.is_drawn(0.25):
             item_names.append("cupcakes")
         extras = self.questions["extras"]
@@ -191,14 +202,22 @@ def choose_status(index: int, pickup_at: datetime) -> OrderStatus:
             33: OrderStatus.CANCELLED,
         }
         return exceptions.get(index % 40, OrderStatus.PICKED_UP)
-    if pickup_at.date() == get_today():
-        return OrderStatus.READY if index % 2 else OrderStatus.CONFIRMED
     if index % 24 == 1:
         return OrderStatus.CANCELLED
-    return OrderStatus.REQUESTED if index % 7 == 0 else OrderStatus.CONFIRMED
+    return OrderStatus.REQUESTED if index % 6 == 0 else OrderStatus.CONFIRMED
+
+
+def choose_status_for_today(index_in_day: int, pickup_at: datetime) -> OrderStatus:
+    """Keep the day's last pickups open at any hour, so that there is always one to hand over."""
+    is_first_half = index_in_day < TODAY_ORDER_COUNT // 2
+    if pickup_at < get_now():
+        return OrderStatus.PICKED_UP if is_first_half else OrderStatus.READY
+    return OrderStatus.READY if is_first_half else OrderStatus.CONFIRMED
 
 
 def count_demo_orders(day: date) -> int:
+    if day == get_today():
+        return TODAY_ORDER_COUNT
     is_near_today = -3 <= (day - get_today()).days <= 6
     return ORDER_COUNTS_BY_WEEKDAY[day.weekday()] * (2 if is_near_today else 1)
 
@@ -207,5 +226,11 @@ def create_demo_orders(
     shop: Shop, menu: dict[str, MenuItem], questions: dict[str, Question]
 ) -> None:
     factory = DemoOrderFactory(shop, menu, questions, Random(7))
-    for index, pickup_at in enumerate(factory.list_pickup_times()):
-        factory.add_order(pickup_at, choose_status(index, pickup_at))
+    pickup_times = list(factory.list_pickup_times())
+    today_times = [pickup_at for pickup_at in pickup_times if pickup_at.date() == get_today()]
+    for index, pickup_at in enumerate(pickup_times):
+        if pickup_at in today_times:
+            status = choose_status_for_today(today_times.index(pickup_at), pickup_at)
+        else:
+            status = choose_status(index, pickup_at)
+        factory.add_order(pickup_at, status)

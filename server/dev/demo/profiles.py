@@ -1,5 +1,6 @@
 """The demo shops' profile and date overrides."""
 
+from calendar import MONDAY
 from datetime import timedelta
 from functools import partial
 
@@ -49,3 +50,9 @@ def add_demo_overrides(shop: Shop) -> None:
     )
     set_date_overrides(shop, closure)
     set_date_overrides(shop, early_opening)
+    if get_today().weekday() == MONDAY:
+        # The shops close on Mondays, and the first screen must show pickups.
+        today = get_today()
+        set_date_overrides(
+            shop, DateOverrideInput(today, today, hours={"open": "11:00", "close": "19:00"})
+        )
