@@ -32,7 +32,7 @@ export function PaneHeader({ title, subtitle, actions, onBack, isHiddenInSplit }
   }
 
   const align = goBack && !actions ? 'center' : 'left';
-  const paddingTop = insets.top + (goBack ? spacing.xs : spacing.lg);
+  const paddingTop = insets.top + (goBack ? spacing.sm : spacing.lg);
 
   return (
     <Row style={[styles.header, goBack && styles.pushed, { paddingTop }]}>
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     borderBottomColor: palette.divider,
     backgroundColor: palette.card,
   },
-  pushed: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
+  pushed: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
   titles: { minHeight: sizes.touchTarget },
   centered: { marginRight: sizes.touchTarget + spacing.sm },
 });

@@ -9,8 +9,14 @@ import { Column } from './Stack';
 
 const PULSE = { from: { opacity: 1 }, to: { opacity: 0.5 } };
 
+interface SkeletonProps {
+  rowCount?: number;
+  /** Omits the padding, for use inside padded content. */
+  isInset?: boolean;
+}
+
 /** Placeholder cards for a list or pane that has no cached data yet. */
-export function Skeleton({ rowCount = 4 }: { rowCount?: number }) {
+export function Skeleton({ rowCount = 4, isInset }: SkeletonProps) {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
 
@@ -22,7 +28,7 @@ export function Skeleton({ rowCount = 4 }: { rowCount?: number }) {
         iterationCount="infinite"
         duration={800}
         useNativeDriver
-        style={styles.list}
+        style={[styles.list, !isInset && styles.padded]}
       >
         {Array.from({ length: rowCount }, (_, index) => (
           <Card key={index} style={styles.card}>
@@ -39,7 +45,8 @@ export function Skeleton({ rowCount = 4 }: { rowCount?: number }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.md, padding: spacing.lg },
+  list: { gap: spacing.md },
+  padded: { padding: spacing.lg },
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   thumbnail: { width: 52, height: 52, borderRadius: radii.sm, backgroundColor: palette.divider },
   line: { width: '70%', height: 14, borderRadius: radii.sm, backgroundColor: palette.divider },

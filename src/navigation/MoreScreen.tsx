@@ -11,6 +11,7 @@ import { Text } from '../components/Text';
 import { ConnectionIndicator } from '../features/sync/components/ConnectionIndicator';
 import { useCopyText } from '../hooks/useCopyText';
 import { useShop } from '../store';
+import { FinanceLinks } from './FinanceLinks';
 import { openSection } from './openSection';
 import { SECTION_ICONS, SECTIONS_UNDER_MORE } from './sections';
 
@@ -40,6 +41,7 @@ export function MoreScreen() {
             onPress={() => copyText(shop.formUrl)}
           />
         </Card>
+        <FinanceLinks />
         {SECTIONS_UNDER_MORE.map(name => (
           <SettingsRow
             key={name}

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Order, OrderDraft } from '../api/generated';
+import type { PaymentListName } from '../features/payments/paymentLists';
 
 /** Initial values of a new order, from a customer, a chat or an order draft. */
 export interface OrderPrefill {
@@ -51,7 +52,7 @@ export type RootStackParamList = {
   ShopSetup: undefined;
   Sections: NavigatorScreenParams<SectionParamList> | undefined;
   Customer: { customerId: string };
-  Payments: SelectionParams | undefined;
+  Payments: (SelectionParams & { list?: PaymentListName }) | undefined;
   Sales: undefined;
   OrderEditor: { orderId?: string; prefill?: OrderPrefill } | undefined;
 };

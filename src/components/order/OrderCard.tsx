@@ -65,7 +65,7 @@ export const OrderCard = memo(function OrderCardContent({
           onPress={() => onPress(order.id)}
           style={styles.summary}
         >
-          <RemoteImage path={order.items[0].photoUrl} size={isWide ? 52 : 64} />
+          <RemoteImage path={order.items[0].photoUrl} size={52} />
           <Column fill style={styles.texts}>
             {showDate && (
               <Text variant="label" color="accentText">

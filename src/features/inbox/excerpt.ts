@@ -1,6 +1,7 @@
 import { normalizeText } from '../../domain/text';
 
 const LEADING_CHARACTER_COUNT = 10;
+const PARTIAL_WORD_PATTERN = /^\S*\s+/;
 
 /** Cuts the start of `text` so that `query` is visible in a one-line preview. */
 export function getExcerpt(text: string, query: string): string {
@@ -9,5 +10,6 @@ export function getExcerpt(text: string, query: string): string {
   if (leadingCharacters.length <= LEADING_CHARACTER_COUNT) {
     return text;
   }
-  return `…${leadingCharacters.slice(-LEADING_CHARACTER_COUNT).join('')}${text.slice(matchIndex)}`;
+  const leadingText = leadingCharacters.slice(-LEADING_CHARACTER_COUNT).join('');
+  return `…${leadingText.replace(PARTIAL_WORD_PATTERN, '')}${text.slice(matchIndex)}`;
 }

@@ -42,7 +42,7 @@
   /* iOS zooms the page when a focused field is under 16px. */
   font-size: 1rem;
   appearance: none;
-  resize: vertical;
+  resize: none;
 }
 
 .input:focus-within {

@@ -85,7 +85,8 @@ export function AlertSettingsPane() {
             />
           ))}
         {settings && <Banner isInset icon="mail-outline" message={t('emailNote')} />}
-        {!settings && (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />)}
+        {!settings &&
+          (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton isInset />)}
       </ScrollPane>
     </>
   );

@@ -25,7 +25,7 @@ export function ShopCalendarPane() {
   useRefetchWhileFocused(query);
   const { data: calendar, error, refetch } = query;
 
-  const placeholder = error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />;
+  const placeholder = error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton isInset />;
 
   return (
     <>

@@ -35,7 +35,7 @@ async function submitKey(key: string) {
 test('says that a channel is not configured instead of offering to connect it', async () => {
   renderPane('kakao', { 'GET /channels': { configuredChannels: ['naver'] } });
 
-  expect(await screen.findByText('Not configured on this server')).toBeOnTheScreen();
+  expect(await screen.findByText('Not available yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Connect' })).toBeNull();
 });
 

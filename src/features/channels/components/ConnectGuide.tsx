@@ -13,7 +13,11 @@ export function ConnectGuide({ channel, isExpired }: { channel: Channel; isExpir
   const { data, error, refetch } = useGetChannelConfigurationQuery();
 
   if (!data) {
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton rowCount={2} />;
+    return error ? (
+      <ErrorState error={error} onRetry={refetch} />
+    ) : (
+      <Skeleton isInset rowCount={2} />
+    );
   }
   if (!data.configuredChannels.includes(channel)) {
     return (

@@ -5,9 +5,9 @@ import { useStartInstagramAuthorizationMutation } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { GuideSteps } from '../../../components/GuideSteps';
 import { showErrorToast } from '../../../components/Toast';
 import { getErrorMessage } from '../../../i18n';
-import { GuideSteps } from './GuideSteps';
 
 /** The owner signs in through the browser, and the connection then arrives by sync. */
 export function InstagramSignInCard({ title }: { title: string }) {

@@ -7,13 +7,13 @@ import { toApiError } from '../../../api/errors';
 import { useConnectChannelMutation } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { GuideSteps } from '../../../components/GuideSteps';
 import { Form } from '../../../components/form/Form';
 import { FormError, SubmitButton } from '../../../components/form/FormActions';
 import { TextField } from '../../../components/form/TextField';
 import { createTextSchema } from '../../../components/form/validation';
 import { showErrorToast, showToast } from '../../../components/Toast';
 import type { KeyChannel } from '../connectionState';
-import { GuideSteps } from './GuideSteps';
 
 const NAVER_PARTNER_CENTER_URL = 'https://partner.talk.naver.com/';
 const MAX_KEY_LENGTH = 256;

@@ -9,6 +9,7 @@ import {
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { GuideSteps } from '../../../components/GuideSteps';
 import { useConfirm } from '../../../components/dialog/useConfirm';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -18,7 +19,6 @@ import { useRefetchOnChange } from '../../../hooks/useRefetchOnChange';
 import { getErrorMessage } from '../../../i18n';
 import { palette, radii, sizes, spacing } from '../../../theme';
 import type { KeyChannel } from '../connectionState';
-import { GuideSteps } from './GuideSteps';
 
 /** Fetches the secret URL, which is never stored on the device. */
 function useWebhookUrl({ id, revision }: ChannelConnection) {

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import * as Animatable from 'react-native-animatable';
 
 import type { Order } from '../../../api/generated';
 import { OrderCard } from '../../../components/order/OrderCard';
@@ -7,6 +8,8 @@ import { useSelection } from '../../../navigation/useSelection';
 import { usePullToRefresh } from '../../../store';
 import { palette, spacing } from '../../../theme';
 import { HandoverButton } from './HandoverButton';
+
+const FADE_IN_MS = 300;
 
 interface OrderCardListProps {
   /** An element is rendered as it is, such as a heading between two groups of orders. */
@@ -23,25 +26,31 @@ const renderAction = (order: Order) => order.status === 'ready' && <HandoverButt
 export function OrderCardList({ rows, isWide, showDate, header, empty }: OrderCardListProps) {
   const { selectedId, select } = useSelection();
   const refreshProps = usePullToRefresh();
+  const [initialIds] = useState(() => new Set(rows.filter(isOrder).map(order => order.id)));
+
+  // An order that arrives while the list is shown fades in.
+  const renderOrder = (order: Order) => (
+    <Animatable.View
+      animation={initialIds.has(order.id) ? undefined : 'fadeIn'}
+      duration={FADE_IN_MS}
+      useNativeDriver
+    >
+      <OrderCard
+        order={order}
+        isSelected={order.id === selectedId}
+        isWide={isWide}
+        showDate={showDate}
+        onPress={select}
+        renderAction={renderAction}
+      />
+    </Animatable.View>
+  );
 
   return (
     <FlatList
       data={rows}
       keyExtractor={row => (isOrder(row) ? row.id : String(row.key))}
-      renderItem={({ item: row }) =>
-        isOrder(row) ? (
-          <OrderCard
-            order={row}
-            isSelected={row.id === selectedId}
-            isWide={isWide}
-            showDate={showDate}
-            onPress={select}
-            renderAction={renderAction}
-          />
-        ) : (
-          row
-        )
-      }
+      renderItem={({ item: row }) => (isOrder(row) ? renderOrder(row) : row)}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       refreshControl={

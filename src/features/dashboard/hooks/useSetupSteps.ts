@@ -9,6 +9,8 @@ import {
   useToday,
 } from '../../../store';
 import { useChannelConnections } from '../../channels/hooks/useChannelConnections';
+import { useOpenChannelSettings } from '../../channels/hooks/useOpenChannelSettings';
+import { NEW_ITEM_ID } from '../../menu/components/MenuList';
 
 const NEW_SHOP_DAY_COUNT = 14;
 
@@ -22,24 +24,25 @@ export interface SetupStep {
 export function useSetupSteps(): SetupStep[] | null {
   const shop = useShop();
   const copyText = useCopyText();
+  const openChannelSettings = useOpenChannelSettings();
   const shopAgeDays = countDaysBetween(getSeoulDate(shop.createdAt), useToday());
   const hasMenu = useAppSelector(selectMenuItems).length > 0;
   const hasOrders = useAppSelector(selectHasOrders);
   const hasChannel = useChannelConnections().some(({ status }) => status !== 'disconnected');
 
   const steps: SetupStep[] = [
-    { name: 'menu', isDone: hasMenu, start: () => openSection('Menu') },
+    {
+      name: 'menu',
+      isDone: hasMenu,
+      start: () => openSection('Menu', { selectedId: hasMenu ? undefined : NEW_ITEM_ID }),
+    },
     {
       name: 'bank',
       isDone: shop.bankInfo !== '',
       start: () => openSection('Settings', { selectedId: 'bank' }),
     },
     { name: 'share', isDone: hasOrders, start: () => copyText(shop.formUrl) },
-    {
-      name: 'channel',
-      isDone: hasChannel,
-      start: () => openSection('Settings', { selectedId: undefined }),
-    },
+    { name: 'channel', isDone: hasChannel, start: openChannelSettings },
   ];
   const isEstablished = hasOrders && shopAgeDays > NEW_SHOP_DAY_COUNT;
   return isEstablished || steps.every(step => step.isDone) ? null : steps;

@@ -12,7 +12,7 @@ import { useLayout } from '../../../hooks/useLayout';
 import type { SectionParamList } from '../../../navigation/routes';
 import { SplitView } from '../../../navigation/SplitView';
 import { useToday } from '../../../store';
-import { OrderDetailPane, OrderDetailPlaceholder } from '../../orders/components/OrderDetailPane';
+import { OrderDetailPane } from '../../orders/components/OrderDetailPane';
 import {
   DashboardViewPicker,
   type DashboardView,
@@ -22,6 +22,7 @@ import { OfflineBanner } from '../../sync/components/OfflineBanner';
 import { BankDetailsBanner } from '../components/BankDetailsBanner';
 import { DashboardHeader } from '../components/DashboardHeader';
 import { DayOrders } from '../components/DayOrders';
+import { OverviewPane } from '../components/OverviewPane';
 import { RequestedOrders } from '../components/RequestedOrders';
 import { RequestsPanel } from '../components/RequestsPanel';
 import { useDaySummaries } from '../hooks/useDaySummaries';
@@ -80,7 +81,7 @@ export function DashboardScreen() {
       widePane="list"
       list={<DashboardList />}
       renderDetail={orderId => <OrderDetailPane orderId={orderId} />}
-      placeholder={<OrderDetailPlaceholder />}
+      placeholder={<OverviewPane />}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
-import { openSection } from '../../../navigation/openSection';
 import { useChannelConnections } from '../../channels/hooks/useChannelConnections';
+import { useOpenChannelSettings } from '../../channels/hooks/useOpenChannelSettings';
 import type { ConversationFilter } from '../hooks/useConversationList';
 
 interface EmptyInboxProps {
@@ -15,6 +15,7 @@ interface EmptyInboxProps {
 export function EmptyInbox({ hasConversations, isSearching, filter, onShowAll }: EmptyInboxProps) {
   const { t } = useTranslation(['inbox', 'common']);
   const hasChannel = useChannelConnections().some(({ status }) => status === 'connected');
+  const openChannelSettings = useOpenChannelSettings();
   const showAll = { label: t('empty.showAll'), variant: 'tinted', onPress: onShowAll } as const;
 
   if (isSearching) {
@@ -54,11 +55,7 @@ export function EmptyInbox({ hasConversations, isSearching, filter, onShowAll }:
       icon="chatbubbles-outline"
       title={t('empty.noMessages')}
       message={t('empty.noChannel')}
-      action={{
-        label: t('empty.connect'),
-        icon: 'link',
-        onPress: () => openSection('Settings', { selectedId: undefined }),
-      }}
+      action={{ label: t('empty.connect'), icon: 'link', onPress: openChannelSettings }}
     />
   );
 }

@@ -42,7 +42,7 @@ export function MergePicker({ isVisible, conversation, onClose }: MergePickerPro
         value={searchText}
         onChangeText={setSearchText}
       />
-      {search.isFetching && !customers && <Skeleton rowCount={1} />}
+      {search.isFetching && !customers && <Skeleton isInset rowCount={1} />}
       {search.isError && <Banner isInset tone="danger" message={getErrorMessage(search.error)} />}
       {customers?.length === 0 && <Banner isInset icon="search" message={t('common:noResults')} />}
       {customers?.map(customer => (

@@ -43,7 +43,7 @@ export function FormBuilderPane({ draft }: { draft: FormDraft }) {
   const placeholder = draft.error ? (
     <ErrorState error={draft.error} onRetry={draft.refetch} />
   ) : (
-    <Skeleton />
+    <Skeleton isInset />
   );
 
   return (

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { DepositReview } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { GuideSteps } from '../../../components/GuideSteps';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { Row } from '../../../components/Stack';
 import type { DepositReviewState } from '../hooks/useDepositReview';
@@ -36,12 +38,18 @@ function ReviewResults({ review, state }: { review: DepositReview; state: Deposi
 }
 
 export function DepositMatcher({ state }: { state: DepositReviewState }) {
+  const { t } = useTranslation('payments');
   return (
     <ScrollPane>
       {state.review ? (
         <ReviewResults review={state.review} state={state} />
       ) : (
-        <AlertInput state={state} />
+        <>
+          <AlertInput state={state} />
+          <Card title={t('match.stepsTitle')}>
+            <GuideSteps steps={t('match.steps', { returnObjects: true })} />
+          </Card>
+        </>
       )}
       <RecentDeposits />
     </ScrollPane>

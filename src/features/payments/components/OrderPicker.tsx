@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { DepositReviewItem, Order } from '../../../api/generated';
 import { Sheet } from '../../../components/dialog/Dialog';
 import { EmptyState } from '../../../components/EmptyState';
-import { Input } from '../../../components/form/Input';
+import { SearchField } from '../../../components/SearchField';
 import { useSheetResult } from '../../../hooks/useSheetResult';
 import { selectOrders, useAppSelector, useToday } from '../../../store';
 import { filterOrders, sortOrders } from '../../orders/orderFilters';
@@ -21,7 +21,12 @@ function OrderSearch({ onPick }: { onPick(order: Order): void }) {
 
   return (
     <>
-      <Input label={t('orders:list.search')} value={query} onChangeText={setQuery} />
+      <SearchField
+        isOutlined
+        placeholder={t('orders:list.search')}
+        value={query}
+        onChangeText={setQuery}
+      />
       {orders.map(order => (
         <OrderChoice key={order.id} order={order} onPress={() => onPick(order)} />
       ))}

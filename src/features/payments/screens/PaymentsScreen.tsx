@@ -1,40 +1,36 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GradientHeader } from '../../../components/GradientHeader';
 import { PillGroup } from '../../../components/Pill';
+import type { RootScreenProps } from '../../../navigation/routes';
 import { SplitView } from '../../../navigation/SplitView';
-import { selectOrders, useAppSelector } from '../../../store';
+import { useAppSelector } from '../../../store';
 import { palette, spacing } from '../../../theme';
 import { OrderDetailPane, OrderDetailPlaceholder } from '../../orders/components/OrderDetailPane';
-import { filterOrders } from '../../orders/orderFilters';
 import { OfflineBanner } from '../../sync/components/OfflineBanner';
 import { DepositMatcher } from '../components/DepositMatcher';
-import { PAYMENT_LISTS, PaymentList, type PaymentListName } from '../components/PaymentList';
+import { PaymentList } from '../components/PaymentList';
 import { useDepositReview } from '../hooks/useDepositReview';
+import { selectPaymentListCounts, type PaymentListName } from '../paymentLists';
 
 type PaymentsView = 'match' | PaymentListName;
-
-const LIST_NAMES = Object.keys(PAYMENT_LISTS) as PaymentListName[];
 
 function PaymentsPane() {
   const { t } = useTranslation('payments');
   const navigation = useNavigation();
-  const orders = useAppSelector(selectOrders);
-  const [view, setView] = useState<PaymentsView>('match');
+  const { params } = useRoute<RootScreenProps<'Payments'>['route']>();
+  const listCounts = useAppSelector(selectPaymentListCounts);
+  const [view, setView] = useState<PaymentsView>(params?.list ?? 'match');
   // Held here, so that pasted alerts survive a look at the lists.
   const reviewState = useDepositReview();
 
-  const listOptions = useMemo(
-    () =>
-      LIST_NAMES.map(name => {
-        const orderCount = filterOrders(orders, PAYMENT_LISTS[name].filters).length;
-        return { value: name, label: `${t(`views.${name}`)} ${orderCount || ''}`.trim() };
-      }),
-    [orders, t],
-  );
+  const listOptions = listCounts.map(({ name, orderCount }) => ({
+    value: name,
+    label: `${t(`views.${name}`)} ${orderCount || ''}`.trim(),
+  }));
 
   return (
     <>

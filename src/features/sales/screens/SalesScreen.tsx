@@ -33,7 +33,11 @@ export function SalesScreen() {
 
   const renderContent = () => {
     if (!report) {
-      return error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />;
+      return error && !isFetching ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <Skeleton isInset />
+      );
     }
     if (report.orderCount === 0 && report.noShows.total === 0) {
       return (

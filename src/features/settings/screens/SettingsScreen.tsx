@@ -1,7 +1,6 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../components/EmptyState';
 import { GradientHeader } from '../../../components/GradientHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { SplitView } from '../../../navigation/SplitView';
@@ -18,7 +17,7 @@ import { ChangePasswordPane } from '../components/ChangePasswordPane';
 import { DeleteAccountPane } from '../components/DeleteAccountPane';
 import { LanguagePane } from '../components/LanguagePane';
 import { SellerDetailsPane } from '../components/SellerDetailsPane';
-import { SettingsGroup } from '../components/SettingsLink';
+import { DEFAULT_PANE_ID, SettingsGroup } from '../components/SettingsLink';
 import { ShopProfilePane } from '../components/ShopProfilePane';
 
 /** Keyed by the `id` of the pane's `SettingsLink`. */
@@ -65,16 +64,6 @@ export function SettingsScreen() {
   );
 
   return (
-    <SplitView
-      list={list}
-      renderDetail={renderPane}
-      placeholder={
-        <EmptyState
-          icon="settings-outline"
-          title={t('placeholder.title')}
-          message={t('placeholder.message')}
-        />
-      }
-    />
+    <SplitView list={list} renderDetail={renderPane} placeholder={renderPane(DEFAULT_PANE_ID)} />
   );
 }

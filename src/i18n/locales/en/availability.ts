@@ -21,7 +21,7 @@ export const availability = {
   calendar: {
     title: 'Days off and special hours',
     summary: 'Close or change any date',
-    hint: 'Tap a date to close it, or to give it other hours or another limit. • counts its orders.',
+    hint: 'Tap a date to close it, or to give it other hours or another limit. The small number counts its orders.',
     closed: 'Closed',
     changed: 'Special',
     holiday: 'Holiday',

@@ -22,7 +22,7 @@ export const channels = {
   keySaved: 'Key saved',
   notes: 'Good to know',
   notConfigured: {
-    title: 'Not configured on this server',
+    title: 'Not available yet',
     message: 'Ask the team that runs Danji for your shop to turn this channel on.',
   },
   webhook: {

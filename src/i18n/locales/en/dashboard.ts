@@ -30,6 +30,17 @@ export const dashboard = {
     emptyTitle: 'Every request is answered.',
     back: 'Back to pickups',
   },
+  overview: {
+    title: 'At a glance',
+    hint: 'Tap an order to open it here.',
+    today: "Today's pickups",
+    stages: { toMake: 'To make', ready: 'Ready', pickedUp: 'Picked up' },
+    lists: {
+      unpaid: 'Awaiting payment',
+      refundDue: 'Refunds to send',
+      cashReceiptDue: 'Cash receipts to issue',
+    },
+  },
   newOrderToast: 'New order from {{name}}',
   bankBanner: { message: "Customers can't see where to pay yet.", action: 'Add bank details' },
   checklist: {

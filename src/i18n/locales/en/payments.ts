@@ -1,5 +1,6 @@
 export const payments = {
   title: 'Payments',
+  summary: 'Match bank deposits to orders',
   views: {
     match: 'Match deposits',
     unpaid: 'Unpaid',
@@ -9,6 +10,12 @@ export const payments = {
   match: {
     title: 'Paste your bank alerts',
     description: 'One or many at a time. Nothing is recorded until you say so.',
+    stepsTitle: 'How it works',
+    steps: [
+      'Copy the deposit alerts from your text messages or your bank’s app.',
+      'Paste them above. Danji finds each order by name and amount.',
+      'Check the matches and record them all at once.',
+    ],
     field: 'Bank alerts',
     example: '신한 01/11 14:20 입금 52,000 잔액 1,045,000 오세빈',
     offline: 'Matching needs a connection.',

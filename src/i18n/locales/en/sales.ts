@@ -1,5 +1,6 @@
 export const sales = {
   title: 'Sales',
+  summary: 'Revenue, best sellers and export',
   definition: 'Sales count confirmed, ready and picked-up orders on their pickup date.',
   outdated: "These figures couldn't be refreshed and may be out of date.",
   empty: { title: 'No sales in this period' },

@@ -1,9 +1,5 @@
 export const settings = {
   groups: { shop: 'Shop', connections: 'Channels and alerts', account: 'Account' },
-  placeholder: {
-    title: 'Choose a setting',
-    message: 'Your shop, channels and account are all here.',
-  },
   missing: 'Not set',
   profile: {
     title: 'Shop profile',

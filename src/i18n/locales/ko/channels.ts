@@ -24,7 +24,7 @@ export const channels: typeof en = {
   keySaved: '키를 저장했어요',
   notes: '알아 두세요',
   notConfigured: {
-    title: '이 서버에 설정되지 않은 채널이에요',
+    title: '아직 쓸 수 없는 채널이에요',
     message: '단지 운영팀에 이 채널을 켜 달라고 요청해 주세요.',
   },
   webhook: {

@@ -2,6 +2,7 @@ import type { payments as en } from '../en/payments';
 
 export const payments: typeof en = {
   title: '입금 관리',
+  summary: '은행 입금 알림으로 한 번에 확인',
   views: {
     match: '입금 확인',
     unpaid: '미입금',
@@ -11,6 +12,12 @@ export const payments: typeof en = {
   match: {
     title: '입금 알림을 붙여 넣으세요',
     description: '여러 건을 한꺼번에 넣어도 돼요. 확인하기 전에는 기록되지 않아요.',
+    stepsTitle: '이렇게 써요',
+    steps: [
+      '문자나 은행 앱에서 입금 알림을 복사해 주세요.',
+      '위에 붙여 넣으면 이름과 금액으로 주문을 찾아 드려요.',
+      '맞는지 살펴보고 한 번에 입금 확인해요.',
+    ],
     field: '입금 알림',
     example: '신한 01/11 14:20 입금 52,000 잔액 1,045,000 오세빈',
     offline: '인터넷에 연결되면 확인할 수 있어요.',

@@ -2,6 +2,7 @@ import type { sales as en } from '../en/sales';
 
 export const sales: typeof en = {
   title: '매출',
+  summary: '일별·월별 매출, 인기 메뉴, 엑셀 받기',
   definition: '매출은 예약 확정, 준비 완료, 픽업 완료 주문을 픽업 날짜 기준으로 집계해요.',
   outdated: '새로 불러오지 못해 최신 수치가 아닐 수 있어요.',
   empty: { title: '이 기간에는 매출이 없어요' },

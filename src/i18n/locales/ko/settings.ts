@@ -2,10 +2,6 @@ import type { settings as en } from '../en/settings';
 
 export const settings: typeof en = {
   groups: { shop: '가게', connections: '채널과 알림', account: '계정' },
-  placeholder: {
-    title: '설정 항목을 선택해 주세요',
-    message: '가게 정보와 채널, 계정을 관리할 수 있어요.',
-  },
   missing: '미입력',
   profile: {
     title: '가게 정보',

@@ -1,15 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import * as Animatable from 'react-native-animatable';
 
 import type { Order } from '../../../../api/generated';
 import { Banner } from '../../../../components/Banner';
 import { Icon } from '../../../../components/Icon';
 import { Column } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
+import { useReducedMotion } from '../../../../hooks/useReducedMotion';
 import { palette, radii, spacing } from '../../../../theme';
 
 const STEPS = ['requested', 'confirmed', 'ready', 'pickedUp'] as const;
 const MARKER_SIZE = 24;
+const MARKER_TRANSITION_MS = 240;
+
+/** Scales its check mark in when `isReached` turns true. */
+function StepMarker({ isReached }: { isReached: boolean }) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <View style={styles.marker}>
+      <Animatable.View
+        transition={['opacity', 'scale']}
+        duration={isMotionReduced ? 1 : MARKER_TRANSITION_MS}
+        useNativeDriver
+        style={[styles.marker, styles.reached, isReached ? styles.shown : styles.hidden]}
+      >
+        <Icon name="checkmark" size={16} color="inverseText" />
+      </Animatable.View>
+    </View>
+  );
+}
 
 /** The four steps of an order, or a banner for an order that ended before pickup. */
 export function StatusTimeline({ order: { status, rejectReason } }: { order: Order }) {
@@ -43,9 +63,7 @@ export function StatusTimeline({ order: { status, rejectReason } }: { order: Ord
                 <View style={[styles.connector, isReached && styles.reached]} />
               </View>
             )}
-            <View style={[styles.marker, isReached && styles.reached]}>
-              {isReached && <Icon name="checkmark" size={16} color="inverseText" />}
-            </View>
+            <StepMarker isReached={isReached} />
             <Text
               variant={index === currentIndex ? 'captionStrong' : 'caption'}
               color={index === currentIndex ? 'text' : 'secondaryText'}
@@ -80,4 +98,6 @@ const styles = StyleSheet.create({
   },
   connector: { height: 2, backgroundColor: palette.border },
   reached: { backgroundColor: palette.accent },
+  shown: { opacity: 1, transform: [{ scale: 1 }] },
+  hidden: { opacity: 0, transform: [{ scale: 0.4 }] },
 });

@@ -5,14 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button';
 import { EmptyState } from '../../../../components/EmptyState';
 import { GradientHeader } from '../../../../components/GradientHeader';
+import type { IconName } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
 import { SearchField } from '../../../../components/SearchField';
+import { useLayout } from '../../../../hooks/useLayout';
 import { useSelection } from '../../../../navigation/useSelection';
 import { OfflineBanner } from '../../../sync/components/OfflineBanner';
 import { useOrderSearch } from '../../hooks/useOrderSearch';
 import { hasFilters, type OrderFilters } from '../../orderFilters';
 import { FilterBar } from './FilterBar';
 import { OrderResults } from './OrderResults';
+
+/** Shows its label where the header has room for it. */
+function HeaderLink(props: { icon: IconName; label: string; onPress(): void }) {
+  return useLayout().hasSidebar ? (
+    <Button isCompact variant="gradientTile" {...props} />
+  ) : (
+    <IconButton variant="gradientTile" {...props} />
+  );
+}
 
 export function OrderList() {
   const { t } = useTranslation(['orders', 'common', 'payments', 'sales']);
@@ -45,15 +56,13 @@ export function OrderList() {
         title={t('common:sections.Orders')}
         actions={
           <>
-            <IconButton
+            <HeaderLink
               icon="wallet-outline"
-              variant="gradientTile"
               label={t('payments:title')}
               onPress={() => navigation.navigate('Payments')}
             />
-            <IconButton
+            <HeaderLink
               icon="bar-chart-outline"
-              variant="gradientTile"
               label={t('sales:title')}
               onPress={() => navigation.navigate('Sales')}
             />

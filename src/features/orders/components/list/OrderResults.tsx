@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -64,8 +64,8 @@ interface OrderResultsProps {
   onSelect(orderId: string): void;
   header?: ReactElement;
   emptyState: ReactElement;
-  /** Content under each order's card. */
-  RowFooter?: ComponentType<{ order: Order }>;
+  /** Renders a control at the bottom of each order's card. */
+  renderAction?(order: Order): ReactNode;
 }
 
 /** A virtualized list of orders under date headings. */
@@ -75,7 +75,7 @@ export function OrderResults({
   onSelect,
   header,
   emptyState,
-  RowFooter,
+  renderAction,
 }: OrderResultsProps) {
   const today = useToday();
   const { hasSidebar } = useLayout();
@@ -106,11 +106,11 @@ export function OrderResults({
           isSelected={row.id === selectedId}
           isWide={hasSidebar}
           onPress={onSelect}
+          renderAction={renderAction}
         />
       ) : (
         <DateHeading date={row.id} today={today} isFirstPastDate={row.isFirstPastDate} />
       )}
-      {'number' in row && RowFooter && <RowFooter key={row.id} order={row} />}
     </View>
   );
 
@@ -143,7 +143,7 @@ export function OrderResults({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 5 },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: 5 },
   emptyList: { flexGrow: 1 },
   footer: { padding: spacing.lg },
 });

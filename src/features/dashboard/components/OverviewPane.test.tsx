@@ -1,0 +1,33 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { getSeoulDate, toSeoulTimestamp } from '../../../domain/seoulTime';
+import { RootNavigator } from '../../../navigation/RootNavigator';
+import { buildOrder } from '../../../testing/builders';
+import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { OverviewPane } from './OverviewPane';
+
+const pickupAt = toSeoulTimestamp(getSeoulDate(new Date().toISOString()), '14:00');
+
+test("counts today's requested and confirmed orders as to make", () => {
+  const orders = ['requested', 'confirmed', 'ready', 'cancelled'].map(status =>
+    buildOrder({ id: status, status, pickupAt }),
+  );
+
+  renderWithProviders(<OverviewPane />, { orders });
+
+  expect(screen.getByLabelText('To make: 2')).toBeOnTheScreen();
+});
+
+test('omits a payment list that is empty', () => {
+  renderWithProviders(<OverviewPane />, { orders: [buildOrder()] });
+
+  expect(screen.queryByText('Refunds to send')).toBeNull();
+});
+
+test('opens Payments on the list that was pressed', async () => {
+  renderWithProviders(<RootNavigator />, { isNavigator: true, orders: [buildOrder()] });
+
+  await userEvent.press(await screen.findByRole('button', { name: /^Awaiting payment/ }));
+
+  expect(await screen.findByRole('radio', { name: 'Unpaid 1' })).toBeChecked();
+});

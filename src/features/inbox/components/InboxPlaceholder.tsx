@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChannelBadge } from '../../../components/ChannelBadge';
+import { EmptyState } from '../../../components/EmptyState';
+import { ScrollPane } from '../../../components/ScrollPane';
+import { SettingsRow } from '../../../components/SettingsRow';
+import { Text } from '../../../components/Text';
+import { openSection } from '../../../navigation/openSection';
+import { selectConversations, useAppSelector } from '../../../store';
+import { ConnectionChip } from '../../channels/components/ConnectionChip';
+import { CHANNELS, getConnectionState, type Channel } from '../../channels/connectionState';
+import { useChannelConnection } from '../../channels/hooks/useChannelConnections';
+
+function ChannelShortcut({ channel }: { channel: Channel }) {
+  const { t } = useTranslation(['channels', 'common']);
+  const state = getConnectionState(useChannelConnection(channel));
+
+  return (
+    <SettingsRow
+      leading={
+        <View aria-hidden>
+          <ChannelBadge channel={channel} size={40} />
+        </View>
+      }
+      title={t(`common:channel.${channel}`)}
+      subtitle={t(`${channel}.description`)}
+      status={<ConnectionChip state={state} />}
+      onPress={() => openSection('Settings', { selectedId: channel })}
+    />
+  );
+}
+
+/** Fills the detail pane while nothing is selected. An empty inbox lists the channels instead. */
+export function InboxPlaceholder() {
+  const { t } = useTranslation('inbox');
+  const hasConversations = useAppSelector(state => selectConversations(state).length > 0);
+
+  if (hasConversations) {
+    return (
+      <EmptyState
+        icon="chatbubble-ellipses-outline"
+        title={t('list.nothingSelected')}
+        message={t('list.nothingSelectedHint')}
+      />
+    );
+  }
+  return (
+    <ScrollPane contentContainerStyle={styles.channels}>
+      <Text role="heading" variant="section" align="center">
+        {t('empty.channelsTitle')}
+      </Text>
+      {CHANNELS.map(channel => (
+        <ChannelShortcut key={channel} channel={channel} />
+      ))}
+    </ScrollPane>
+  );
+}
+
+const styles = StyleSheet.create({
+  channels: { justifyContent: 'center', maxWidth: 480 },
+});
