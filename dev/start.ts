@@ -28,12 +28,8 @@ function runOrExit(command: string, args: string[], cwd?: string): void {
   }
 }
 
-/** Describes a server process that restarts when a Python file changes. */
 function buildServerCommand(name: string, args: string[]) {
-  const target = [`'${python}'`, ...args].join(' ');
-  const watchOptions = '--filter=python --verbosity=warning';
-  const command = `"${python}" -m watchfiles ${watchOptions} "${target}" danji dev`;
-  return { name, command, cwd: SERVER_DIRECTORY };
+  return { name, command: [`"${python}"`, ...args].join(' '), cwd: SERVER_DIRECTORY };
 }
 
 runOrExit(python, ['-m', 'dev.environment', 'create', '--seed'], SERVER_DIRECTORY);
@@ -42,7 +38,7 @@ console.log(BANNER);
 
 concurrently(
   [
-    buildServerCommand('api', getApiArguments(8000)),
+    buildServerCommand('api', [...getApiArguments(8000), '--reload']),
     buildServerCommand('worker', WORKER_ARGUMENTS),
     buildServerCommand('beat', BEAT_ARGUMENTS),
     { name: 'page', command: 'vite build web --watch --no-emptyOutDir --logLevel=warn' },
