@@ -7,13 +7,18 @@ from enum import StrEnum
 
 from danji.core.pasted_text import split_clean_lines
 from danji.core.schemas import MAX_AMOUNT
+from danji.payments.alert_patterns import BALANCE_LABEL, SENDER_LABEL
 from danji.payments.alert_tokens import Token, TokenKind, list_tokens
 
 MAX_TEXT_LENGTH = 20_000
 # A longer line is prose, and is not searched.
 MAX_LINE_LENGTH = 300
-SMS_MARKER = re.compile(r"\[(?:Web|국외|국제) ?발신\] ?", re.IGNORECASE)
-SENDING_VERB = re.compile("보냈|송금했|이체했")
+SMS_MARKER = re.compile(r" ?\[(?:Web|국외|국제) ?발신\] ?", re.IGNORECASE)
+# A banking app's detail screen puts each value on the line under its label.
+LABEL_LINE = re.compile(rf"^({SENDER_LABEL}|{BALANCE_LABEL})\n(?=.)", re.MULTILINE)
+KOREAN_NAME = re.compile(r"[가-힣]{3,4}\d*")
+# Services verify an account by depositing 1 won.
+MIN_AMOUNT = 2
 # An alert has at most one line with each of these, so a second one starts the next alert.
 SINGLE_KINDS = {TokenKind.TIMESTAMP, TokenKind.BALANCE, TokenKind.AMOUNT, TokenKind.BANK}
 DIRECTIONS = {TokenKind.DEPOSIT, TokenKind.WITHDRAWAL}
@@ -54,10 +59,12 @@ class DepositAlert:
 class AlertLines:
     lines: list[str] = field(default_factory=list)
     tokens: list[Token] = field(default_factory=list)
+    kinds: set[TokenKind] = field(default_factory=set)
 
-    @property
-    def kinds(self) -> set[TokenKind]:
-        return {token.kind for token in self.tokens}
+    def add_line(self, line: str, tokens: list[Token]) -> None:
+        self.lines.append(line)
+        self.tokens += tokens
+        self.kinds |= {token.kind for token in tokens}
 
     @property
     def is_complete(self) -> bool:
@@ -78,59 +85,77 @@ def parse_alerts(text: str) -> list[DepositAlert | SkippedAlert]:
 
 def split_alerts(text: str) -> list[AlertLines]:
     alerts = []
-    for message in SMS_MARKER.split("\n".join(split_clean_lines(text))):
+    text = LABEL_LINE.sub(r"\1 ", "\n".join(split_clean_lines(text)))
+    for message in SMS_MARKER.split(text):
         alerts.append(AlertLines())
         for line in message.split("\n"):
             tokens = list_tokens(line) if len(line) <= MAX_LINE_LENGTH else []
-            if starts_next_alert(alerts[-1], line, {token.kind for token in tokens}):
+            if starts_next_alert(alerts[-1], line, tokens):
                 alerts.append(AlertLines())
             if line:
-                alerts[-1].lines.append(line)
-                alerts[-1].tokens += tokens
+                alerts[-1].add_line(line, tokens)
     return [alert for alert in alerts if alert.lines and alert.kinds != {TokenKind.BANK}]
 
 
-def starts_next_alert(alert: AlertLines, line: str, line_kinds: set[TokenKind]) -> bool:
+def starts_next_alert(alert: AlertLines, line: str, tokens: list[Token]) -> bool:
+    line_kinds = {token.kind for token in tokens}
     if not line:
         return alert.is_complete or alert.is_prose
     if TokenKind.BANK in line_kinds and (alert.is_prose or line.startswith("[")):
         return alert.is_prose or TokenKind.AMOUNT in alert.kinds
     if TokenKind.AMOUNT not in alert.kinds:
         return TokenKind.BALANCE in alert.kinds or TokenKind.TIMESTAMP in alert.kinds & line_kinds
+    # A banking app's list has rows of a name and then a signed amount: "한도윤", "+45,000원".
+    if alert.is_complete and alert.lines[-1].startswith(("+", "-")):
+        return line_kinds.isdisjoint({TokenKind.BALANCE, TokenKind.TIMESTAMP} - alert.kinds)
+    if is_push_title(alert, tokens):
+        return False
     has_second_direction = bool(alert.kinds & DIRECTIONS and line_kinds & DIRECTIONS)
     return has_second_direction or bool(alert.kinds & line_kinds & SINGLE_KINDS)
+
+
+def is_push_title(alert: AlertLines, next_tokens: list[Token]) -> bool:
+    """Tell whether `alert` is only a title, "입금 45,000원", that the next line repeats."""
+    has_details = bool(alert.kinds - {TokenKind.BANK, TokenKind.AMOUNT} - DIRECTIONS)
+    return not has_details and any(
+        token.kind is TokenKind.AMOUNT and token in alert.tokens for token in next_tokens
+    )
 
 
 def read_alert(alert: AlertLines) -> DepositAlert | SkippedAlert:
     text = "\n".join(alert.lines)
     if reason := find_skip_reason(alert):
         return SkippedAlert(text, reason)
-    names = alert.list_values(TokenKind.NAME) or [
-        # "…님" greets the account holder.
-        name
-        for name in alert.list_values(TokenKind.OTHER)
-        if not name.endswith("님")
-    ]
     return DepositAlert(
         text=text,
-        depositor_name=names[0] if len(names) == 1 else None,
+        depositor_name=find_depositor_name(alert),
         amount=int(alert.list_values(TokenKind.AMOUNT)[0]),
         stated_time=next(iter(alert.list_values(TokenKind.TIMESTAMP)), None),
         balance=next(iter(alert.list_values(TokenKind.BALANCE)), None),
     )
 
 
+def find_depositor_name(alert: AlertLines) -> str | None:
+    # "…님" greets the account holder.
+    words = [word for word in alert.list_values(TokenKind.OTHER) if not word.endswith("님")]
+    names = alert.list_values(TokenKind.NAME) or words
+    if len(names) > 1:
+        # The others are usually the name of a banking app or of an account.
+        names = [name for name in names if KOREAN_NAME.fullmatch(name)]
+    return names[0] if len(names) == 1 else None
+
+
 def find_skip_reason(alert: AlertLines) -> SkipReason | None:
     amounts = alert.list_values(TokenKind.AMOUNT)
-    if TokenKind.NOT_A_PAYMENT in alert.kinds:
-        return SkipReason.NOT_A_PAYMENT
     if TokenKind.WITHDRAWAL in alert.kinds:
         return SkipReason.WITHDRAWAL
+    if TokenKind.NOT_A_PAYMENT in alert.kinds:
+        return SkipReason.NOT_A_PAYMENT
     if not amounts and TokenKind.BALANCE in alert.kinds:
         return SkipReason.BALANCE_ONLY
     # "한도윤님이 80,000원을 보냈어요" has no word for deposit.
-    is_sent_by_person = TokenKind.NAME in alert.kinds and SENDING_VERB.search(" ".join(alert.lines))
+    is_sent_by_person = {TokenKind.NAME, TokenKind.SENDING_VERB} <= alert.kinds
     is_deposit = TokenKind.DEPOSIT in alert.kinds or is_sent_by_person
-    if not is_deposit or len(amounts) != 1 or not 0 < int(amounts[0]) <= MAX_AMOUNT:
+    if not is_deposit or len(amounts) != 1 or int(amounts[0]) > MAX_AMOUNT:
         return SkipReason.UNREADABLE
-    return None
+    return SkipReason.NOT_A_PAYMENT if int(amounts[0]) < MIN_AMOUNT else None

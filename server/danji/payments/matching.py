@@ -1,6 +1,7 @@
 """Decides which orders a deposit may pay for."""
 
 import re
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
@@ -12,6 +13,7 @@ from danji.payments.alert_parser import DepositAlert
 MAX_CANDIDATE_COUNT = 10
 # Two syllables of a Korean name are shared by too many people to count as a truncated match.
 MIN_PREFIX_LENGTH = 3
+MIN_PHONE_SUFFIX_LENGTH = 4
 
 
 class MatchKind(StrEnum):
@@ -34,8 +36,39 @@ class Match:
     candidates: Sequence[Order] = ()
 
 
-def match_deposit(alert: DepositAlert, orders: Sequence[Order]) -> Match:
-    named_orders = list_named_orders(alert.depositor_name or "", orders)
+class OrderIndex:
+    """A shop's matchable orders, indexed once for all the alerts of a paste."""
+
+    def __init__(self, orders: Sequence[Order]) -> None:
+        # Two names can match only if their first MIN_PREFIX_LENGTH letters are equal.
+        self._names_by_prefix: dict[str, list[tuple[str, Order]]] = defaultdict(list)
+        self._orders_by_balance: dict[int, list[Order]] = defaultdict(list)
+        for order in orders:
+            self._orders_by_balance[order.balance_due].append(order)
+            for name in {
+                extract_letters(order.depositor_name),
+                extract_letters(order.customer_name),
+            }:
+                self._names_by_prefix[name[:MIN_PREFIX_LENGTH]].append((name, order))
+
+    def list_by_balance(self, balance_due: int) -> list[Order]:
+        return self._orders_by_balance.get(balance_due, [])
+
+    def list_by_name(self, depositor_name: str) -> list[Order]:
+        """Return the orders under this name. Appended digits choose between namesakes by phone."""
+        letters = extract_letters(depositor_name)
+        entries = self._names_by_prefix.get(letters[:MIN_PREFIX_LENGTH], [])
+        orders = list(
+            dict.fromkeys(order for name, order in entries if is_same_name(letters, name))
+        )
+        digits = re.sub(r"\D", "", depositor_name)
+        if len(digits) < MIN_PHONE_SUFFIX_LENGTH:
+            return orders
+        return [order for order in orders if (order.phone or "").endswith(digits)] or orders
+
+
+def match_deposit(alert: DepositAlert, index: OrderIndex) -> Match:
+    named_orders = index.list_by_name(alert.depositor_name or "")
     unpaid_orders = [order for order in named_orders if order.balance_due > 0]
     exact_orders = [order for order in unpaid_orders if order.balance_due == alert.amount]
 
@@ -51,29 +84,13 @@ def match_deposit(alert: DepositAlert, orders: Sequence[Order]) -> Match:
         return build_match(MatchKind.ALREADY_PAID, paid_orders)
     if inactive_orders := [order for order in named_orders if order.status in INACTIVE_STATUSES]:
         return build_match(MatchKind.CANCELLED, inactive_orders)
-    if same_amount_orders := [order for order in orders if order.balance_due == alert.amount]:
+    if same_amount_orders := index.list_by_balance(alert.amount):
         return build_match(MatchKind.AMOUNT_ONLY, same_amount_orders)
     return build_match(MatchKind.EXCESS if named_orders else MatchKind.NONE, named_orders)
 
 
 def build_match(kind: MatchKind, orders: Sequence[Order]) -> Match:
     return Match(kind, orders[:MAX_CANDIDATE_COUNT])
-
-
-def list_named_orders(depositor_name: str, orders: Sequence[Order]) -> list[Order]:
-    """Return the orders under this name. Appended digits choose between namesakes by phone."""
-    letters = extract_letters(depositor_name)
-    named_orders = [
-        order
-        for order in orders
-        if is_same_name(letters, extract_letters(order.depositor_name))
-        or is_same_name(letters, extract_letters(order.customer_name))
-    ]
-    digits = re.sub(r"\D", "", depositor_name)
-    identified_orders = [
-        order for order in named_orders if len(digits) >= 4 and (order.phone or "").endswith(digits)
-    ]
-    return identified_orders or named_orders
 
 
 def extract_letters(name: str) -> str:

@@ -9,11 +9,13 @@ from sqlalchemy import select
 
 from danji.core.clock import get_now
 from danji.core.database import db
+from danji.core.errors import FieldError, InvalidFieldsError
 from danji.orders.models import Order
 from danji.orders.search import IS_UNPAID
 from danji.payments.alert_parser import DepositAlert, SkippedAlert, SkipReason, parse_alerts
-from danji.payments.matching import Match, MatchKind, match_deposit
+from danji.payments.matching import Match, MatchKind, OrderIndex, match_deposit
 from danji.payments.models import Deposit
+from danji.payments.schemas import MAX_DEPOSIT_COUNT
 from danji.shops.models import Shop
 
 # How long after its pickup a paid or cancelled order is still offered as a match.
@@ -37,16 +39,19 @@ class Review:
 def review_alerts(shop: Shop, text: str) -> Review:
     alerts = parse_alerts(text)
     deposit_alerts = [alert for alert in alerts if isinstance(alert, DepositAlert)]
+    if len(deposit_alerts) > MAX_DEPOSIT_COUNT:
+        message = f"text has {len(deposit_alerts)} deposits, and the limit is {MAX_DEPOSIT_COUNT}"
+        raise InvalidFieldsError(FieldError("text", "too_many_deposits", message))
     review = Review([], [alert for alert in alerts if isinstance(alert, SkippedAlert)])
     recorded_fingerprints = list_recorded_fingerprints(shop, deposit_alerts)
     seen_fingerprints = set(recorded_fingerprints)
-    orders = list_matchable_orders(shop)
+    order_index = OrderIndex(list_matchable_orders(shop))
 
     for alert in deposit_alerts:
         is_seen = alert.fingerprint in seen_fingerprints
         seen_fingerprints.add(alert.fingerprint)
         if not (is_seen and alert.stated_time):
-            review.items.append(ReviewItem(alert, match_deposit(alert, orders), is_seen))
+            review.items.append(ReviewItem(alert, match_deposit(alert, order_index), is_seen))
         elif alert.fingerprint in recorded_fingerprints:
             review.skipped_alerts.append(SkippedAlert(alert.text, SkipReason.ALREADY_RECORDED))
         else:

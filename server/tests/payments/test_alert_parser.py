@@ -1,4 +1,4 @@
-"""The alerts in alerts.json are synthetic and model-labelled."""
+"""The alerts in alerts.json and alert_layouts.json are synthetic and model-labelled."""
 
 import json
 import unicodedata
@@ -10,8 +10,15 @@ from hypothesis import strategies as st
 
 from danji.payments.alert_parser import MAX_TEXT_LENGTH, DepositAlert, SkipReason, parse_alerts
 
-CASES = json.loads(Path(__file__).with_name("alerts.json").read_text(encoding="utf-8"))
-WORDS = sorted({word for case in CASES for word in case["text"].split(" ")})
+
+def load_cases(file_name):
+    return json.loads(Path(__file__).with_name(file_name).read_text(encoding="utf-8"))
+
+
+# Every pair of these is also tested pasted together.
+CASES = load_cases("alerts.json")
+ALL_CASES = CASES + load_cases("alert_layouts.json")
+WORDS = sorted({word for case in ALL_CASES for word in case["text"].split(" ")})
 
 
 def list_deposits(text):
@@ -22,9 +29,16 @@ def list_deposits(text):
     ]
 
 
-@pytest.mark.parametrize("case", CASES)
+@pytest.mark.parametrize("case", ALL_CASES)
 def test_alert_gives_its_labelled_deposit(case):
     assert list_deposits(case["text"]) == case["expected"]
+
+
+@pytest.mark.parametrize("case", ALL_CASES)
+def test_deposit_keeps_enough_text_to_be_read_again(case):
+    deposits = [alert for alert in parse_alerts(case["text"]) if isinstance(alert, DepositAlert)]
+
+    assert [parse_alerts(deposit.text) for deposit in deposits] == [[item] for item in deposits]
 
 
 @pytest.mark.parametrize("separator", ["\n", "\n\n"])
@@ -54,7 +68,7 @@ def test_text_that_is_no_deposit_is_skipped_with_a_reason(text, expected_reason)
 
 
 @given(
-    case=st.sampled_from(CASES),
+    case=st.sampled_from(ALL_CASES),
     line_break=st.sampled_from(["\n", "\r\n", " \n"]),
     space=st.sampled_from([" ", "  ", "\u00a0", "\u3000"]),
     form=st.sampled_from(["NFC", "NFD"]),

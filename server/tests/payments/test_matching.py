@@ -1,6 +1,7 @@
 import pytest
 
 from danji.orders.status import OrderStatus
+from danji.payments.schemas import MAX_DEPOSIT_COUNT
 from tests.fixtures.payments import build_alert
 
 
@@ -64,6 +65,18 @@ def test_cancelled_order_is_offered_as_cancelled(shop, create_order, review):
     create_order(shop, customer_name="김서연", status=OrderStatus.CANCELLED)
 
     assert review(build_alert())["items"][0]["match"] == "cancelled"
+
+
+def test_order_is_one_candidate_when_both_its_names_match(shop, create_order, review):
+    create_order(shop, customer_name="김서연", depositor_name="김서연케이크")
+
+    assert review(build_alert("김서연"))["items"][0]["match"] == "exact"
+
+
+def test_paste_with_too_many_deposits_is_refused(shop, review):
+    alerts = [build_alert()] * (MAX_DEPOSIT_COUNT + 1)
+
+    assert review(*alerts)["fieldErrors"][0]["code"] == "too_many_deposits"
 
 
 def test_another_shops_order_is_never_a_candidate(create_shop, create_order, review):

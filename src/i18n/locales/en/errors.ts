@@ -34,6 +34,7 @@ export const errors = {
   choices_required: 'Add at least one choice.',
   end_before_start: "The end date can't be before the start date.",
   menu_full: 'A menu holds up to 200 items. Delete one first.',
+  too_many_deposits: 'Paste up to 200 deposits at a time.',
   invalid_image: "This file isn't a photo we can read. Choose a JPEG, PNG, WebP or HEIC.",
   image_too_large: 'Choose a photo of up to 30 MB and 25 megapixels.',
   too_large: 'This is too large to send. Photos can be up to 30 MB.',

@@ -35,6 +35,7 @@ export const errors: typeof en = {
   choices_required: '옵션을 하나 이상 추가해 주세요.',
   end_before_start: '종료일은 시작일보다 빠를 수 없어요.',
   menu_full: '메뉴는 200개까지 등록할 수 있어요. 쓰지 않는 메뉴를 삭제해 주세요.',
+  too_many_deposits: '입금 알림은 한 번에 200건까지 붙여 넣을 수 있어요.',
   invalid_image: '열 수 없는 파일이에요. JPEG, PNG, WebP, HEIC 사진을 선택해 주세요.',
   image_too_large: '30MB, 2,500만 화소 이하의 사진을 선택해 주세요.',
   too_large: '용량이 너무 커요. 사진은 30MB까지 보낼 수 있어요.',
