@@ -16,6 +16,8 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "HEIF")
 # A baseline JPEG is scaled down while it is decoded. Any other image takes up to 12 bytes a pixel,
 # however small its file is.
 MAX_BASELINE_JPEG_PIXEL_COUNT = 64_000_000
+# Phone cameras write HEIC files of up to 50 megapixels.
+MAX_HEIF_PIXEL_COUNT = 51_000_000
 MAX_PIXEL_COUNT = 25_000_000
 # Pillow rounds the short side of a much narrower image's thumbnail to zero.
 MAX_ASPECT_RATIO = 100
@@ -55,6 +57,8 @@ def reencode_image(stream: IO[bytes]) -> EncodedImage | FieldError:
 
 
 def get_max_pixel_count(image: Image.Image) -> int:
+    if image.format == "HEIF":
+        return MAX_HEIF_PIXEL_COUNT
     is_baseline_jpeg = isinstance(image, JpegImageFile) and not image.info.get("progressive")
     return MAX_BASELINE_JPEG_PIXEL_COUNT if is_baseline_jpeg else MAX_PIXEL_COUNT
 

@@ -11,6 +11,7 @@ from danji.public_orders.calendar_file import build_calendar_file
 from danji.public_orders.limits import READ_LIMIT
 from danji.public_orders.page_texts import PAGE_TEXTS
 from danji.public_orders.schemas import PublicOrderSchema
+from danji.shops.languages import get_browser_language
 from danji.shops.models import Language, Shop
 from danji.shops.service import find_shop_by_slug
 
@@ -95,7 +96,7 @@ def get_asset(file_name: str) -> Response:
 
 
 def render_not_found_page(view: str) -> Response:
-    language = Language(request.accept_languages.best_match(list(Language), Language.KOREAN))
+    language = get_browser_language()
     html = render_page({"view": view}, language, title=PAGE_TEXTS[language].not_found_title)
     return Response(html, status=404, headers=PRIVATE_HEADERS)
 

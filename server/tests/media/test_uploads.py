@@ -1,4 +1,5 @@
 from io import BytesIO
+from pathlib import Path
 
 import pytest
 from PIL import ExifTags, Image
@@ -36,6 +37,13 @@ def test_50_megapixel_photo_is_scaled_down(upload, download):
 
     assert download(media["url"]).size == (1600, 1200)
     assert download(media["thumbnailUrl"]).size == (400, 300)
+
+
+def test_48_megapixel_heic_photo_is_scaled_down(upload):
+    # Stored, because encoding it is slow.
+    content = (Path(__file__).parent / "black_48_megapixels.heic").read_bytes()
+
+    assert upload(BytesIO(content)).json["width"] == 1600
 
 
 def test_exif_orientation_is_applied(upload, download):
