@@ -20,17 +20,22 @@ def create_serializer(schema: Schema) -> Callable[[object], dict[str, Any]]:
             field.data_key or name,
             attrgetter(field.attribute or name),
             UNCHANGED_TYPES.get(type(field)),
-            field._serialize,
+            field,
         )
         for name, field in schema.dump_fields.items()
     ]
 
     def serialize(source: object) -> dict[str, Any]:
         result = {}
-        for key, get_value, unchanged_type, format_value in steps:
+        for key, get_value, unchanged_type, field in steps:
             value = get_value(source)
             is_unchanged = value is None or type(value) is unchanged_type
-            result[key] = value if is_unchanged else format_value(value, key, source)
+            result[key] = value if is_unchanged else field.serialize(key, value, return_value)
         return result
 
     return serialize
+
+
+def return_value(value: Any, key: str, default: Any) -> Any:
+    """The accessor of a field that is given its value in place of the object."""
+    return value

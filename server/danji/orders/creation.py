@@ -15,7 +15,7 @@ from danji.order_forms.blocks import Answer
 from danji.orders.capacity import enforce_limits, find_pickup_limits
 from danji.orders.changes import record_change
 from danji.orders.customer_totals import assign_customer
-from danji.orders.inputs import NewOrder
+from danji.orders.inputs import ChangeOrigin, NewOrder
 from danji.orders.lines import (
     apply_owner_line_answers,
     build_order_items,
@@ -79,7 +79,9 @@ def create_order(shop: Shop, values: NewOrder) -> Order:
     assign_customer(order, customer)
     db.session.add(order)
     db.session.flush()
-    record_change(shop, order, OrderEventType.CREATED, send_message=values.send_message)
+    # A later time would cost an UPDATE of the row just inserted.
+    origin = ChangeOrigin(acted_at=order.updated_at)
+    record_change(shop, order, OrderEventType.CREATED, origin, send_message=values.send_message)
     if order.source is OrderSource.FORM:
         alert_owner(shop.id, AlertKind.NEW_ORDER, subject=order.customer_name, order_id=order.id)
     return order
