@@ -13,7 +13,7 @@ from danji.core.errors import FieldError, InvalidFieldsError
 from danji.orders.models import Order
 from danji.orders.search import IS_UNPAID
 from danji.payments.alert_parser import DepositAlert, SkippedAlert, SkipReason, parse_alerts
-from danji.payments.matching import Match, MatchKind, OrderIndex, match_deposit
+from danji.payments.matching import Match, MatchKind, OrderIndex, build_match, match_deposit
 from danji.payments.models import Deposit
 from danji.payments.schemas import MAX_DEPOSIT_COUNT
 from danji.shops.models import Shop
@@ -57,6 +57,7 @@ def review_alerts(shop: Shop, text: str) -> Review:
         else:
             review.skipped_alerts.append(SkippedAlert(alert.text, SkipReason.REPEATED))
     demote_competing_matches(review.items)
+    demote_matches_after_manual_payments(review.items, order_index)
     return review
 
 
@@ -69,6 +70,23 @@ def demote_competing_matches(items: list[ReviewItem]) -> None:
     for item in exact_items:
         if item.is_possible_duplicate or counts_by_order_id[item.match.candidates[0].id] > 1:
             item.match = Match(MatchKind.AMBIGUOUS, item.match.candidates)
+
+
+def demote_matches_after_manual_payments(items: list[ReviewItem], order_index: OrderIndex) -> None:
+    """Ask about a deposit that the owner may already have recorded by hand on another order."""
+    exact_items = [item for item in items if item.match.kind is MatchKind.EXACT]
+    paid_order_lists = [list_paid_orders(item.alert, order_index) for item in exact_items]
+    paid_ids = [order.id for orders in paid_order_lists for order in orders]
+    query = select(Deposit.order_id).where(Deposit.order_id.in_(paid_ids))
+    ids_with_deposit = set(db.session.scalars(query))
+    for item, paid_orders in zip(exact_items, paid_order_lists, strict=True):
+        if manual_orders := [order for order in paid_orders if order.id not in ids_with_deposit]:
+            item.match = build_match(MatchKind.AMBIGUOUS, [*item.match.candidates, *manual_orders])
+
+
+def list_paid_orders(alert: DepositAlert, order_index: OrderIndex) -> list[Order]:
+    named_orders = order_index.list_by_name(alert.depositor_name or "")
+    return [order for order in named_orders if order.paid and order.amount_paid == alert.amount]
 
 
 def list_recorded_fingerprints(shop: Shop, alerts: Sequence[DepositAlert]) -> set[str]:
