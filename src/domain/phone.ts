@@ -24,8 +24,13 @@ export function formatPhone(phone: string): string {
   return groups ? groups.slice(1).filter(Boolean).join('-') : phone;
 }
 
-/** Tests whether `query` is part of `phone`, ignoring separators and the country code. */
-export function matchesPhone(phone: string, query: string): boolean {
+/** Returns a test of whether `query` is part of a phone, ignoring separators and the country code. */
+export function createPhoneMatcher(query: string): (phone: string) => boolean {
   const queryDigits = toNationalDigits(query);
-  return /^\d+$/.test(queryDigits) && toNationalDigits(phone).includes(queryDigits);
+  const isNumeric = /^\d+$/.test(queryDigits);
+  return phone => isNumeric && toNationalDigits(phone).includes(queryDigits);
+}
+
+export function matchesPhone(phone: string, query: string): boolean {
+  return createPhoneMatcher(query)(phone);
 }

@@ -13,7 +13,12 @@ export function getInitial(name: string): string {
   return (Array.from(normalizeText(name))[0] ?? '').toUpperCase();
 }
 
-/** Tests whether `text` contains `query`, ignoring case and Unicode composition. */
+/** Returns a test of whether a text contains `query`, ignoring case and Unicode composition. */
+export function createTextMatcher(query: string): (text: string) => boolean {
+  const normalizedQuery = normalizeText(query).toLowerCase();
+  return text => normalizeText(text).toLowerCase().includes(normalizedQuery);
+}
+
 export function containsText(text: string, query: string): boolean {
-  return normalizeText(text).toLowerCase().includes(normalizeText(query).toLowerCase());
+  return createTextMatcher(query)(text);
 }

@@ -1,5 +1,6 @@
 import './styles/base.css';
 
+import { startTransition } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { App } from './App';
@@ -16,4 +17,6 @@ window.addEventListener('pageshow', event => {
 });
 
 initializeTranslations();
-createRoot(document.getElementById('root')!).render(<App pageData={pageData} />);
+const root = createRoot(document.getElementById('root')!);
+// A transition renders in short tasks, so that the first render does not block a slow phone.
+startTransition(() => root.render(<App pageData={pageData} />));

@@ -8,8 +8,8 @@ import {
   type DateRange,
   type SeoulDate,
 } from '../../domain/seoulTime';
-import { containsText, normalizeText } from '../../domain/text';
-import { matchesContact } from '../customers/matchesContact';
+import { createTextMatcher, normalizeText } from '../../domain/text';
+import { createContactMatcher } from '../customers/contactMatcher';
 
 export interface OrderFilters extends Partial<DateRange> {
   q?: string;
@@ -24,17 +24,20 @@ export function hasFilters(filters: OrderFilters): boolean {
   return Object.values(filters).some(Boolean);
 }
 
-function matchesText(order: Order, query: string): boolean {
-  return (
-    matchesContact(order.customerName, order.phone, query) ||
-    containsText(order.depositorName, query) ||
-    query.normalize('NFKC').replace(/^#/, '') === String(order.number)
-  );
+function createOrderMatcher(query: string): (order: Order) => boolean {
+  const matchesContact = createContactMatcher(query);
+  const matchesText = createTextMatcher(query);
+  const orderNumber = query.normalize('NFKC').replace(/^#/, '');
+  return order =>
+    matchesContact(order.customerName, order.phone) ||
+    matchesText(order.depositorName) ||
+    String(order.number) === orderNumber;
 }
 
 export function filterOrders(orders: Order[], filters: OrderFilters): Order[] {
   const { status, unpaid, refundDue, cashReceiptDue, customerId, from, to } = filters;
   const query = normalizeText(filters.q ?? '');
+  const matchesQuery = createOrderMatcher(query);
   return orders.filter(
     order =>
       (!status || order.status === status) &&
@@ -44,7 +47,7 @@ export function filterOrders(orders: Order[], filters: OrderFilters): Order[] {
       (!customerId || order.customerId === customerId) &&
       (!from || getSeoulDate(order.pickupAt) >= from) &&
       (!to || getSeoulDate(order.pickupAt) <= to) &&
-      (!query || matchesText(order, query)),
+      (!query || matchesQuery(order)),
   );
 }
 

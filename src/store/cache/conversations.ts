@@ -15,8 +15,8 @@ export const conversations = createCollection('conversations', {
     customerName: z.string(),
     lastMessageAt: z.iso.datetime({ offset: true }),
     unread: z.int(),
-    textLimit: z.looseObject({ maxLength: z.int() }),
-    recentMessages: z.array(z.looseObject({ sequence: z.int(), text: z.string() })),
+    textLimit: z.object({ maxLength: z.int() }),
+    recentMessages: z.array(z.object({ sequence: z.int(), text: z.string() })),
   },
   addResultCases: (builder, { upsert, evict }) =>
     builder

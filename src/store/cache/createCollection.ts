@@ -59,6 +59,7 @@ export function createCollection<Name extends CollectionName>(
 ) {
   type Item = RecordOf<Name>;
   const getKeys = (getIndexKeys ?? (() => [])) as IndexKeysGetter;
+  const fieldsSchema = z.object({ id: z.string(), revision: z.number(), ...storedFields });
 
   const upsert = (table: Table, records: SyncedRecord[]) =>
     records.forEach(record => putRecord(table, record, getKeys));
@@ -98,15 +99,18 @@ export function createCollection<Name extends CollectionName>(
   return {
     name,
     reducer,
-    storedRecordSchema: z.looseObject({ id: z.string(), revision: z.number(), ...storedFields }),
+    /** Passes a valid record through; a loose object schema would copy every field at launch. */
+    storedRecordSchema: z.custom<SyncedRecord>(record => z.validate(fieldsSchema, record)),
     selectById,
     /** Returns every record, in no particular order. Memoized. */
     selectAll: createSelector(
       (state: CollectionsState) => selectTable(state).buckets,
       buckets => Object.values(buckets).flatMap(bucket => Object.values(bucket)) as Item[],
     ),
-    /** Returns a new array on every call; compare results with `shallowEqual`. */
-    selectByIndexKey: (state: CollectionsState, key: string) =>
-      (selectTable(state).index[key] ?? []).map(id => selectById(state, id) as Item),
+    /** Returns the records under an index key. Memoized until the collection changes. */
+    selectByIndexKey: createSelector(
+      [selectTable, (_state: CollectionsState, key: string) => key],
+      (table, key) => (table.index[key] ?? []).map(id => getRecord(table, id) as Item),
+    ),
   };
 }

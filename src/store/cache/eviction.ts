@@ -1,4 +1,4 @@
-import { addDays, getSeoulDate, type SeoulDate } from '../../domain/seoulTime';
+import { addDays, getSeoulDate, toSeoulTimestamp, type SeoulDate } from '../../domain/seoulTime';
 import { selectOrderEntries } from '../outbox/outboxSelectors';
 import { getServerNow } from '../sync/syncSelectors';
 import type { AppThunk } from '../types';
@@ -18,15 +18,14 @@ export const evictOldRecords = (): AppThunk => (dispatch, getState) => {
   const state = getState();
   // The margin keeps the cached range complete if the clock was ahead at launch.
   const oldestDate = addDays(getFirstCachedDate(getSeoulDate(getServerNow(state))), -7);
+  const oldestMs = Date.parse(toSeoulTimestamp(oldestDate, '00:00'));
   const queuedIds = new Set(selectOrderEntries(state).map(entry => entry.command.orderId));
   const oldOrders = orders
     .selectAll(state)
-    .filter(order => getSeoulDate(order.pickupAt) < oldestDate && !queuedIds.has(order.id));
+    .filter(order => Date.parse(order.pickupAt) < oldestMs && !queuedIds.has(order.id));
   dispatch(ordersEvicted(oldOrders.map(order => order.id)));
   const oldConversations = conversations
     .selectAll(state)
-    .filter(
-      ({ lastMessageAt, unread }) => getSeoulDate(lastMessageAt) < oldestDate && unread === 0,
-    );
+    .filter(({ lastMessageAt, unread }) => Date.parse(lastMessageAt) < oldestMs && unread === 0);
   dispatch(conversationsEvicted(oldConversations.map(conversation => conversation.id)));
 };

@@ -16,20 +16,22 @@ const applyEntries = weakMapMemoize((order: Order, entries: OrderEntry[] | undef
   entries ? entries.reduce(applyOrderEntry, order) : order,
 );
 
-function applyPendingEntries(state: RootState, order: Order): Order {
-  return applyEntries(order, selectPendingEntriesByOrderId(state)[order.id]);
+function applyEntriesToAll(
+  cachedOrders: Order[],
+  entriesByOrderId: Record<string, OrderEntry[] | undefined>,
+): Order[] {
+  return cachedOrders.map(order => applyEntries(order, entriesByOrderId[order.id]));
 }
 
-function selectIndexedOrders(state: RootState, indexKey: string): Order[] {
-  return orders
-    .selectByIndexKey(state, indexKey)
-    .map(order => applyPendingEntries(state, order))
-    .sort(comparePickupTime);
-}
+const selectIndexedOrders = createSelector(
+  [orders.selectByIndexKey, selectPendingEntriesByOrderId],
+  (cachedOrders, entriesByOrderId) =>
+    applyEntriesToAll(cachedOrders, entriesByOrderId).sort(comparePickupTime),
+);
 
 export function selectOrderById(state: RootState, orderId: string): Order | undefined {
   const order = orders.selectById(state, orderId);
-  return order && applyPendingEntries(state, order);
+  return order && applyEntries(order, selectPendingEntriesByOrderId(state)[orderId]);
 }
 
 /** Returns the orders of `date` by pickup time. Pass `shallowEqual` to `useAppSelector`. */
@@ -49,8 +51,7 @@ export const selectRequestedCount = (state: RootState) => selectRequestedOrders(
 /** Returns every cached order, in no particular order. */
 export const selectOrders = createSelector(
   [orders.selectAll, selectPendingEntriesByOrderId],
-  (cachedOrders, entriesByOrderId) =>
-    cachedOrders.map(order => applyEntries(order, entriesByOrderId[order.id])),
+  applyEntriesToAll,
 );
 
 export const selectHasOrders = (state: RootState) =>

@@ -34,7 +34,7 @@ export const orders = createCollection('orders', {
     pickupAt: z.iso.datetime({ offset: true }),
     status: z.enum(ORDER_STATUSES),
     total: z.int(),
-    items: z.array(z.looseObject({ nameSnapshot: z.string(), choices: z.array(z.unknown()) })),
+    items: z.array(z.object({ nameSnapshot: z.string(), choices: z.array(z.unknown()) })),
   },
   getIndexKeys: ({ pickupAt, status }) =>
     status === 'requested'

@@ -17,6 +17,8 @@ export const getAccountPrefix = (accountId: string) => `${ACCOUNT_PREFIX}${accou
 export const getCachePrefix = (accountId: string) => `${getAccountPrefix(accountId)}cache/`;
 export const getOutboxPrefix = (accountId: string) => `${getAccountPrefix(accountId)}outbox/`;
 
+const valueSchema = z.object({ version: z.int(), data: z.unknown() });
+
 export const checkpointSchema = z.object({
   cursor: z.string(),
   revision: z.int(),
@@ -47,6 +49,9 @@ export function serializeValue(version: number, data: unknown): string {
 
 /** Throws unless `text` holds data of `version` that matches `schema`. */
 export function parseValue<Data>(text: string | null, version: number, schema: z.ZodType<Data>) {
-  const value = z.object({ version: z.literal(version), data: z.unknown() });
-  return schema.parse(value.parse(JSON.parse(text ?? '')).data);
+  const value = valueSchema.parse(JSON.parse(text ?? ''));
+  if (value.version !== version) {
+    throw new Error(`stored value has version ${value.version}, expected ${version}`);
+  }
+  return schema.parse(value.data);
 }

@@ -14,13 +14,27 @@ const DATE_STYLES = {
   yearMonth: { year: 'numeric', month: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+type DateStyle = keyof typeof DATE_STYLES;
+
+const dateFormats: Record<string, Intl.DateTimeFormat> = {};
+
+/** Reuses each format, because constructing one costs far more than formatting a date. */
+function getDateFormat(language: Language, style: DateStyle): Intl.DateTimeFormat {
+  const key = `${language}/${style}`;
+  dateFormats[key] ??= new Intl.DateTimeFormat(language, {
+    ...DATE_STYLES[style],
+    timeZone: 'UTC',
+  });
+  return dateFormats[key];
+}
+
 /** Returns formatters bound to the page's language. */
 export function useFormat() {
   const language = useTranslation().i18n.language as Language;
 
   // A string without a time parses as midnight UTC.
-  const formatDate = (date: SeoulDate, style: keyof typeof DATE_STYLES) =>
-    new Date(date).toLocaleDateString(language, { ...DATE_STYLES[style], timeZone: 'UTC' });
+  const formatDate = (date: SeoulDate, style: DateStyle) =>
+    getDateFormat(language, style).format(new Date(date));
 
   return {
     formatWon: (amount: number) => formatWon(amount, language),

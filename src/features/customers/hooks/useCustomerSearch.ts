@@ -5,7 +5,7 @@ import { useSearchCustomersQuery, type Customer } from '../../../api/generated';
 import { normalizeText } from '../../../domain/text';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { selectCustomers, useAppSelector } from '../../../store';
-import { matchesContact } from '../matchesContact';
+import { createContactMatcher } from '../contactMatcher';
 
 /** Lists matching customers, frequent ones first: cached ones at once, then the server's too. */
 export function useCustomerSearch(text: string): Customer[] {
@@ -15,8 +15,9 @@ export function useCustomerSearch(text: string): Customer[] {
   const { data } = useSearchCustomersQuery(debouncedQuery ? { q: debouncedQuery } : skipToken);
 
   return useMemo(() => {
+    const matchesContact = createContactMatcher(query);
     const matches = [...(data?.items ?? []), ...cachedCustomers].filter(
-      ({ name, phone }) => query !== '' && matchesContact(name, phone, query),
+      ({ name, phone }) => query !== '' && matchesContact(name, phone),
     );
     const matchesById = new Map(matches.map(customer => [customer.id, customer]));
     return [...matchesById.values()].sort((first, second) => second.orderCount - first.orderCount);

@@ -20,6 +20,9 @@ interface OrderCardListProps {
   empty?: ReactElement;
 }
 
+// In screen heights. The default of 21 renders every card of a busy day after each day switch.
+const WINDOW_SIZE = 3;
+
 const isOrder = (row: Order | ReactElement): row is Order => 'id' in row;
 const renderAction = (order: Order) => order.status === 'ready' && <HandoverButton order={order} />;
 
@@ -49,6 +52,7 @@ export function OrderCardList({ rows, isWide, showDate, header, empty }: OrderCa
   return (
     <FlatList
       data={rows}
+      windowSize={WINDOW_SIZE}
       keyExtractor={row => (isOrder(row) ? row.id : String(row.key))}
       renderItem={({ item: row }) => (isOrder(row) ? renderOrder(row) : row)}
       ListHeaderComponent={header}
