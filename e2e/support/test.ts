@@ -22,7 +22,7 @@ type TestFixtures = {
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   serverUrl: [
     async ({}, provide, { project }) => {
-      const server = await startServer({ hasDemoShops: project.name === 'screenshots' });
+      const server = await startServer({ hasDemoShops: project.name !== 'e2e' });
       await provide(server.url);
       await server.stop();
     },
