@@ -25,6 +25,7 @@ SPACED_LABEL = re.compile(
     r"^(?:[가-힣] ){1,3}[가-힣](?![가-힣])(?= ?:)|^(?:이 름|성 함|전 화|문 구)\b"
 )
 
+# The nouns of common labels, and the words that may accompany them.
 FIELD_WORD = (
     r"(?:성함|성명|이름|연락처|전화|휴대폰|핸드폰|번호|픽업|수령|날짜|일시|일자|시간|요일"
     r"|레터링|문구|사이즈|맛|시트|색상|배경색|바탕색|디자인|요청|기타|수량|주문자|예약자|입금자"
@@ -43,10 +44,10 @@ PROMPT_ENDING = (
     r"(?:[을를은는이가]? ?(?:(?:적어|남겨|알려|작성해|기재해|입력해) ?주세요|어떻게 되\S+요"
     r"|(?:언제|무엇)인가요|하시나요|\S+드릴까요)[.!?~]*|[은는]요?\?)"
 )
-# "To: 엄마" and "From: 민호" are lines of a lettering.
+# Any short phrase, except that "To: 엄마" and "From: 민호" are lines of a lettering.
 FREE_LABEL = r"(?!(?i:to|from|dear|p\.?s)\b)[^\W\d_](?:[^\W\d_ㅣ]|[ /,&·+.]|\([^()]{0,60}\)){0,29}?"
 EMOJI = r"[\u2190-\u2bff\ufe0f\U0001f000-\U0001faff]"
-SEPARATOR = r"(?:[:=;|ㅣ│→▶►▷➡👉⇒>_)-]\ufe0f?)"
+SEPARATOR = r"(?:[:=;|ㅣ│→▶►▷➡👉⇒>_~)-]\ufe0f?)"
 
 COLON_LINE = re.compile(rf"(?P<label>{FREE_LABEL})[^\w:]{{0,4}}: ?(?P<answer>.*)")
 LABELLED_LINES = [
@@ -84,6 +85,7 @@ INLINE_LABEL = compile_keywords(
     rf"(?: ?(?:{FIELD_WORD}|[명일])){{0,2}} ?:",
     rf"(?<= )[#\[【]{FIELD_WORD}",
 )
+# Text before a separator is a sentence, not a label, if it has a verb ending or many words.
 SENTENCE_WORD = re.compile(r"[해세에예게나까어아구고]요|니다|\b(?:is|are|I|my|for)\b")
 MAX_LABEL_WORD_COUNT = 6
 

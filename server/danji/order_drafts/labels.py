@@ -24,7 +24,7 @@ PICKUP_MOMENT = compile_keywords(
     r"(?:픽업|수령|받으|받는|받을|오시는|찾)\S* ?(?:희망)? ?(?:날|일|시간|시각)"
 )
 OTHER_PERSON = compile_keywords(
-    r"입금|송금|예금주|받는|받으|받을|수령[인자]|픽업[인자]|(?:픽업|수령)하\S* ?(?:분|사람)",
+    r"입금|송금|예금주|(?<!연락 )받[는으을]|수령[인자]|픽업[인자]|(?:픽업|수령)하\S* ?(?:분|사람)",
     r"오시는 ?분|대리(?:인| ?수령| ?픽업)|주인공|비상|아기"
     r"|아이(?!싱)|강아지|고양이|반려|회사|업체|(?:넣을|들어갈) ?이름",
     r"payer|deposit|recipient|receiver|picked up by|pick ?up person|collector|company|\bpet\b",

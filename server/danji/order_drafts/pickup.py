@@ -31,12 +31,14 @@ OTHER_EVENT_BEFORE = compile_keywords(
 OTHER_EVENT_AFTER = compile_keywords(
     # "오늘 입금할게요", "12시 전에는 전화 못 받아요", "토요일에 주문했던"
     r"^\S{0,3} ?(?:_+\S{0,2} )?(?:(?:중으?로|안에|바로|다시|전에는?|이후에|사진) )?"
-    r"(?:입금|이체|송금|전화|연락|문의|답장|퇴근(?! ?(?:후|하고|길))|출근|끝나|보내|알려|말씀"
+    r"(?:입금|이체|송금|전화|연락|문의|답장|퇴근(?! ?(?:후|하고|길))|출근|끝나|보내|알려|말씀|정해"
     r"|(?:주문|예약)(?:하면|해도|했)|주문한 |픽업(?:했|한 )|받았|받은|먹었)",
     # "25일이 엄마 생신", "7시에 파티가 있어서"
     rf"^(?:[이가]| is) (?:\S+ ){{0,2}}(?:{OCCASION})|^에? (?:{OCCASION})[이가라]",
     r"^도 (?:좋은|수고)|^ 하루",
 )
+# "생일이 목요일이라 그날 7시에 갈게요"
+SAME_DAY_AFTER = compile_keywords(r"^\S{0,5} (?:그 ?날|당일)")
 QUESTION_AFTER = compile_keywords(r"^[^.!?\n]*(?:\?|[나까]요|한가요)\W*$")
 # "하루 미룰게요" and "30분만 늦춰주세요" invalidate the earlier value without giving a new one.
 SHIFT_VERB = r".{0,6}(?:미[뤄룰]|당[겨길]|늦[춰출])"
@@ -125,6 +127,8 @@ def choose_pickup_finding(mentions: list[Mention[T]]) -> Finding[T]:
 
 
 def is_about_other_event(context: Context) -> bool:
+    if SAME_DAY_AFTER.search(context.after):
+        return False
     return bool(
         OTHER_EVENT_BEFORE.search(context.before) or OTHER_EVENT_AFTER.search(context.after)
     )

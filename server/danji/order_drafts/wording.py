@@ -19,6 +19,7 @@ REQUEST = (
     r"|요\b)"
 )
 TRAILING_REQUEST = re.compile(rf" ?{REQUEST}.*$| (?:입니[다당]|이?요)\W*$")
+# How the lettering should look.
 STYLE = (
     r"색|컬러|핑크|화이트|블랙|필기체|글씨|폰트|크게|작게|가운데|중앙|[대소]문자|[한두세\d] ?줄"
     r"|colou?r|cursive|font|\bin (?:pink|blue|red|white|black|gold)"
@@ -43,6 +44,7 @@ LINE_MARKER = compile_keywords(
     r"|[123] ?줄(?= ?[-:)])|line [123])\)? ?[-:]? ?"
 )
 
+# Words that mark a polite sentence as a lettering instead of a remark to the shop.
 GREETING = compile_keywords(
     r"축하|사랑|고마|고맙|감사|생[일신]|최고|힘내|건강"
     r"|행복|수고|고생|응원|환영|미안|결혼|꽃길|[a-z]"
@@ -55,7 +57,7 @@ NO_LETTERING = compile_keywords(
 NOT_WORDING = compile_keywords(
     CAKE_DETAIL,
     r"^(?:아직(?!도)|미정|고민 ?[중해좀]|못 ?정|생각 ?(?:중|해))"
-    r"|상의|[보볼]게요|(?:나중에|추후|이따|따로).*(?:게요|전달|니다|예정)",
+    r"|상의|(?:[보볼]|보낼|정할)게요|(?:나중에|추후|이따|따로).*(?:게요|전달|니다|예정)",
     r"(?:말씀|알려|보내) ?드[릴리]|추천|알아서|아무거나|빼 ?주",
     r"(?:이미지|시안|지난 ?번|저번|위)\S{0,2} ?(?:참고|처럼|대로|똑같|같[이게]|동일|속|있는)",
     r"몇 ?글?자|되나요|되죠|가능(?:한가|할까|하나|해요)|있나요|하나요",

@@ -34,7 +34,10 @@ RECIPIENT = r"님(?:께|에게|한테)(?!서| ?받)"
 SENDER_LABEL = r"(?:입금자|입금인|보낸 ?(?:분|사람|이)|송금인|의뢰인|적요|내용)명?"
 # "입금자: 한도윤", "한도윤님이", "from Nora Kim"
 LABELLED_SENDER = rf"\(?{SENDER_LABEL}\)? ?[: ] ?{NAME}(?=$| ?[,/|]| 입금| 잔액| 금액)"
-SENDER_IN_SENTENCE = rf"{START}{NAME} ?님(?:이|께서|으로부터|에게서|(?:에게|한테|께)(?= ?받)){END}"
+SENDER_IN_SENTENCE = (
+    rf"{START}{NAME} ?님"
+    rf"(?:이|께서|으로부터|(?= ?→)|에게서|(?:에게|한테|께)(?= ?받)){END}"
+)
 ENGLISH_SENDER = r"\bfrom (?P<value>[A-Za-z]+(?: (?!on\b|at\b|balance)[A-Za-z]+){0,3})"
 # "01/11 14:20", "2027.01.11(월) 오후 2:20"
 TIMESTAMP = (
