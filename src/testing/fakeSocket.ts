@@ -1,5 +1,8 @@
 import type { RealtimeSocket } from '../api/socket';
 
+/** socket.io-client does not pass these to `onAny`. */
+const RESERVED_EVENTS = ['connect', 'connect_error', 'disconnect'];
+
 type Listener = (...args: any[]) => void;
 
 /** A socket that connects at once. `receive` delivers an event as the server would. */
@@ -26,7 +29,9 @@ export function createFakeSocket() {
       }
     },
     receive(name: string, data: unknown) {
-      anyListeners.forEach(listener => listener(name, data));
+      if (!RESERVED_EVENTS.includes(name)) {
+        anyListeners.forEach(listener => listener(name, data));
+      }
       notify(name, data);
     },
   };

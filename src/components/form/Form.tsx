@@ -16,6 +16,11 @@ import { showErrorToast } from '../Toast';
 import { FocusOrderContext, type InputRef } from './focusOrder';
 import { mapFieldErrors, validateValues } from './validation';
 
+export interface SubmitHelpers<Values> extends FormikHelpers<Values> {
+  /** The top-level values that differ from those the owner started from. */
+  editedNames: string[];
+}
+
 export interface FormProps<Values, Output> {
   /** May change at any time; new values are adopted only while there are no unsaved edits. */
   initialValues: Values;
@@ -23,9 +28,8 @@ export interface FormProps<Values, Output> {
   /**
    * Receives the output of `schema`. A rejection is shown beside its fields, or in `FormError`.
    * Resolve to `false` when nothing was saved, so that the edits still count as unsaved.
-   * `editedNames` lists the top-level values that differ from those the owner started from.
    */
-  onSubmit(output: Output, helpers: FormikHelpers<Values>, editedNames: string[]): unknown;
+  onSubmit(output: Output, helpers: SubmitHelpers<Values>): unknown;
   warnsBeforeDiscard?: boolean;
   children: ReactNode | ((form: FormikProps<Values>) => ReactNode);
 }
@@ -55,7 +59,7 @@ export function Form<Values extends FormikValues, Output>({
       helpers.setStatus(undefined);
       try {
         const editedNames = listEditedNames(values, form.initialValues);
-        const result = await onSubmit(schema.parse(values), helpers, editedNames);
+        const result = await onSubmit(schema.parse(values), { ...helpers, editedNames });
         if (result !== false) {
           helpers.resetForm({ values });
         }

@@ -46,8 +46,8 @@ export function FormDialog<Values extends FormikValues, Output>({
     }
   };
 
-  const handleSubmit: typeof onSubmit = async (...submission) => {
-    const result = await onSubmit(...submission);
+  const handleSubmit: typeof onSubmit = async (output, helpers) => {
+    const result = await onSubmit(output, helpers);
     if (result !== false) {
       onClose();
     }

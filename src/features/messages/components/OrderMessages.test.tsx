@@ -30,7 +30,7 @@ test('shows a scheduled message as sent once the server reports it', async () =>
   await screen.findByText('Pickup reminder · Scheduled');
 
   server.respond(LIST_LOGS, buildPage(SENT_REMINDER));
-  await act(() => receiveEvent('notification:changed', { orderId: order.id }));
+  await act(async () => receiveEvent('notification:changed', { orderId: order.id }));
 
   expect(await screen.findByText('Pickup reminder · Sent')).toBeOnTheScreen();
   expect(screen.queryByText(/old pickup time/)).not.toBeOnTheScreen();
@@ -39,7 +39,7 @@ test('shows a scheduled message as sent once the server reports it', async () =>
 test("adds the new pickup time to the chat's draft in the shop's language", async () => {
   const conversation = buildConversation({ customerId: MOVED_ORDER.customerId });
   const { store } = renderMessages(MOVED_ORDER, SENT_REMINDER, { conversations: [conversation] });
-  await act(() => store.dispatch(changeReplyDraft(conversation.id, '안녕하세요')));
+  await act(async () => store.dispatch(changeReplyDraft(conversation.id, '안녕하세요')));
   const navigate = jest.spyOn(navigationRef.current, 'dispatch').mockReturnValue();
 
   await userEvent.press(await screen.findByRole('button', { name: 'Tell in chat' }));

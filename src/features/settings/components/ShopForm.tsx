@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { useUpdateShopMutation, type ShopChanges } from '../../../api/generated';
-import { Form } from '../../../components/form/Form';
+import { Form, type SubmitHelpers } from '../../../components/form/Form';
 import { FormActionBar } from '../../../components/form/FormActions';
 import { PaneHeader } from '../../../components/PaneHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
@@ -23,7 +23,10 @@ export function ShopForm({ title, initialValues, schema, children }: ShopFormPro
   const [updateShop] = useUpdateShopMutation();
 
   // Sending only the edited fields keeps another device's changes to the others.
-  const handleSubmit = async (fields: ShopChanges, _helpers: unknown, editedNames: string[]) => {
+  const handleSubmit = async (
+    fields: ShopChanges,
+    { editedNames }: SubmitHelpers<FormikValues>,
+  ) => {
     const shopChanges = Object.fromEntries(
       Object.entries(fields).filter(([name]) => editedNames.includes(name)),
     );

@@ -63,7 +63,7 @@ test("account deletion is disabled until the shop's name is typed", async () => 
 test('signing out names the changes that would be lost', async () => {
   const order = buildOrder();
   const { store } = renderPane(undefined, { orders: [order], isOnline: false });
-  await act(() => store.dispatch(changeOrderPaid(order.id, true)));
+  await act(async () => store.dispatch(changeOrderPaid(order.id, true)));
 
   await pressButton(/^Sign out/);
 
