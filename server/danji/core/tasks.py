@@ -32,6 +32,7 @@ def create_celery(app: Flask, settings: Settings, beat_schedule: Mapping[str, An
         broker_connection_max_retries=None,
         task_publish_retry=False,
         task_ignore_result=True,
+        worker_consumer="danji.core.task_consumer:ReconnectingConsumer",
         worker_prefetch_multiplier=1,
         beat_schedule=beat_schedule,
     )

@@ -3,7 +3,10 @@ from collections import Counter
 
 import pytest
 import socketio
+from celery import Celery
+from redis import Redis
 
+from danji.notifications.tasks import poll_due_notifications
 from tests.faults.clients import (
     DAILY_CAP,
     HTTP_CLIENT,
@@ -69,6 +72,20 @@ def test_restart_under_load_loses_and_repeats_nothing(
     assert set(Counter(order["pickupAt"] for order in orders.values()).values()) == {DAILY_CAP}
     assert max(wait_for_send_counts(cluster, message_provider, open_shop)) == 1
     wait_until(lambda: all(device.orders == orders for device in devices))
+
+
+def test_worker_that_holds_a_task_survives_a_redis_restart(cluster):
+    celery = Celery(broker=cluster.redis.url, set_as_current=False)
+    celery.conf.broker_transport_options = {"global_keyprefix": "danji:celery:"}
+    # A worker leaves a delayed task unacknowledged until it is due.
+    task_id = celery.send_task(poll_due_notifications.name, countdown=600).id
+    redis = Redis.from_url(cluster.redis.url, decode_responses=True)
+    wait_until(lambda: any(task_id in task for task in redis.hvals("danji:celery:unacked")))
+
+    cluster.redis.kill()
+    cluster.start()
+
+    assert wait_until(lambda: len(celery.control.ping(timeout=5, limit=2)) == 2)
 
 
 def test_device_receives_order_whose_event_redis_dropped(cluster, open_shop, connect_device):
