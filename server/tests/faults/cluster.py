@@ -112,7 +112,6 @@ class Cluster:
             "PYTHONPATH": str(SERVER_DIRECTORY),
             # Compiles each module once, instead of at every start.
             "PYTHONDONTWRITEBYTECODE": "",
-            ),
             "DATABASE_URL": self.postgres.url,
             "REDIS_URL": self.redis.url,
             "SECRET_KEY": "s" * 32,
