@@ -27,6 +27,9 @@ describeVariants(({ isPhone, language, localize, capture }) => {
     await searchField.clear();
 
     await inbox.getRow(localize('Seo Arin', '서아린')).click();
+    await expect(
+      page.getByText(localize('Order details found', '주문 내용을 찾았어요')),
+    ).toBeVisible();
     await capture(page, 'inbox-thread');
     await inbox.getButton(texts.message.openPhoto).click();
     await capture(page, 'inbox-image-viewer');
