@@ -74,7 +74,7 @@ export function DayOrders({ day, isWide, viewPicker }: DayOrdersProps) {
             </Row>
           ) : undefined
         }
-        empty={<EmptyDay />}
+        empty={<EmptyDay date={day.date} />}
       />
     </>
   );

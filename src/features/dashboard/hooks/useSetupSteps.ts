@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { countDaysBetween, getSeoulDate } from '../../../domain/seoulTime';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { openSection } from '../../../navigation/openSection';
@@ -22,6 +24,7 @@ export interface SetupStep {
 
 /** Returns the steps of a new shop, or null once they are done or the shop is established. */
 export function useSetupSteps(): SetupStep[] | null {
+  const { t } = useTranslation('dashboard');
   const shop = useShop();
   const copyText = useCopyText();
   const openChannelSettings = useOpenChannelSettings();
@@ -41,7 +44,11 @@ export function useSetupSteps(): SetupStep[] | null {
       isDone: shop.bankInfo !== '',
       start: () => openSection('Settings', { selectedId: 'bank' }),
     },
-    { name: 'share', isDone: hasOrders, start: () => copyText(shop.formUrl) },
+    {
+      name: 'share',
+      isDone: hasOrders,
+      start: () => copyText(shop.formUrl, t('checklist.linkCopied')),
+    },
     { name: 'channel', isDone: hasChannel, start: openChannelSettings },
   ];
   const isEstablished = hasOrders && shopAgeDays > NEW_SHOP_DAY_COUNT;

@@ -109,7 +109,18 @@ test('a ready, paid order is handed over in two taps', async () => {
   await pressButton('Hand over to Kim Seoyeon');
   await pressButton('Mark picked up');
 
-  expect(await screen.findByText('Picked up')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Picked up: 1')).toBeOnTheScreen();
+});
+
+test('an empty day offers the next date with an open order', async () => {
+  renderDashboard({
+    orders: [
+      buildOrder({ status: 'cancelled', pickupAt: '2027-01-13T14:00:00+09:00' }),
+      buildConfirmedOrder({ pickupAt: NEXT_MONTH }),
+    ],
+  });
+
+  expect(await screen.findByText('Next pickup: Sunday, Feb 14')).toBeOnTheScreen();
 });
 
 test('a date older than the cache is fetched page by page', async () => {

@@ -18,6 +18,7 @@ export const dashboard = {
   empty: {
     title: 'No pickups on this date.',
     message: 'Share your order form and new orders will appear here straight away.',
+    nextPickup: 'Next pickup: {{date}}',
     copyLink: 'Copy order form link',
   },
   requests: {
@@ -50,6 +51,7 @@ export const dashboard = {
     menu: 'Add a menu item',
     bank: 'Add bank details',
     share: 'Share your order form',
+    linkCopied: 'Link copied. Paste it into your Instagram profile or a chat.',
     channel: 'Connect a chat channel',
   },
 };

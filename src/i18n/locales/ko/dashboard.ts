@@ -20,6 +20,7 @@ export const dashboard: typeof en = {
   empty: {
     title: '이날은 픽업이 없어요.',
     message: '주문서 링크를 공유하면 새 주문이 바로 여기에 나타나요.',
+    nextPickup: '다음 픽업: {{date}}',
     copyLink: '주문서 링크 복사',
   },
   requests: {
@@ -52,6 +53,7 @@ export const dashboard: typeof en = {
     menu: '메뉴 추가하기',
     bank: '입금 계좌 등록하기',
     share: '주문서 링크 공유하기',
+    linkCopied: '링크를 복사했어요. 인스타그램 프로필이나 채팅에 붙여 넣어 보세요.',
     channel: '채팅 채널 연결하기',
   },
 };
