@@ -82,7 +82,7 @@ export const payments: typeof en = {
   cashReceipt: {
     requested: '현금영수증',
     issued: '현금영수증 발행함',
-    markIssued: '발행 완료',
+    markIssued: '발행 완료 처리',
     markNotIssued: '미발행으로 변경',
   },
   deadline: {
