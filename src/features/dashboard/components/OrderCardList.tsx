@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import * as Animatable from 'react-native-animatable';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Order } from '../../../api/generated';
 import { OrderCard } from '../../../components/order/OrderCard';
@@ -28,6 +29,7 @@ const renderAction = (order: Order) => order.status === 'ready' && <HandoverButt
 
 export function OrderCardList({ rows, isWide, showDate, header, empty }: OrderCardListProps) {
   const { selectedId, select } = useSelection();
+  const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh();
   const [initialIds] = useState(() => new Set(rows.filter(isOrder).map(order => order.id)));
 
@@ -60,7 +62,7 @@ export function OrderCardList({ rows, isWide, showDate, header, empty }: OrderCa
       refreshControl={
         <RefreshControl {...refreshProps} tintColor={palette.accent} colors={[palette.accent]} />
       }
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
     />
   );
 }
