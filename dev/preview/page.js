@@ -15,6 +15,8 @@ function renderPage(scriptUrl) {
   html, body, #root { height: 100%; margin: 0; overflow: hidden; word-break: keep-all; }
   #root { display: flex; }
   textarea { field-sizing: content; } /* A multiline input grows with its text on a device. */
+  /* A covered screen keeps its size on a device. At zero size, a FlashList renders every row. */
+  div[aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
 </style>
 <div id="root"></div>
 <script src="${scriptUrl}"></script>
