@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
 import * as Animatable from 'react-native-animatable';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +23,10 @@ interface OrderCardListProps {
 
 // In screen heights. The default of 21 renders every card of a busy day after each day switch.
 const WINDOW_SIZE = 3;
+// Estimates in points, so that the first frame renders only the cards that fit below the headers.
+const HEADERS_HEIGHT = 300;
+const MIN_ROW_HEIGHT = 86;
+const MIN_INITIAL_ROW_COUNT = 3;
 
 const isOrder = (row: Order | ReactElement): row is Order => 'id' in row;
 const renderAction = (order: Order) => order.status === 'ready' && <HandoverButton order={order} />;
@@ -31,6 +35,8 @@ export function OrderCardList({ rows, isWide, showDate, header, empty }: OrderCa
   const { selectedId, select } = useSelection();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh();
+  const { height } = useWindowDimensions();
+  const visibleRowCount = Math.ceil((height - HEADERS_HEIGHT) / MIN_ROW_HEIGHT);
   const [initialIds] = useState(() => new Set(rows.filter(isOrder).map(order => order.id)));
 
   // An order that arrives while the list is shown fades in.
@@ -54,6 +60,7 @@ export function OrderCardList({ rows, isWide, showDate, header, empty }: OrderCa
   return (
     <FlatList
       data={rows}
+      initialNumToRender={Math.max(visibleRowCount, MIN_INITIAL_ROW_COUNT)}
       windowSize={WINDOW_SIZE}
       keyExtractor={row => (isOrder(row) ? row.id : String(row.key))}
       renderItem={({ item: row }) => (isOrder(row) ? renderOrder(row) : row)}
