@@ -41,7 +41,7 @@ describeVariants(({ device, language, localize, capture }) => {
   });
 
   test('sales', async ({ page, openApp, request }) => {
-    const bestSellers = page.getByText(localize('Best sellers', '인기 메뉴'));
+    const bestSellers = page.getByRole('heading', { name: localize('Best sellers', '인기 메뉴') });
     const openSales = async () => {
       await page.getByRole('tab', { name: /^(Orders|주문)(,|$)/ }).click();
       await page.getByRole('button', { name: localize('Sales', '매출') }).click();
