@@ -50,7 +50,6 @@ for (const device of ['tablet', 'phone'] as const) {
 
     await test.step('add a cake with sizes', async () => {
       await page.getByRole('button', { name: 'Add a menu item' }).click();
-      await page.getByRole('button', { name: 'Add item' }).click();
       await page.getByLabel('Name', { exact: true }).fill('Lettering cake');
       await page.getByLabel('Base price').fill('32000');
       await page.getByRole('button', { name: 'Add option group' }).click();

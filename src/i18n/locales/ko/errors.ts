@@ -75,7 +75,7 @@ export const errors: typeof en = {
   provider_not_configured: '서버에 발송 설정이 되어 있지 않아요.',
   delivery_unknown: '전달 결과를 받지 못했어요. 도착했을 수도 있어 다시 보내지 않아요.',
   resend_not_allowed: '다시 보낼 수 없는 알림이에요.',
-  phone_taken: '다른 고객의 번호예요.',
+  phone_taken: '다른 손님의 번호예요.',
   password_too_short: '8자 이상 입력해 주세요.',
   reply_not_failed: '이미 다시 보냈거나 삭제한 답장이에요.',
   too_many_saved_replies: '자주 쓰는 답장은 50개까지 저장할 수 있어요. 하나를 먼저 삭제해 주세요.',
