@@ -31,7 +31,12 @@ describeVariants(({ device, language, localize, capture }) => {
     const readyButton = page.getByRole('button', {
       name: localize('Mark ready:', '준비 완료 처리:'),
     });
-    await readyButton.first().click();
+    // The list renders only the rows near its scroll position.
+    await page.getByRole('radio', { name: localize('7 days', '7일치') }).hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 300);
+      await readyButton.first().click({ timeout: 1000 });
+    }).toPass();
     await capture(page, 'prep-list-offline');
   });
 
