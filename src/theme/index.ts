@@ -49,6 +49,20 @@ export const channelPalette = {
   naver: { fill: '#03A94D', glyph: '#FFFFFF' },
 } as const;
 
+export const illustrationPalette = {
+  glow: 'rgba(255, 255, 255, 0.14)',
+  shade: 'rgba(120, 30, 40, 0.09)',
+  porcelain: '#FFFFFF',
+  cream: '#FFF8EE',
+  sponge: '#FFDDA6',
+  caramel: '#E9A65B',
+  rose: '#FFB3C7',
+  strawberry: '#D9233F',
+  mint: '#B5E6CF',
+  lavender: '#D3C7F7',
+  butter: '#FFE27A',
+} as const;
+
 export const typography = {
   display: { fontSize: 40, lineHeight: 50, fontWeight: '700' },
   page: { fontSize: 26, lineHeight: 32, fontWeight: '700' },
