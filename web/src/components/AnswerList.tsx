@@ -7,7 +7,7 @@ import { Thumbnail } from './Thumbnail';
 
 export function AnswerList({ answers }: { answers: Answer[] }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatCalendarDate } = useFormat();
   if (answers.length === 0) {
     return null;
   }
@@ -26,7 +26,7 @@ export function AnswerList({ answers }: { answers: Answer[] }) {
                   description={t('photos.description', { number: index + 1 })}
                 />
               ))}
-            {type === 'date' && formatDate(values[0], 'full')}
+            {type === 'date' && formatCalendarDate(values[0], 'full')}
             {type !== 'photo' && type !== 'date' && values.join(', ')}
           </dd>
         </div>

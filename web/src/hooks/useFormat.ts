@@ -33,14 +33,14 @@ export function useFormat() {
   const language = useTranslation().i18n.language as Language;
 
   // A string without a time parses as midnight UTC.
-  const formatDate = (date: SeoulDate, style: DateStyle) =>
+  const formatCalendarDate = (date: SeoulDate, style: DateStyle) =>
     getDateFormat(language, style).format(new Date(date));
 
   return {
     formatWon: (amount: number) => formatWon(amount, language),
     formatPriceDelta: (amount: number) => formatPriceDelta(amount, language),
-    formatDate,
+    formatCalendarDate,
     formatDateTime: (instant: string) =>
-      `${formatDate(getSeoulDate(instant), 'short')} · ${getSeoulTime(instant)}`,
+      `${formatCalendarDate(getSeoulDate(instant), 'short')} · ${getSeoulTime(instant)}`,
   };
 }

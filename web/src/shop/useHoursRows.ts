@@ -4,10 +4,10 @@ import { getDateOnWeekday, listHoursRanges } from './hours';
 
 /** Returns rows such as `{ days: 'Tue–Sun', times: '11:00–19:00' }`. */
 export function useHoursRows(hours: Shop['hours']) {
-  const { formatDate } = useFormat();
+  const { formatCalendarDate } = useFormat();
   return listHoursRanges(hours).map(({ firstWeekday, lastWeekday, times }) => ({
     days: [...new Set([firstWeekday, lastWeekday])]
-      .map(weekday => formatDate(getDateOnWeekday(weekday), 'weekday'))
+      .map(weekday => formatCalendarDate(getDateOnWeekday(weekday), 'weekday'))
       .join('–'),
     times,
   }));

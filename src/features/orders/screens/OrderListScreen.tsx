@@ -1,12 +1,12 @@
 import { SplitView } from '../../../navigation/SplitView';
-import { OrderList } from '../components/list/OrderList';
+import { OrderListPane } from '../components/list/OrderListPane';
 import { OrderDetailPane, OrderDetailPlaceholder } from '../components/OrderDetailPane';
 
 export function OrderListScreen() {
   return (
     <SplitView
       widePane="list"
-      list={<OrderList />}
+      list={<OrderListPane />}
       renderDetail={orderId => <OrderDetailPane orderId={orderId} />}
       placeholder={<OrderDetailPlaceholder />}
     />

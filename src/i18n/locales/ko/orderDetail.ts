@@ -25,7 +25,7 @@ export const orderDetail: typeof en = {
   noShowWarning_one: '노쇼 이력이 1회 있는 손님이에요.',
   noShowWarning_other: '노쇼 이력이 {{count}}회 있는 손님이에요.',
   pastNoShow: '노쇼 이력',
-  noPhoneWarning: '휴대폰 번호가 없어 자동 알림가 발송되지 않아요.',
+  noPhoneWarning: '휴대폰 번호가 없어 자동 알림이 발송되지 않아요.',
   photos: '사진',
   openPhoto: '{{label}} {{position}}번째 사진 열기',
   payment: {

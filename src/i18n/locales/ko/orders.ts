@@ -34,7 +34,7 @@ export const orders: typeof en = {
     changedElsewhere: '다른 기기에서 이 주문이 바뀌었어요. 저장하면 여기서 고친 항목만 반영돼요.',
     sourceText: '손님이 보낸 내용',
     customer: '손님',
-    noPhoneHint: '번호가 없으면 자동 알림가 가지 않아요.',
+    noPhoneHint: '번호가 없으면 자동 알림이 가지 않아요.',
     suggestions: '기존 손님',
     unlinkCustomer: '다른 손님이에요',
     items: '주문 상품',

@@ -8,12 +8,12 @@ import styles from './Menu.module.css';
 
 export function ItemDateLimits({ item }: { item: MenuItem }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatCalendarDate } = useFormat();
   const { page } = useOrderForm();
   const { seasonStart, seasonEnd } = item;
   const leadDays = item.leadDays ?? 0;
-  const start = seasonStart && formatDate(seasonStart, 'monthDay');
-  const end = seasonEnd && formatDate(seasonEnd, 'monthDay');
+  const start = seasonStart && formatCalendarDate(seasonStart, 'monthDay');
+  const end = seasonEnd && formatCalendarDate(seasonEnd, 'monthDay');
   const openEndedKey = start ? 'menu.seasonFrom' : 'menu.seasonUntil';
 
   return (

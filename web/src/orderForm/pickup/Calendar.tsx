@@ -23,7 +23,7 @@ interface CalendarProps {
 /** The days are radio buttons, so arrow keys move between the open ones. */
 export function Calendar({ days, selectedDate, onSelect }: CalendarProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatCalendarDate } = useFormat();
   const [pagedMonth, setPagedMonth] = useState<string>();
   const firstOpenDay = days.find(day => day.status === 'open') ?? days[0];
   const month = pagedMonth ?? getMonth(selectedDate ?? firstOpenDay.date);
@@ -54,7 +54,7 @@ export function Calendar({ days, selectedDate, onSelect }: CalendarProps) {
           type="radio"
           name="pickupDate"
           value={date}
-          aria-label={[formatDate(date, 'long'), caption].filter(Boolean).join(', ')}
+          aria-label={[formatCalendarDate(date, 'long'), caption].filter(Boolean).join(', ')}
           checked={date === selectedDate}
           disabled={status !== 'open'}
           onChange={() => onSelect(date)}
@@ -70,14 +70,14 @@ export function Calendar({ days, selectedDate, onSelect }: CalendarProps) {
   return (
     <section className={`card ${styles.calendar}`}>
       <div className={styles.monthHeader}>
-        <h3 aria-live="polite">{formatDate(month, 'yearMonth')}</h3>
+        <h3 aria-live="polite">{formatCalendarDate(month, 'yearMonth')}</h3>
         {renderMonthButton(-1, chevronBack, t('pickup.previousMonth'))}
         {renderMonthButton(1, chevronForward, t('pickup.nextMonth'))}
       </div>
       <div role="radiogroup" aria-label={t('pickup.date')} className={styles.days}>
         {weeks[0].map(date => (
           <span key={date} aria-hidden className={styles.weekday}>
-            {formatDate(date, 'weekday')}
+            {formatCalendarDate(date, 'weekday')}
           </span>
         ))}
         {weeks.flat().map(renderDay)}

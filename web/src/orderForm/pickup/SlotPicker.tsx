@@ -15,7 +15,7 @@ interface SlotPickerProps {
 
 export function SlotPicker({ day, selectedPickupAt, onSelect, error }: SlotPickerProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatCalendarDate } = useFormat();
   const titleRef = useRef<HTMLHeadingElement>(null);
 
   // On a small phone the times start below the docked button.
@@ -26,7 +26,7 @@ export function SlotPicker({ day, selectedPickupAt, onSelect, error }: SlotPicke
   return (
     <section data-invalid={Boolean(error)} className="card stack">
       <h3 ref={titleRef} className={styles.slotTitle}>
-        {formatDate(day.date, 'long')}
+        {formatCalendarDate(day.date, 'long')}
       </h3>
       <FieldError id="pickup-time-error" message={error} />
       <div

@@ -25,7 +25,7 @@ function HeaderLink(props: { icon: IconName; label: string; onPress(): void }) {
   );
 }
 
-export function OrderList() {
+export function OrderListPane() {
   const { t } = useTranslation(['orders', 'common', 'payments', 'sales']);
   const navigation = useNavigation();
   const { selectedId, select } = useSelection();
