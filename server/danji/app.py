@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from pathlib import Path
 from typing import Any, Literal
 
+import orjson
 from flask import Flask
 from flask_jwt_extended import JWTManager
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -19,14 +20,16 @@ from danji.cleanup import tasks as cleanup_tasks
 from danji.core import health
 from danji.core.api import OPENAPI_CONFIG, DanjiApi
 from danji.core.clock import Clock
+from danji.core.connection_checks import register_connection_checks
 from danji.core.database import db, get_sqlalchemy_url
 from danji.core.error_handlers import register_error_handlers
 from danji.core.event_manager import RedisEventManager
+from danji.core.json_provider import JsonProvider
 from danji.core.mail import MailSender, configure_mail
 from danji.core.rate_limits import configure_rate_limits
 from danji.core.realtime import socketio
 from danji.core.redis import create_redis_client
-from danji.core.request_bodies import DepthLimitedJsonProvider, SizeLimitedRequest
+from danji.core.request_bodies import SizeLimitedRequest
 from danji.core.request_log import register_request_log
 from danji.core.security_headers import add_security_headers
 from danji.core.settings import Settings
@@ -129,7 +132,7 @@ def create_app(
 ) -> Flask:
     app = Flask("danji", static_folder=None)
     app.request_class = SizeLimitedRequest
-    app.json = DepthLimitedJsonProvider(app)
+    app.json = JsonProvider(app)
     app.config.update(
         OPENAPI_CONFIG,
         SECRET_KEY=settings.secret_key.get_secret_value(),
@@ -165,13 +168,15 @@ def configure_database(app: Flask, settings: Settings) -> None:
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_size": 10,
             "max_overflow": 5,
-            "pool_pre_ping": True,
+            "json_deserializer": orjson.loads,
             "connect_args": {"connect_timeout": 10},
             # Keeps phone numbers and message text out of logged exceptions.
             "hide_parameters": True,
         },
     )
     db.init_app(app)
+    with app.app_context():
+        register_connection_checks(db.engine)
     app.after_request(finish_request_transaction)
 
 

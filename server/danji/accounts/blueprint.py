@@ -7,6 +7,7 @@ from danji.accounts.sessions import TokenClaims, build_missing_session_error, de
 from danji.core.api import ApiBlueprint
 from danji.core.database import db
 from danji.core.idempotency import claim_idempotency_key
+from danji.core.transactions import begin_request_transaction
 
 
 class AccountBlueprint(ApiBlueprint):
@@ -21,6 +22,7 @@ class AccountBlueprint(ApiBlueprint):
 
     def prepare_request(self) -> Response | None:
         g.token_claims = decode_bearer_token()
+        begin_request_transaction()
         self.authorize(g.token_claims)
         return claim_idempotency_key(g.token_claims.account_id) if self.stores_responses else None
 

@@ -2,6 +2,7 @@ from collections.abc import Callable
 from typing import Any
 
 from flask_smorest import Api, Blueprint
+from marshmallow import Schema
 
 from danji.core.request_bodies import ArgumentParser
 from danji.core.schemas import ErrorSchema, convert_to_camel_case
@@ -28,6 +29,10 @@ class ApiBlueprint(Blueprint):  # type: ignore[misc]
 
     # OpenAPI security requirements of every route in the blueprint.
     security: tuple[dict[str, list[str]], ...] = ()
+
+    def arguments(self, schema: type[Schema], **options: Any) -> Any:
+        """Instantiate `schema` once. webargs would copy all its fields for every request."""
+        return super().arguments(schema(), **options)
 
     def add_url_rule(
         self, rule: str, endpoint: str | None, view_func: Callable[..., Any], **options: Any

@@ -1,12 +1,13 @@
 """Converts every failure to the one error body: {code, message, fieldErrors?}."""
 
+import json
 import logging
 import re
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import asdict
 from typing import Any
 
-from flask import Flask, Response, jsonify
+from flask import Flask, Response
 from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -35,14 +36,11 @@ def register_error_handlers(app: Flask) -> None:
         app.register_error_handler(error_type, handle_outage)
 
 
-def handle_api_error(error: ApiError) -> tuple[Response, int]:
-    body: dict[str, object] = {"code": error.code, "message": error.message}
-    if error.field_errors:
-        body["fieldErrors"] = [asdict(field_error) for field_error in error.field_errors]
-    return jsonify(body), error.status_code
+def handle_api_error(error: ApiError) -> Response:
+    return build_error_response(error.status_code, error.code, error.message, error.field_errors)
 
 
-def handle_http_error(error: HTTPException) -> tuple[Response, int]:
+def handle_http_error(error: HTTPException) -> Response:
     # Flask wraps what an after_request function raises, and the commit runs in one.
     if isinstance(error, InternalServerError) and isinstance(
         error.original_exception, DATABASE_OUTAGE_ERRORS
@@ -59,12 +57,22 @@ def handle_http_error(error: HTTPException) -> tuple[Response, int]:
         ]
         return handle_api_error(InvalidFieldsError(*field_errors))
     code = CODES_BY_STATUS.get(status_code, "bad_request")
-    return jsonify(code=code, message=error.description), status_code
+    return build_error_response(status_code, code, error.description or error.name)
 
 
-def handle_outage(error: Exception) -> tuple[Response, int]:
+def handle_outage(error: Exception) -> Response:
     logger.error("PostgreSQL or Redis is unavailable", exc_info=error)
-    return jsonify(code="unavailable", message="the service is temporarily unavailable"), 503
+    return build_error_response(503, "unavailable", "the service is temporarily unavailable")
+
+
+def build_error_response(
+    status_code: int, code: str, message: str, field_errors: Sequence[FieldError] = ()
+) -> Response:
+    body: dict[str, object] = {"code": code, "message": message}
+    if field_errors:
+        body["fieldErrors"] = [asdict(field_error) for field_error in field_errors]
+    # An error can quote a lone surrogate from the request, which orjson refuses to encode.
+    return Response(json.dumps(body), status_code, mimetype="application/json")
 
 
 def flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> Iterator[FieldError]:

@@ -3,12 +3,9 @@
 from typing import Any
 
 from flask import Request
-from flask.json.provider import DefaultJSONProvider
 from marshmallow import Schema, missing
 from webargs.flaskparser import FlaskParser
 from werkzeug.exceptions import RequestEntityTooLarge
-
-MAX_JSON_DEPTH = 32
 
 
 class SizeLimitedRequest(Request):
@@ -18,24 +15,6 @@ class SizeLimitedRequest(Request):
         if self.content_length is None and len(data) == self.max_content_length:
             raise RequestEntityTooLarge
         return data
-
-
-class DepthLimitedJsonProvider(DefaultJSONProvider):
-    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        try:
-            value = super().loads(s, **kwargs)
-        except RecursionError as error:
-            raise ValueError("JSON is nested beyond the recursion limit") from error
-        check_depth(value)
-        return value
-
-
-def check_depth(value: Any, depth: int = 0) -> None:
-    if depth > MAX_JSON_DEPTH:
-        raise ValueError(f"JSON is nested deeper than {MAX_JSON_DEPTH} levels")
-    if isinstance(value, dict | list):
-        for child in value.values() if isinstance(value, dict) else value:
-            check_depth(child, depth + 1)
 
 
 class ArgumentParser(FlaskParser):

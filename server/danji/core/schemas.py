@@ -9,7 +9,7 @@ from marshmallow import EXCLUDE, Schema, ValidationError, fields, post_load, val
 
 from danji.core.clock import SEOUL
 from danji.core.phones import parse_korean_phone, parse_mobile_phone
-from danji.core.serialization import create_serializer
+from danji.core.serialization import ConvertingField, create_serializer
 from danji.core.text import UNSTORABLE_CHARACTERS, normalize_text
 
 MAX_AMOUNT = 99_999_999
@@ -157,7 +157,7 @@ class MobilePhone(KoreanPhone):
     error_message = "invalid_mobile_phone: must be a Korean mobile number"
 
 
-class Timestamp(fields.AwareDateTime):
+class Timestamp(ConvertingField, fields.AwareDateTime):
     """ISO 8601 with an offset. Loaded and dumped in Seoul time."""
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> datetime:
@@ -165,8 +165,8 @@ class Timestamp(fields.AwareDateTime):
         check_year(timestamp)
         return timestamp.astimezone(SEOUL)
 
-    def _serialize(self, value: datetime | None, *args: Any, **kwargs: Any) -> str | None:
-        return value.astimezone(SEOUL).isoformat() if value else None
+    def convert(self, value: datetime) -> str:
+        return value.astimezone(SEOUL).isoformat()
 
 
 class CalendarDate(fields.Date):

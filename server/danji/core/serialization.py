@@ -1,6 +1,7 @@
 """A faster equivalent of marshmallow's dump, for objects that have every attribute."""
 
 from collections.abc import Callable
+from enum import StrEnum
 from operator import attrgetter
 from typing import Any
 
@@ -11,7 +12,7 @@ UNCHANGED_TYPES: dict[type, type] = {fields.String: str, fields.Integer: int, fi
 
 
 def create_serializer(schema: Schema) -> Callable[[object], dict[str, Any]]:
-    """Resolve each field's key and accessor once, where marshmallow does it for every object.
+    """Resolve each field's key and conversion once, where marshmallow does it for every object.
 
     The result runs no pre_dump or post_dump hook and applies no dump_default.
     """
@@ -20,22 +21,43 @@ def create_serializer(schema: Schema) -> Callable[[object], dict[str, Any]]:
             field.data_key or name,
             attrgetter(field.attribute or name),
             UNCHANGED_TYPES.get(type(field)),
-            field,
+            get_converter(name, field),
         )
         for name, field in schema.dump_fields.items()
     ]
 
     def serialize(source: object) -> dict[str, Any]:
         result = {}
-        for key, get_value, unchanged_type, field in steps:
+        for key, get_value, unchanged_type, convert in steps:
             value = get_value(source)
             is_unchanged = value is None or type(value) is unchanged_type
-            result[key] = value if is_unchanged else field.serialize(key, value, return_value)
+            result[key] = value if is_unchanged else convert(value)
         return result
 
     return serialize
 
 
-def return_value(value: Any, key: str, default: Any) -> Any:
-    """The accessor of a field that is given its value in place of the object."""
-    return value
+def get_converter(name: str, field: fields.Field[Any]) -> Callable[[Any], Any]:
+    """Return the function that serializes a value other than None, as `field` would."""
+    if isinstance(field, ConvertingField):
+        return field.convert
+    if type(field) is fields.UUID:
+        return str
+    if type(field) is fields.Enum and field.by_value and issubclass(field.enum, StrEnum):
+        return str
+    if type(field) is fields.Nested:
+        return field.schema.dump
+    if type(field) is fields.List:
+        convert_item = get_converter(name, field.inner)
+        return lambda items: [None if item is None else convert_item(item) for item in items]
+    return lambda value: field.serialize(name, value, accessor=lambda *_: value)
+
+
+class ConvertingField(fields.Field[Any]):
+    """Base of a custom field whose serialization depends only on the value."""
+
+    def convert(self, value: Any) -> Any:
+        raise NotImplementedError
+
+    def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:
+        return None if value is None else self.convert(value)

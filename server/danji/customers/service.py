@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, select
 from danji.core.database import db
 from danji.core.errors import FieldError, InvalidFieldsError
 from danji.customers.models import Customer
-from danji.customers.search import build_contact_filter
+from danji.customers.search import build_contact_filter, parse_search
 from danji.shops.models import Shop
 from danji.shops.service import get_shop_record, lock_shop
 
@@ -52,13 +52,15 @@ def resolve_customer(
 
 def search_customers(shop: Shop, query: str) -> Sequence[Customer]:
     """Return the best matches, frequent customers first."""
-    return db.session.scalars(
+    search = parse_search(query)
+    statement = (
         select(Customer)
         .filter_by(shop_id=shop.id)
-        .where(build_contact_filter(Customer.name, Customer.phone, query))
+        .where(build_contact_filter(Customer.name, Customer.phone, search.mode))
         .order_by(Customer.order_count.desc(), Customer.name, Customer.id)
         .limit(MAX_SEARCH_RESULT_COUNT)
-    ).all()
+    )
+    return db.session.scalars(statement, search.parameters).all()
 
 
 def update_customer(shop: Shop, customer_id: UUID, changes: dict[str, Any]) -> Customer:

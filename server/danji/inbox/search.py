@@ -1,11 +1,13 @@
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import null, or_, select
+from sqlalchemy import Select, bindparam, null, or_, select
 from sqlalchemy.orm import contains_eager
 
 from danji.core.database import db
 from danji.customers.models import Customer
-from danji.customers.search import build_contact_filter
+from danji.customers.search import SearchMode, build_contact_filter, build_text_filter, parse_search
 from danji.inbox.models import Conversation, Message
 from danji.inbox.schemas import ConversationMatch, Page
 from danji.shops.models import Shop
@@ -20,19 +22,23 @@ def list_conversations(shop: Shop, query: str, offset: int) -> Page[Conversation
 
     A row shows one message, so `recent_messages` holds only the last one.
     """
-    matched_text = (
-        select(Message.text)
-        .where(
-            Message.conversation_id == Conversation.id,
-            Message.text.icontains(query, autoescape=True),
-        )
-        .order_by(Message.sequence.desc())
-        .limit(1)
-        .correlate(Conversation)
-        .scalar_subquery()
+    search = parse_search(query)
+    statement = build_conversation_statement(search.mode if query else None)
+    rows = db.session.execute(
+        statement, {"shop_id": shop.id, "offset": offset, **search.parameters}
     )
+    matches = [ConversationMatch(*row) for row in rows.unique()]
+    has_more = len(matches) > CONVERSATION_PAGE_SIZE
+    return Page(
+        matches[:CONVERSATION_PAGE_SIZE], offset + CONVERSATION_PAGE_SIZE if has_more else None
+    )
+
+
+@cache
+def build_conversation_statement(mode: SearchMode | None) -> Select[Conversation, Any]:
+    """Select each conversation with the text of its newest matching message."""
     statement = (
-        select(Conversation, matched_text if query else null())
+        select(Conversation)
         .join(Conversation.customer)
         .outerjoin(
             Conversation.recent_messages.and_(Message.sequence == Conversation.last_sequence)
@@ -41,18 +47,32 @@ def list_conversations(shop: Shop, query: str, offset: int) -> Page[Conversation
             contains_eager(Conversation.customer).load_only(Customer.name),
             contains_eager(Conversation.recent_messages),
         )
-        .where(Conversation.shop_id == shop.id)
+        .where(Conversation.shop_id == bindparam("shop_id"))
         .order_by(Conversation.last_message_at.desc(), Conversation.id)
-        .offset(offset)
+        .offset(bindparam("offset"))
         .limit(CONVERSATION_PAGE_SIZE + 1)
     )
-    if query:
-        is_customer_match = build_contact_filter(Customer.name, Customer.phone, query)
-        statement = statement.where(or_(is_customer_match, matched_text.is_not(None)))
-    matches = [ConversationMatch(*row) for row in db.session.execute(statement).unique()]
-    has_more = len(matches) > CONVERSATION_PAGE_SIZE
-    return Page(
-        matches[:CONVERSATION_PAGE_SIZE], offset + CONVERSATION_PAGE_SIZE if has_more else None
+    if mode is None:
+        return statement.add_columns(null())
+
+    is_message_match = build_text_filter(Message.text, mode)
+    # One scan of the shop's messages is faster than an index lookup for each conversation.
+    matched_ids = (
+        select(Message.conversation_id)
+        .where(Message.shop_id == bindparam("shop_id"), is_message_match)
+        .correlate(None)
+    )
+    matched_text = (
+        select(Message.text)
+        .where(Message.conversation_id == Conversation.id, is_message_match)
+        .order_by(Message.sequence.desc())
+        .limit(1)
+        .correlate(Conversation)
+        .scalar_subquery()
+    )
+    is_customer_match = build_contact_filter(Customer.name, Customer.phone, mode)
+    return statement.add_columns(matched_text).where(
+        or_(is_customer_match, Conversation.id.in_(matched_ids))
     )
 
 

@@ -6,16 +6,17 @@ from marshmallow import fields
 
 from danji.channels.enums import Channel
 from danji.core.schemas import ResponseSchema, Timestamp, UnpagedListSchema
+from danji.core.serialization import ConvertingField
 from danji.order_forms.schemas import AnswerPhotoSchema, AnswerSchema
 from danji.orders.models import OrderEventType, OrderSource
 from danji.orders.status import OrderStatus
 from danji.shops.availability_schemas import PickupDaySchema
 
 
-class StoredJson(fields.Nested):
+class StoredJson(ConvertingField, fields.Nested):  # type: ignore[misc]
     """A JSONB value that already has the shape of `nested`, dumped without being walked."""
 
-    def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:  # type: ignore[override]
+    def convert(self, value: Any) -> Any:
         return value
 
 

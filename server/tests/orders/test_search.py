@@ -38,7 +38,25 @@ def test_search_finds_by_name_depositor_phone_or_number(shop, create_order, list
     assert list_numbers({"q": text}) == [1]
 
 
-@pytest.mark.parametrize("text", ["%", "_", "' OR 1=1 --", "9" * 30])
+@pytest.mark.parametrize("text", ["kim", "KIM", "élise"])
+def test_search_ignores_case(shop, create_order, list_numbers, text):
+    create_order(shop, customer_name="Élise Kim")
+
+    assert list_numbers({"q": text}) == [1]
+
+
+@pytest.mark.parametrize("text", ["@kim_s", "김서연", "0142", "7777"])
+def test_search_finds_by_the_former_and_the_current_contact(
+    owner_client, shop, create_order, list_numbers, text
+):
+    order = create_order(shop, customer_name="@kim_s", phone="+821055500142")
+    contact = {"name": "김서연", "phone": "010-5550-7777"}
+    owner_client.patch(f"/customers/{order.customer_id}", json=contact)
+
+    assert list_numbers({"q": text}) == [1]
+
+
+@pytest.mark.parametrize("text", ["%", "_", "\\", "' OR 1=1 --", "9" * 30])
 def test_search_text_is_literal(shop, create_order, list_numbers, text):
     create_order(shop)
 
