@@ -41,7 +41,8 @@ export interface PickedImage {
 export type ImagePickerResult =
   | { status: 'picked'; image: PickedImage }
   | { status: 'cancelled' }
-  | { status: 'failed'; reason: 'permission' | 'camera_unavailable' | 'others' };
+  | { status: 'denied' }
+  | { status: 'failed'; reason: 'camera_unavailable' | 'others' };
 
 export interface ImagePicker {
   pickImage(source: ImageSource): Promise<ImagePickerResult>;

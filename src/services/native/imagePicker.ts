@@ -25,6 +25,9 @@ export const imagePicker: ImagePicker = {
     if (response.didCancel) {
       return { status: 'cancelled' };
     }
+    if (response.errorCode === 'permission') {
+      return { status: 'denied' };
+    }
     const asset = response.assets?.[0];
     if (!asset?.uri) {
       return { status: 'failed', reason: response.errorCode ?? 'others' };

@@ -1,6 +1,8 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { buildShop } from '../../../testing/builders';
+import { createTestServices } from '../../../testing/createTestServices';
 import { NO_RESPONSE } from '../../../testing/fakeServer';
 import { buildConversation } from '../../../testing/inboxBuilders';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
@@ -138,4 +140,16 @@ describe('saved replies', () => {
 
     await waitFor(() => expect(getInput()).toHaveDisplayValue('Hi {formLink}'));
   });
+});
+
+test('offers the device settings when camera access is denied', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  const imagePicker = { pickImage: async () => ({ status: 'denied' }) };
+  renderComposer({}, { services: createTestServices({ imagePicker }) });
+
+  await userEvent.press(getButton('Attach a photo'));
+  await userEvent.press(await screen.findByRole('button', { name: 'Take a photo' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+
+  await waitFor(() => expect(openSettings).toHaveBeenCalled());
 });

@@ -41,7 +41,12 @@ export const common = {
     library: 'Choose from library',
     camera: 'Take a photo',
     remove: 'Remove photo',
-    permission: 'Allow Danji to use the camera and photos in your device settings.',
+    permission: {
+      title: 'Camera access is off',
+      message:
+        "To take a photo, turn on Camera for Danji in your device's settings. You can still choose a photo from your library.",
+      openSettings: 'Open settings',
+    },
     camera_unavailable: 'This device has no camera available.',
     others: "Couldn't open that photo. Try another one.",
   },

@@ -43,7 +43,12 @@ export const common: typeof en = {
     library: '앨범에서 선택',
     camera: '사진 촬영',
     remove: '사진 삭제',
-    permission: '기기 설정에서 단지의 카메라와 사진 접근을 허용해 주세요.',
+    permission: {
+      title: '카메라 접근이 꺼져 있어요',
+      message:
+        '사진을 찍으려면 기기 설정에서 단지의 카메라 접근을 켜 주세요. 앨범에 있는 사진은 지금도 고를 수 있어요.',
+      openSettings: '설정 열기',
+    },
     camera_unavailable: '이 기기에서는 카메라를 쓸 수 없어요.',
     others: '사진을 열지 못했어요. 다른 사진을 선택해 주세요.',
   },
