@@ -159,3 +159,21 @@ test('scrolling up loads the history', async ({ page, request, owner, openApp })
   await inbox.getButton('Go to the latest message').click();
   await expect(inbox.thread.getByText('Message 25.')).toBeInViewport();
 });
+
+test('a search result opens at the matching message', async ({ page, request, owner, openApp }) => {
+  const naver = await FakeChannel.connect(request, owner, 'naver');
+  for (let number = 1; number <= 100; number++) {
+    await naver.injectMessage('Oh Taemin', number === 15 ? 'No peanuts.' : `Message ${number}.`);
+  }
+  const countUnread = async () =>
+    (await owner.send('GET', '/conversations')).items[0]?.conversation.unread;
+  await expect.poll(countUnread).toBe(100);
+  const inbox = new InboxPage(page);
+  await openApp(owner);
+  await inbox.tab.click();
+
+  await page.getByRole('searchbox', { name: 'Search name or message' }).fill('peanut');
+  await page.getByRole('button', { name: 'No peanuts.' }).click();
+
+  await expect(inbox.thread.getByText('No peanuts.')).toBeInViewport();
+});

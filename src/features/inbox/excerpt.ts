@@ -2,6 +2,7 @@ import { normalizeText } from '../../domain/text';
 
 const LEADING_CHARACTER_COUNT = 10;
 const PARTIAL_WORD_PATTERN = /^\S*\s+/;
+const REGEXP_SYNTAX_PATTERN = /[\\^$.*+?()[\]{}|]/g;
 
 /** Cuts the start of `text` so that `query` is visible in a one-line preview. */
 export function getExcerpt(text: string, query: string): string {
@@ -12,4 +13,10 @@ export function getExcerpt(text: string, query: string): string {
   }
   const leadingText = leadingCharacters.slice(-LEADING_CHARACTER_COUNT).join('');
   return `…${leadingText.replace(PARTIAL_WORD_PATTERN, '')}${text.slice(matchIndex)}`;
+}
+
+/** Splits `text` so that the occurrences of `query`, in any case, are at the odd indexes. */
+export function splitAtMatches(text: string, query: string): string[] {
+  const pattern = normalizeText(query).replace(REGEXP_SYNTAX_PATTERN, '\\$&');
+  return pattern === '' ? [text] : text.split(new RegExp(`(${pattern})`, 'i'));
 }

@@ -5,6 +5,12 @@ import type { ReplyEntry } from '../../store';
 /** A stored message, or a reply that is still in this device's outbox. */
 export type ThreadMessage = Message & { entry?: ReplyEntry };
 
+/** Opens a conversation at its newest message that contains `query`. */
+export interface MessageSearch {
+  conversationId: string;
+  query: string;
+}
+
 export type ThreadItem =
   | { type: 'day'; key: string; date: SeoulDate }
   | { type: 'order'; key: string; order: Order }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,13 +19,19 @@ import { ReconnectBanner } from '../../channels/components/ReconnectBanner';
 import { CHANNELS } from '../../channels/connectionState';
 import { OfflineBanner } from '../../sync/components/OfflineBanner';
 import { useConversationList, type ConversationFilter } from '../hooks/useConversationList';
+import type { MessageSearch } from '../thread';
 import { ConversationRow } from './ConversationRow';
 import { EmptyInbox } from './EmptyInbox';
 
 // Anchoring would follow a conversation that a new message moves to the top.
 const SCROLL_ANCHORING = { disabled: true };
 
-export function ConversationList() {
+interface ConversationListProps {
+  /** Called when a row is pressed, with the search if it matched one of the row's messages. */
+  onOpen?(search: MessageSearch | undefined): void;
+}
+
+export function ConversationList({ onOpen }: ConversationListProps) {
   const { t } = useTranslation(['inbox', 'common']);
   const { isSplit } = useLayout();
   const { selectedId, select } = useSelection();
@@ -36,6 +42,14 @@ export function ConversationList() {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<ConversationFilter>('all');
   const list = useConversationList(searchText, filter, selectedId);
+
+  const openConversation = useCallback(
+    (conversationId: string, query?: string) => {
+      onOpen?.(query ? { conversationId, query } : undefined);
+      select(conversationId);
+    },
+    [onOpen, select],
+  );
 
   const filterOptions: PillOption<ConversationFilter>[] = [
     { value: 'all', label: t('list.all') },
@@ -89,7 +103,7 @@ export function ConversationList() {
             searchText={searchText}
             today={today}
             isSelected={item.conversation.id === selectedId}
-            onSelect={select}
+            onSelect={openConversation}
           />
         )}
         ListEmptyComponent={list.isLoading ? null : emptyState}

@@ -63,6 +63,34 @@ test('offers a retry when older messages fail to load', async () => {
   expect(await screen.findByText("Couldn't load earlier messages.")).toBeOnTheScreen();
 });
 
+describe('opened from a search result', () => {
+  function renderSearch(query, response) {
+    const search = { conversationId: 'chat', query };
+    return renderWithProviders(<ConversationPane conversationId="chat" search={search} />, {
+      conversations: [buildConversation({ recentMessages: buildMessages(7, 8) })],
+      responses: { 'GET /conversations/chat/messages': response },
+    });
+  }
+
+  test('loads older pages up to the matching message and no further', async () => {
+    const { server } = renderSearch('message 3', ({ params }) => ({
+      items: buildMessages(params.cursor - 2, params.cursor - 1),
+      nextCursor: params.cursor - 2,
+    }));
+
+    await screen.findByText('Message 4');
+
+    const requests = server.listRequests('GET /conversations/chat/messages');
+    expect(requests.map(request => request.params.cursor)).toEqual([7, 5]);
+  });
+
+  test('offers a retry when the page with the match fails to load', async () => {
+    renderSearch('message 3', NO_RESPONSE);
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+});
+
 test('keeps a message that newer ones push out of the cache', () => {
   const { receiveEvent } = renderThread({ recentMessages: buildMessages(1, 2) });
 

@@ -15,13 +15,19 @@ import { OfflineBanner } from '../../sync/components/OfflineBanner';
 import { useChatOrders } from '../hooks/useChatOrders';
 import { useMarkAsRead } from '../hooks/useMarkAsRead';
 import { useThreadMessages } from '../hooks/useThreadMessages';
+import type { MessageSearch } from '../thread';
 import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
 import { MergeSuggestion } from './MergeSuggestion';
 import { MessageList } from './MessageList';
 import { OpenOrders } from './OpenOrders';
 
-export function ConversationPane({ conversationId }: { conversationId: string }) {
+interface ConversationPaneProps {
+  conversationId: string;
+  search?: MessageSearch;
+}
+
+export function ConversationPane({ conversationId, search }: ConversationPaneProps) {
   const conversation = useAppSelector(state => selectConversationById(state, conversationId));
   const { error, refetch } = useGetConversationQuery(
     { conversationId },
@@ -29,7 +35,7 @@ export function ConversationPane({ conversationId }: { conversationId: string })
   );
 
   if (conversation) {
-    return <ConversationThread conversation={conversation} />;
+    return <ConversationThread conversation={conversation} search={search} />;
   }
   return (
     <>
@@ -39,11 +45,16 @@ export function ConversationPane({ conversationId }: { conversationId: string })
   );
 }
 
-function ConversationThread({ conversation }: { conversation: Conversation }) {
+interface ConversationThreadProps {
+  conversation: Conversation;
+  search?: MessageSearch;
+}
+
+function ConversationThread({ conversation, search }: ConversationThreadProps) {
   const { isSplit } = useLayout();
   // The keyboard leaves too little height for the pinned rows.
   const isKeyboardVisible = useIsKeyboardVisible();
-  const thread = useThreadMessages(conversation);
+  const thread = useThreadMessages(conversation, search?.query);
   const { linkedOrders, openOrders } = useChatOrders(conversation);
   useMarkAsRead(conversation);
 
@@ -59,6 +70,7 @@ function ConversationThread({ conversation }: { conversation: Conversation }) {
       <MessageList
         thread={thread}
         orders={linkedOrders}
+        search={search}
         footer={
           <DraftCard
             conversation={conversation}

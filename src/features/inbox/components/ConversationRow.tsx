@@ -21,12 +21,14 @@ import {
 import { palette, spacing } from '../../../theme';
 import { getExcerpt } from '../excerpt';
 import { listThreadMessages } from '../thread';
+import { HighlightedText } from './HighlightedText';
 
 interface ConversationRowProps extends ConversationMatch {
   searchText: string;
   today: SeoulDate;
   isSelected: boolean;
-  onSelect(conversationId: string): void;
+  /** `query` is the search text if a message matched it. */
+  onSelect(conversationId: string, query?: string): void;
 }
 
 export const ConversationRow = memo(function ConversationRowContent({
@@ -75,14 +77,14 @@ export const ConversationRow = memo(function ConversationRowContent({
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
-      onPress={() => onSelect(id)}
+      onPress={() => onSelect(id, matchedText === null ? undefined : searchText)}
       style={[styles.row, isSelected && styles.selected]}
     >
       <Avatar name={name} channel={channel} />
       <Column fill gap="xs">
         <Row>
           <Text variant="row" numberOfLines={1} style={styles.fill}>
-            {name}
+            <HighlightedText text={name} query={searchText} />
           </Text>
           <Text variant="caption" color="secondaryText">
             {time}
@@ -102,7 +104,10 @@ export const ConversationRow = memo(function ConversationRowContent({
             numberOfLines={1}
             style={styles.fill}
           >
-            {preview.replace(/\s*\n\s*/g, ' / ')}
+            <HighlightedText
+              text={preview.replace(/\s*\n\s*/g, ' / ')}
+              query={matchedText === null ? '' : searchText}
+            />
           </Text>
           <Badge count={unread} />
         </Row>

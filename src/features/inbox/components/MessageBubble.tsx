@@ -18,12 +18,15 @@ const IMAGE_SIZE = 160;
 interface MessageBubbleProps {
   message: ThreadMessage;
   isLastOfGroup: boolean;
+  /** The search query to highlight. */
+  query: string;
   onOpenImage(url: string): void;
 }
 
 export const MessageBubble = memo(function MessageBubbleContent({
   message,
   isLastOfGroup,
+  query,
   onOpenImage,
 }: MessageBubbleProps) {
   const { t } = useTranslation(['inbox', 'common']);
@@ -56,7 +59,7 @@ export const MessageBubble = memo(function MessageBubbleContent({
       )}
       {text !== '' && (
         <View style={[shape, isFilled && styles.filled, isFailed && styles.failed]}>
-          <LinkedText text={text} color={isFilled ? 'inverseText' : 'text'} />
+          <LinkedText text={text} query={query} color={isFilled ? 'inverseText' : 'text'} />
         </View>
       )}
       {message.hasUnsupportedContent && <Notice icon="attach" text={t('message.unsupported')} />}

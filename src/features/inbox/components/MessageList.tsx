@@ -13,8 +13,9 @@ import { useFormatDay } from '../../../hooks/useFormatDay';
 import { openOrder } from '../../../navigation/openSection';
 import { useToday } from '../../../store';
 import { palette, radii, shadows, spacing } from '../../../theme';
+import { useScrollToMatch } from '../hooks/useScrollToMatch';
 import type { Thread } from '../hooks/useThreadMessages';
-import { buildThreadItems, type ThreadItem } from '../thread';
+import { buildThreadItems, type MessageSearch, type ThreadItem } from '../thread';
 import { MessageBubble } from './MessageBubble';
 
 const NEAR_LATEST_OFFSET = 120;
@@ -25,18 +26,19 @@ interface MessageListProps {
   thread: Thread;
   /** Orders that came from this conversation. */
   orders: Order[];
+  search?: MessageSearch;
   /** Shown below the latest message. */
   footer?: ReactElement;
 }
 
 /** Inverted, so that offset 0 is the latest message and it stays in view above the keyboard. */
-export function MessageList({ thread, orders, footer }: MessageListProps) {
+export function MessageList({ thread, orders, search, footer }: MessageListProps) {
   const { t } = useTranslation(['inbox', 'common']);
   const formatDay = useFormatDay(useToday());
   const listRef = useRef<FlatList<ThreadItem>>(null);
   const [isNearLatest, setIsNearLatest] = useState(true);
   const [viewedImageUrl, setViewedImageUrl] = useState<string | null>(null);
-  const { messages, hasOlder, hasLoadFailed, loadOlder } = thread;
+  const { messages, hasOlder, isSearching, hasLoadFailed, loadOlder } = thread;
 
   const items = useMemo(() => {
     const firstLoadedMs = hasOlder && messages[0] ? Date.parse(messages[0].sentAt) : 0;
@@ -44,6 +46,7 @@ export function MessageList({ thread, orders, footer }: MessageListProps) {
     return buildThreadItems(messages, shownOrders).reverse();
   }, [messages, orders, hasOlder]);
 
+  const scrollToMatchProps = useScrollToMatch(listRef, items, search);
   const scrollToLatest = () => listRef.current?.scrollToOffset({ offset: 0 });
   const queuedReplyId = messages[messages.length - 1]?.entry?.id;
   useEffect(() => {
@@ -77,25 +80,28 @@ export function MessageList({ thread, orders, footer }: MessageListProps) {
           <MessageBubble
             message={item.message}
             isLastOfGroup={item.isLastOfGroup}
+            query={search?.query ?? ''}
             onOpenImage={setViewedImageUrl}
           />
         );
     }
   };
 
-  const olderPageState = hasLoadFailed ? (
+  const loadFailure = (
     <Banner
-      isInset
+      isInset={!isSearching}
       icon="cloud-offline-outline"
       message={t('thread.olderFailed')}
       action={{ label: t('common:retry'), onPress: loadOlder }}
     />
-  ) : (
-    <ActivityIndicator aria-label={t('common:loading')} color={palette.accent} />
   );
+  const searchProgress = <Banner icon="search" message={t('thread.searching')} />;
+  const spinner = <ActivityIndicator aria-label={t('common:loading')} color={palette.accent} />;
+  const olderPageState = hasLoadFailed ? loadFailure : spinner;
 
   return (
     <Column fill>
+      {isSearching && (hasLoadFailed ? loadFailure : searchProgress)}
       <FlatList
         ref={listRef}
         inverted
@@ -104,10 +110,11 @@ export function MessageList({ thread, orders, footer }: MessageListProps) {
         data={items}
         renderItem={renderItem}
         initialNumToRender={20}
+        maxToRenderPerBatch={search ? 50 : 10}
         // Text is not selectable on Android while its list clips subviews.
         removeClippedSubviews={false}
         ListHeaderComponent={footer}
-        ListFooterComponent={hasOlder ? olderPageState : null}
+        ListFooterComponent={hasOlder && !isSearching ? olderPageState : null}
         onEndReached={hasLoadFailed ? undefined : loadOlder}
         onEndReachedThreshold={1}
         onScroll={event => setIsNearLatest(event.nativeEvent.contentOffset.y < NEAR_LATEST_OFFSET)}
@@ -115,6 +122,7 @@ export function MessageList({ thread, orders, footer }: MessageListProps) {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        {...scrollToMatchProps}
       />
       {!isNearLatest && (
         <IconButton

@@ -1,12 +1,19 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useLazyListMessagesQuery, type Conversation, type Message } from '../../../api/generated';
+import { containsText } from '../../../domain/text';
 import { selectReplyEntries, useAppSelector, useRealtimeEvent } from '../../../store';
 import { listThreadMessages, mergeMessages } from '../thread';
 
-/** Returns the cached recent messages at once, extended by the older pages loaded so far. */
-export function useThreadMessages({ id: conversationId, recentMessages }: Conversation) {
+/**
+ * Returns the cached recent messages at once, extended by the older pages loaded so far.
+ * Loads older pages until a message contains `query`.
+ */
+export function useThreadMessages(
+  { id: conversationId, recentMessages }: Conversation,
+  query = '',
+) {
   const entries = useAppSelector(state => selectReplyEntries(state, conversationId), shallowEqual);
   const [loadedMessages, setLoadedMessages] = useState(recentMessages);
   const [listMessages, { isFetching, isError }] = useLazyListMessagesQuery();
@@ -33,14 +40,26 @@ export function useThreadMessages({ id: conversationId, recentMessages }: Conver
   const firstSequence = storedMessages[0]?.sequence ?? 1;
   const hasOlder = firstSequence > 1;
 
-  const loadOlder = async () => {
+  const loadPreviousPage = useCallback(async () => {
+    const page = await listMessages({ conversationId, cursor: firstSequence });
+    addMessages(page.data?.items ?? []);
+  }, [listMessages, conversationId, firstSequence]);
+
+  const loadOlder = () => {
     if (hasOlder && !isFetching) {
-      const page = await listMessages({ conversationId, cursor: firstSequence });
-      addMessages(page.data?.items ?? []);
+      loadPreviousPage();
     }
   };
 
-  return { messages, hasOlder, hasLoadFailed: isError && !isFetching, loadOlder };
+  const isSearching =
+    query !== '' && hasOlder && !messages.some(({ text }) => containsText(text, query));
+  useEffect(() => {
+    if (isSearching) {
+      loadPreviousPage();
+    }
+  }, [isSearching, loadPreviousPage]);
+
+  return { messages, hasOlder, isSearching, hasLoadFailed: isError && !isFetching, loadOlder };
 }
 
 export type Thread = ReturnType<typeof useThreadMessages>;

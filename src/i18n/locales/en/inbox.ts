@@ -29,6 +29,7 @@ export const inbox = {
   thread: {
     label: 'Conversation',
     latest: 'Go to the latest message',
+    searching: 'Finding the message…',
     olderFailed: "Couldn't load earlier messages.",
   },
   message: {

@@ -31,6 +31,7 @@ export const inbox: typeof en = {
   thread: {
     label: '대화 내용',
     latest: '최근 메시지로 이동',
+    searching: '메시지를 찾고 있어요…',
     olderFailed: '이전 메시지를 불러오지 못했어요.',
   },
   message: {
