@@ -43,11 +43,12 @@ export async function startServer({ hasDemoShops = false } = {}): Promise<Runnin
     stdio: 'inherit' as const,
     env: {
       ...process.env,
-      C_FORCE_ROOT: 'true',
       DATABASE_URL: buildDatabaseUrl(name),
       GUNICORN_CMD_ARGS: '--log-level=warning',
       MEDIA_STORAGE_URL: mediaDirectory,
       PUBLIC_URL: url,
+      // Celery warns at every start when the tests run as root, as they do in a CI container.
+      PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges",
       RATELIMIT_ENABLED: 'false',
       REDIS_KEY_PREFIX: name,
     },

@@ -5,7 +5,7 @@ from dev import control
 from dev.channels.fake_adapter import FAKE_CHANNELS
 from dev.clock import DevClock
 from dev.mail import FakeMailSender
-from dev.messages import FakeMessageProvider
+from dev.messages.fake_provider import FakeMessageProvider
 from dev.settings import DevSettings
 
 

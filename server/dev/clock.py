@@ -6,7 +6,7 @@ from werkzeug import Response
 
 from danji.core.clock import get_now
 from danji.core.redis import build_redis_key, get_redis
-from dev.forms import redirect_to_control_page
+from dev.redirects import redirect_to_control_page
 
 blueprint = Blueprint("clock", __name__)
 

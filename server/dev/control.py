@@ -8,8 +8,9 @@ from sqlalchemy import select
 from danji.core.database import db
 from danji.core.security_headers import STATIC_PAGE_HEADERS
 from danji.shops.models import Shop
-from dev import bank_alerts, clock, messages
+from dev import bank_alerts, clock
 from dev.channels import control as channel_control
+from dev.messages import control as message_control
 from dev.recordings import list_recordings
 
 SECTIONS_DIRECTORY = Path(__file__).parent / "templates" / "control"
@@ -17,7 +18,7 @@ SECTIONS_DIRECTORY = Path(__file__).parent / "templates" / "control"
 blueprint = Blueprint("dev", __name__, url_prefix="/dev", template_folder="templates")
 blueprint.register_blueprint(bank_alerts.blueprint)
 blueprint.register_blueprint(clock.blueprint)
-blueprint.register_blueprint(messages.blueprint)
+blueprint.register_blueprint(message_control.blueprint)
 blueprint.register_blueprint(channel_control.blueprint)
 
 

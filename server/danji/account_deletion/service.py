@@ -8,7 +8,7 @@ from danji.channels.models import ChannelConnection, ChannelEvent
 from danji.channels.subscriptions import unsubscribe_after_commit
 from danji.core.database import db, run_after_commit
 from danji.core.tasks import enqueue_after_commit
-from danji.media.service import delete_shop_files
+from danji.media.storage import delete_shop_files
 from danji.media.tasks import delete_remaining_shop_files
 from danji.shops.models import Shop
 from danji.shops.service import lock_shop

@@ -1,6 +1,5 @@
 """Password change, and reset through a single-use link."""
 
-import hashlib
 import secrets
 from datetime import timedelta
 from uuid import UUID
@@ -13,6 +12,7 @@ from danji.accounts.schemas import PasswordChange
 from danji.accounts.sessions import TokenClaims, revoke_sessions
 from danji.core.clock import get_now
 from danji.core.database import db
+from danji.core.digests import compute_digest
 from danji.core.errors import FieldError, InvalidFieldsError
 from danji.core.threads import run_in_thread
 
@@ -43,15 +43,17 @@ def create_reset_token(account_id: UUID) -> str:
 
 
 def find_reset_account(token: str) -> Account | None:
-    """Return the account that `token` can reset, without using the token up."""
-    return db.session.scalar(select(Account).join(PasswordResetToken).where(match_token(token)))
+    """Return the account that `token` can reset, without consuming the token."""
+    return db.session.scalar(
+        select(Account).join(PasswordResetToken).where(build_token_condition(token))
+    )
 
 
 def reset_password(token: str, new_password: str) -> bool:
-    """Use `token` up and sign out every device. Return False if it is unknown, used or expired."""
+    """Consume `token` and sign out every device. Return False if it is unknown, used or expired."""
     account_id = db.session.scalar(
         delete(PasswordResetToken)
-        .where(match_token(token))
+        .where(build_token_condition(token))
         .returning(PasswordResetToken.account_id)
     )
     if account_id is None:
@@ -67,10 +69,6 @@ def set_password(account_id: UUID, password: str, *session_filters: ColumnElemen
     revoke_sessions(AccountSession.account_id == account_id, *session_filters)
 
 
-def match_token(token: str) -> ColumnElement[bool]:
+def build_token_condition(token: str) -> ColumnElement[bool]:
     is_unexpired = PasswordResetToken.expires_at > get_now()
     return (PasswordResetToken.digest == compute_digest(token)) & is_unexpired
-
-
-def compute_digest(token: str) -> str:
-    return hashlib.sha256(token.encode()).hexdigest()

@@ -28,7 +28,7 @@ blueprint = AccountBlueprint("account", __name__)
 
 @public_blueprint.before_request
 def read_body() -> None:
-    """Refuse an oversized body here: the limiter takes a key function's error for an outage."""
+    """Raise 413 here, because the limiter treats an error in `key_func` as a Redis outage."""
     request.get_data()
 
 

@@ -14,7 +14,7 @@ from danji.core.database import db
 from danji.core.settings import get_settings
 from danji.inbox.conversations import publish_conversation
 from danji.inbox.models import Conversation, DeliveryStatus, Direction, FailureReason, Message
-from danji.media.service import read_image
+from danji.media.storage import read_image
 from danji.shops.service import lock_shop
 
 RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (10, 30, 120, 300)]

@@ -4,7 +4,7 @@ from flask import Blueprint, Response, request
 from werkzeug.datastructures import FileStorage
 
 from danji.core.rate_limits import limiter
-from danji.media import service
+from danji.media import service, storage
 from danji.media.models import MediaFile
 from danji.media.schemas import ImageUploadSchema, MediaFileSchema
 from danji.shops.blueprint import OwnerBlueprint, get_current_shop, get_current_shop_key
@@ -29,12 +29,12 @@ def upload_image(files: dict[str, FileStorage]) -> MediaFile:
 
 @file_blueprint.get("/media/<uuid:shop_id>/<uuid:media_id>.jpg")
 def get_image(shop_id: UUID, media_id: UUID) -> Response:
-    return build_image_response(service.read_image(shop_id, media_id))
+    return build_image_response(storage.read_image(shop_id, media_id))
 
 
 @file_blueprint.get("/media/<uuid:shop_id>/<uuid:media_id>-thumbnail.jpg")
 def get_thumbnail(shop_id: UUID, media_id: UUID) -> Response:
-    return build_image_response(service.read_image(shop_id, media_id, is_thumbnail=True))
+    return build_image_response(storage.read_image(shop_id, media_id, is_thumbnail=True))
 
 
 def build_image_response(content: bytes) -> Response:

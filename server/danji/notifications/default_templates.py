@@ -1,7 +1,6 @@
 """The bodies that every shop starts with, registered once under the operator's sender."""
 
-from hashlib import sha256
-
+from danji.core.digests import compute_digest
 from danji.notifications.enums import Trigger
 
 DEFAULT_OFFSET_HOURS = 24
@@ -71,4 +70,4 @@ DEFAULT_BODIES: dict[str, dict[Trigger, str]] = {
 
 def get_default_code(body: str) -> str:
     """Derive the template code from body, so that a reworded default gets its own review."""
-    return f"D_{sha256(body.encode()).hexdigest()[:24]}"
+    return f"D_{compute_digest(body)[:24]}"

@@ -95,7 +95,7 @@ class DatePhrase:
 
     @property
     def is_day(self) -> bool:
-        """False for "2월" or "다음 주", and for "토" alone, which is too short to trust."""
+        """False for "2월" or "다음 주", and for "토" alone, which is ambiguous."""
         names = self.parts.keys()
         return bool(DATE_PARTS & names) or {"week", "short_weekday"} <= names
 

@@ -80,7 +80,9 @@ def resolve_calendar_date(parts: Parts, today: date) -> Finding[date]:
     try:
         if "month" not in parts:
             is_next_month = day < today.day and "relative_month" not in parts
-            month_start = add_months(today, 1) if is_next_month else resolve_month(parts, today)
+            month_start = (
+                get_month_start(today, 1) if is_next_month else resolve_month(parts, today)
+            )
             return Finding(month_start.replace(day=day))
 
         month = read_month(parts["month"])
@@ -100,14 +102,14 @@ def resolve_calendar_date(parts: Parts, today: date) -> Finding[date]:
 def resolve_month(parts: Parts, today: date) -> date:
     """Return the first day of the month that `parts` name, by default the current one."""
     if "month" in parts:
-        return add_months(today, (read_month(parts["month"]) - today.month) % 12)
+        return get_month_start(today, (read_month(parts["month"]) - today.month) % 12)
     if "relative_month" in parts:
-        return add_months(today, look_up_number(MONTH_OFFSETS, parts["relative_month"]))
+        return get_month_start(today, look_up_number(MONTH_OFFSETS, parts["relative_month"]))
     return today.replace(day=1)
 
 
-def add_months(today: date, month_count: int) -> date:
-    year_offset, month_index = divmod(today.month - 1 + month_count, 12)
+def get_month_start(today: date, month_offset: int) -> date:
+    year_offset, month_index = divmod(today.month - 1 + month_offset, 12)
     return date(today.year + year_offset, month_index + 1, 1)
 
 

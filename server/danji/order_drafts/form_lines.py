@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 
 from danji.order_drafts.labels import Topic, classify_label
-from danji.order_drafts.patterns import HINT, compile_keywords
+from danji.order_drafts.patterns import PARENTHETICAL, compile_keywords
 
 # "1.", "2)", "3️⃣", "(4)", "⑤", "ㅇ ", "Q.", and the "1 " of "1 한도윤"
 LIST_MARKER = (
@@ -37,7 +37,7 @@ QUALIFIER = (
 # A label that consists only of known words needs no separator: "픽업 희망 날짜".
 KNOWN_LABEL = (
     rf"(?:{QUALIFIER} ?){{0,3}}{FIELD_WORD}"
-    rf"(?:[ /,&]{{0,3}}(?:{FIELD_WORD}|{QUALIFIER}|{HINT.pattern})){{0,7}}"
+    rf"(?:[ /,&]{{0,3}}(?:{FIELD_WORD}|{QUALIFIER}|{PARENTHETICAL.pattern})){{0,7}}"
 )
 # What makes a known label a prompt: "…을 적어주세요", "…이 어떻게 되세요?", "…는요?"
 PROMPT_ENDING = (
@@ -56,7 +56,8 @@ LABELLED_LINES = [
         # "픽업 날짜/시간" on a line of its own
         rf"(?P<label>{KNOWN_LABEL})[^\w(]*(?P<answer>)",
         # "성함을 적어주세요 : 한도윤"
-        rf"(?P<label>{KNOWN_LABEL}){PROMPT_ENDING} ?(?:{HINT.pattern})?[ :>-]*(?P<answer>.*)",
+        rf"(?P<label>{KNOWN_LABEL}){PROMPT_ENDING} ?(?:{PARENTHETICAL.pattern})?"
+        r"[ :>-]*(?P<answer>.*)",
         # "[성함] 한도윤", "(성함) 한도윤"
         r"[\[【<《](?P<label>[^\]】>》]{1,40})[\]】>》] ?[:-]? ?(?P<answer>.*)",
         rf"\((?P<label>{KNOWN_LABEL})\) ?:? ?(?P<answer>.*)",
@@ -127,7 +128,7 @@ def parse_form_line(line: str) -> FormLine | None:
 
 
 def is_sentence(label: str) -> bool:
-    label = HINT.sub("", label)
+    label = PARENTHETICAL.sub("", label)
     word_count = len(re.findall(r"\w+", label))
     return bool(SENTENCE_WORD.search(label)) or word_count > MAX_LABEL_WORD_COUNT
 

@@ -41,14 +41,14 @@ WORDING_END = (
     r"|(?<=[~!]) 감사합니다"
     rf"|(?:(?<=[해자어야])[고구]요?|이[고구]요?)?[,./]? #?{NEXT_FIELD}|$)"
 )
-MANNER = r"(?:그냥 |간단하게 |짧게 |영어로 |한글로 )"
+MANNER_ADVERB = r"(?:그냥 |간단하게 |짧게 |영어로 |한글로 )"
 WRITE_REQUEST = r" ?이?라고 ?(?:써|넣어|적어|새겨)"
 ENGLISH_END = r"(?= on (?:it|top|the)|,? please|(?<!\bDr)(?<!\bMr)(?<!\bMs)\.(?: |$)|$)"
 UNQUOTED_PATTERNS = [
     re.compile(pattern, re.IGNORECASE)
     for pattern in [
         # "문구는 사랑해로 해주세요", "문구 늘 고마워, 맛 바닐라"
-        rf"{LETTERING_WORD}(?:[은는를]| ?:) ?{MANNER}?(?P<text>\w.{{0,59}}?){WORDING_END}",
+        rf"{LETTERING_WORD}(?:[은는를]| ?:) ?{MANNER_ADVERB}?(?P<text>\w.{{0,59}}?){WORDING_END}",
         r"(?:문구|레터링) (?!케|문구|추가|변경|수정|\d호|\S+[은는] )"
         rf"(?P<text>\w.{{0,59}}?){WORDING_END}",
         # "케이크 위에 사랑해라고 써주세요"

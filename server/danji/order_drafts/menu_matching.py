@@ -20,8 +20,8 @@ from danji.order_drafts.quantities import read_quantity
 
 MAX_LINE_COUNT = 20
 CLAUSE_END = re.compile(r"(?<=[요다][ ,])|(?<=[.!?\n])")
-# A question or a memory: "마카롱도 파시나요?", "지난번 마카롱 맛있었어요".
-ASIDE = compile_keywords(r"\?|[나까가]요|얼마|지난 ?번|저번|었어요|last time")
+# A question or a reference to an earlier order: "마카롱도 파시나요?", "지난번 마카롱 맛있었어요".
+NON_ORDER_CLAUSE = compile_keywords(r"\?|[나까가]요|얼마|지난 ?번|저번|었어요|last time")
 # "초코 케이크로 바꿀게요"
 ITEM_CHANGE_AFTER = compile_keywords(r"^으?로 ?(?:바꿔|바꿀|변경|수정)|^ instead")
 # What separates two items: "딸기 케이크랑 2호 초코 케이크".
@@ -40,9 +40,11 @@ class DraftLine:
 
 
 def match_menu(text: str, menu: Sequence[MenuItem]) -> list[DraftLine]:
-    """Items in asides count only if the remaining text names none."""
+    """Items in a NON_ORDER_CLAUSE count only if the remaining text names none."""
     text = normalize_spelling(text)
-    statements = "".join(clause for clause in CLAUSE_END.split(text) if not ASIDE.search(clause))
+    statements = "".join(
+        clause for clause in CLAUSE_END.split(text) if not NON_ORDER_CLAUSE.search(clause)
+    )
     return (
         list_named_lines(statements, menu)
         or list_named_lines(text, menu)

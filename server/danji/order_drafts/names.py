@@ -7,7 +7,7 @@ from danji.order_drafts.context import get_context
 from danji.order_drafts.findings import Finding
 from danji.order_drafts.labels import Topic
 from danji.order_drafts.mentions import Mention, choose_finding
-from danji.order_drafts.name_shapes import (
+from danji.order_drafts.name_patterns import (
     CAPITALIZED_WORD,
     COMMON_WORD,
     GIVEN_NAME_SYLLABLE,
@@ -15,7 +15,7 @@ from danji.order_drafts.name_shapes import (
     PLACEHOLDER,
     SURNAME,
 )
-from danji.order_drafts.patterns import HINT
+from danji.order_drafts.patterns import PARENTHETICAL
 from danji.order_drafts.people import is_about_other_person
 from danji.order_drafts.phones import PHONE
 from danji.order_drafts.sections import Section
@@ -28,7 +28,7 @@ SHORT_ENDING = r"(?<=[가-힣]{3})(?:에요|[고구]요?|라고|[요욤로임])"
 WORD_END = r"(?:(?![가-힣])|(?=번호|연락처|전화|문구|픽업))"
 NAME_END = rf"(?=(?: ?(?:{COPULA}|으로|님|씨)|{SHORT_ENDING})?{WORD_END})"
 
-CUE = r"(?:(?:주문자|예약자)(?:명| ?성함| ?이름)?|이름|성함|성명|담당자)[은는이]? ?[:-]? ?"
+NAME_CUE = r"(?:(?:주문자|예약자)(?:명| ?성함| ?이름)?|이름|성함|성명|담당자)[은는이]? ?[:-]? ?"
 # After a cue, one syllable that is common in given names is enough. Without a cue, both must be.
 CUED_NAME = rf"(?P<name>{SURNAME}(?=.?{GIVEN_NAME_SYLLABLE})[가-힣]{{1,3}}?){NAME_END}"
 FULL_NAME = rf"(?P<name>{SURNAME}{GIVEN_NAME_SYLLABLE}{{2}})"
@@ -41,8 +41,8 @@ SENTENCE_PATTERNS = [
     re.compile(pattern)
     for pattern in [
         # "이름은 도하진이고", "성함은 Nora"
-        rf"{CUE}{CUED_NAME}",
-        rf"{CUE}{LATIN_NAME}",
+        rf"{NAME_CUE}{CUED_NAME}",
+        rf"{NAME_CUE}{LATIN_NAME}",
         # "도하진 이름으로", "도하진으로 예약"
         rf"{WORD_START}(?P<name>{SURNAME}[가-힣]{{1,3}}) (?:이름|명의)으?로",
         rf"{WORD_START}{FULL_NAME}으?로 (?:예약|주문)",
@@ -87,7 +87,7 @@ def find_name(sections: list[Section]) -> Finding[str]:
 
 
 def read_labelled_name(text: str) -> str | None:
-    answer = re.sub(r"^\W+", "", HINT.sub("", PHONE.sub("/", text)))
+    answer = re.sub(r"^\W+", "", PARENTHETICAL.sub("", PHONE.sub("/", text)))
     match = LABELLED_NAME.match(answer)
     if match is None:
         return None

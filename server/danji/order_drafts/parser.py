@@ -38,7 +38,7 @@ CANCELLATION = compile_keywords(
     r"(?:할[게께]|하겠|하고 싶|하려|해 ?주|부탁)",
     r"\bcancel (?:my|the|it)|(?:to|please) cancel",
 )
-SALES_PITCH = compile_keywords(r"협업|협찬|체험단|제휴|광고|마케팅")
+SOLICITATION = compile_keywords(r"협업|협찬|체험단|제휴|광고|마케팅")
 CANCELLATION_ENQUIRY = compile_keywords(r"취소|\bcancel")
 # A message that only announces the next one: "문구는요".
 ANNOUNCEMENT = re.compile(r"(?P<label>문구|레터링|이름|성함)[은는]요?")
@@ -113,7 +113,7 @@ def is_order(draft: OrderDraft, sections: list[Section]) -> bool:
         return False
     if ORDER_INTENT.search(sentences):
         return True
-    if SALES_PITCH.search(sentences):
+    if SOLICITATION.search(sentences):
         return False
     personal_count = count_mentioned(draft.customer_name, draft.phone, draft.lettering)
     detail_count = personal_count + count_mentioned(draft.pickup_date, draft.pickup_time)

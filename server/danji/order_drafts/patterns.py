@@ -6,7 +6,7 @@ from collections.abc import Iterable
 Span = tuple[int, int]
 
 # A form's explanation, as in "문구(15자 이내)".
-HINT = re.compile(r"\([^()]*\)")
+PARENTHETICAL = re.compile(r"\([^()]*\)")
 LETTERING_WORD = r"(?:레터링 ?문구|문구|레터링|글씨|글자|글귀|멘트|메[시세]지)"
 PICKUP_VERB = r"(?:픽업|수령|방문|찾[으을아]|가지러|받으러|갈[게께 ]|들[를릴])"
 

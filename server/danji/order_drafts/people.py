@@ -1,7 +1,7 @@
 """Tells the orderer's name and phone from those of a payer, a recipient or a relative."""
 
 from danji.order_drafts.context import Context
-from danji.order_drafts.name_shapes import GIVEN_NAME_SYLLABLE, SURNAME
+from danji.order_drafts.name_patterns import GIVEN_NAME_SYLLABLE, SURNAME
 from danji.order_drafts.patterns import PICKUP_VERB, compile_keywords
 
 RELATIVE = (

@@ -10,11 +10,11 @@ from danji.order_drafts.mentions import Mention, choose_finding
 from danji.order_drafts.people import is_about_other_person
 from danji.order_drafts.sections import Section
 
-GAP = r"[-. )/_]{0,3}"
+DIGIT_SEPARATOR = r"[-. )/_]{0,3}"
 # "010", "(010", "+82 10", "+82 (0)10"
-PREFIX = rf"(?<!\d)(?:\(?\+?82{GAP}(?:\(0\)|0)? ?|\(?0)1[016789]"
+PREFIX = rf"(?<!\d)(?:\(?\+?82{DIGIT_SEPARATOR}(?:\(0\)|0)? ?|\(?0)1[016789]"
 # A digit too few or too many still matches, so that the draft can report an invalid number.
-WRITTEN_PHONE = rf"{PREFIX}{GAP}\d{{3,4}}{GAP}\d{{3,5}}(?!\d)"
+WRITTEN_PHONE = rf"{PREFIX}{DIGIT_SEPARATOR}\d{{3,4}}{DIGIT_SEPARATOR}\d{{3,5}}(?!\d)"
 SPOKEN_DIGITS = "공영일이삼사오육칠팔구"
 SPOKEN_DIGIT_VALUES = str.maketrans(SPOKEN_DIGITS, "00123456789")
 # "공일공 오오오공 0132"

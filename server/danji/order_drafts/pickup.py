@@ -69,8 +69,10 @@ def find_pickup_date(sections: list[Section]) -> Finding[date]:
             if sets_context(phrase, context):
                 previous_parts = parts
     # A past date beside another one is a birth date or an earlier order.
-    upcoming = [item for item in mentions if item.finding.reason is not EmptyReason.PAST_DATE]
-    finding = choose_pickup_finding(upcoming)
+    upcoming_mentions = [
+        item for item in mentions if item.finding.reason is not EmptyReason.PAST_DATE
+    ]
+    finding = choose_pickup_finding(upcoming_mentions)
     return choose_pickup_finding(mentions) if finding == Finding() else finding
 
 
@@ -79,7 +81,7 @@ def get_previous_day(finding: Finding[date]) -> Finding[date]:
 
 
 def sets_context(phrase: DatePhrase, context: Context) -> bool:
-    """Tell whether a later "20일" or "수요일" lies in the month or week of `phrase`."""
+    """Return whether a later "20일" or "수요일" lies in the month or week of `phrase`."""
     if phrase.is_day:
         return True
     return "short_weekday" not in phrase.parts and not is_about_other_event(context)
@@ -121,9 +123,11 @@ def get_pickup_text(section: Section) -> str:
 
 def choose_pickup_finding(mentions: list[Mention[T]]) -> Finding[T]:
     mentions = [mention for mention in mentions if not is_about_other_event(mention.context)]
-    # Customers ask about some days before they settle on one.
-    answers = list(dropwhile(lambda item: QUESTION_AFTER.search(item.context.after), mentions))
-    return choose_finding(answers or mentions)
+    # Customers ask about some days before they choose one.
+    stated_mentions = list(
+        dropwhile(lambda item: QUESTION_AFTER.search(item.context.after), mentions)
+    )
+    return choose_finding(stated_mentions or mentions)
 
 
 def is_about_other_event(context: Context) -> bool:

@@ -7,12 +7,14 @@ ENGLISH_NUMBER_WORDS = {"one": 1, "two": 2, "three": 3, "four": 4, "five": 5}
 KOREAN_COUNT = rf"(?P<count>\d\d?|{'|'.join(NUMBER_WORDS)})"
 ENGLISH_COUNT = rf"(?P<count>\d\d?|{'|'.join(ENGLISH_NUMBER_WORDS)})"
 # Only these may stand between the item and its count, so "초 3개" is not a quantity.
-FILLER = r"(?:[ ,/]|짜리|시트|사이즈|맛|으?로|[은는을를도]|총){0,6}"
+ITEM_COUNT_SEPARATOR = r"(?:[ ,/]|짜리|시트|사이즈|맛|으?로|[은는을를도]|총){0,6}"
 QUANTITY_PATTERNS = [
     # "수량 3"
     re.compile(rf"수량[은:]? ?{KOREAN_COUNT}"),
     # "… 두 개", "… 2박스", "… x2"
-    re.compile(rf"_{FILLER}{KOREAN_COUNT} ?(?:(?P<is_pieces>개)|박스|세트|셋트|상자|판)"),
+    re.compile(
+        rf"_{ITEM_COUNT_SEPARATOR}{KOREAN_COUNT} ?(?:(?P<is_pieces>개)|박스|세트|셋트|상자|판)"
+    ),
     re.compile(r"_ ?[x×*] ?(?P<count>\d\d?)\b"),
     # "two …", "3 boxes of …"
     re.compile(rf"\b{ENGLISH_COUNT} (?:x |(?:box|set)e?s? of |(?P<is_pieces>))_"),

@@ -14,12 +14,12 @@ from danji.order_drafts.form_lines import (
     split_inline_labels,
 )
 from danji.order_drafts.labels import Topic
-from danji.order_drafts.patterns import HINT, compile_keywords
+from danji.order_drafts.patterns import PARENTHETICAL, compile_keywords
 from danji.order_drafts.wording import CAKE_DETAIL, GREETING
 
 # What precedes an answer on the line under its label: "- 미니", ": 한도윤", "A. 한도윤".
 ANSWER_MARKER = re.compile(r"^(?:[-:>→⇒▶➡👉ㄴ└\ufe0f]+|A\d?[.:](?= )) ?")
-NOTICE = re.compile(rf"[*※].*|{HINT.pattern}")
+NOTICE = re.compile(rf"[*※].*|{PARENTHETICAL.pattern}")
 CLOSING_REMARK = re.compile(r"\W*(?:감사합니[다당]|감사해요|고맙습니다|수고하세요|이상입니다)\W*")
 # "덜 달게요", "선물이에요"
 EXPLANATION_ENDING = re.compile(r"(?:[게고구에예데서]|거든)요\W*$")
@@ -78,7 +78,7 @@ def list_lines(text: str) -> list[str]:
 
 
 def is_continuation(section: Section, line: str) -> bool:
-    """Tell whether `line` is the answer under a label, or a further line of a lettering."""
+    """Return whether `line` is the answer under a label, or a further line of a lettering."""
     if not line or not section.is_labelled:
         return False
     if NOTICE.fullmatch(line):

@@ -1,10 +1,10 @@
 """Splits pasted text into bank alerts and reads the deposits among them."""
 
-import hashlib
 import re
 from dataclasses import dataclass, field
 from enum import StrEnum
 
+from danji.core.digests import compute_digest
 from danji.core.pasted_text import split_clean_lines
 from danji.core.schemas import MAX_AMOUNT
 from danji.payments.alert_patterns import BALANCE_LABEL, SENDER_LABEL
@@ -52,7 +52,7 @@ class DepositAlert:
     def fingerprint(self) -> str:
         """Equal for two copies of one alert. Hashed, so that the balance is not stored."""
         parts = (self.depositor_name, self.amount, self.stated_time, self.balance)
-        return hashlib.sha256(repr(parts).encode()).hexdigest()
+        return compute_digest(repr(parts))
 
 
 @dataclass
@@ -115,7 +115,7 @@ def starts_next_alert(alert: AlertLines, line: str, tokens: list[Token]) -> bool
 
 
 def is_push_title(alert: AlertLines, next_tokens: list[Token]) -> bool:
-    """Tell whether `alert` is only a title, "입금 45,000원", that the next line repeats."""
+    """Return whether `alert` is only a title, "입금 45,000원", that the next line repeats."""
     has_details = bool(alert.kinds - {TokenKind.BANK, TokenKind.AMOUNT} - DIRECTIONS)
     return not has_details and any(
         token.kind is TokenKind.AMOUNT and token in alert.tokens for token in next_tokens

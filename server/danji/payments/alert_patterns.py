@@ -1,8 +1,8 @@
 """The parts that bank alerts consist of. A group named `value` holds what a part states."""
 
-START = r"(?<![가-힣A-Za-z])"
-END = r"(?![가-힣A-Za-z])"
-# Takes the place of a part that an earlier pattern has consumed.
+WORD_START = r"(?<![가-힣A-Za-z])"
+WORD_END = r"(?![가-힣A-Za-z])"
+# Replaces a part that an earlier pattern has consumed.
 CONSUMED = "\0"
 NUMBER = r"(?:\d{1,3}(?:,\d{3}){1,4}|\d{1,12})(?![\d,]\d)"
 NAME = r"(?P<value>[^\W\d_][\w*()]{0,29}(?: [A-Za-z]+){0,3}?)"
@@ -26,8 +26,8 @@ REVERSAL_OR_REQUEST = (
 CUSTOMER_CLAIM = rf"^(?=[^{CONSUMED}]*입금했)"
 # Money that no customer sent: interest, refunds, loans, card settlements and daily totals.
 OTHER_INCOME = (
-    rf"(?:예금|결산|입금|통장) ?이자|{START}이자{END}|캐시백|환불|환급|대출금|정산|합계"
-    rf"|{START}{CARD_ISSUER}카드|카드 ?(?:매출|대금)"
+    rf"(?:예금|결산|입금|통장) ?이자|{WORD_START}이자{WORD_END}|캐시백|환불|환급|대출금|정산|합계"
+    rf"|{WORD_START}{CARD_ISSUER}카드|카드 ?(?:매출|대금)"
 )
 # "한도윤님께 보냈어요"
 RECIPIENT = r"님(?:께|에게|한테)(?!서| ?받)"
@@ -35,8 +35,8 @@ SENDER_LABEL = r"(?:입금자|입금인|보낸 ?(?:분|사람|이)|송금인|의
 # "입금자: 한도윤", "한도윤님이", "from Nora Kim"
 LABELLED_SENDER = rf"\(?{SENDER_LABEL}\)? ?[: ] ?{NAME}(?=$| ?[,/|]| 입금| 잔액| 금액)"
 SENDER_IN_SENTENCE = (
-    rf"{START}{NAME} ?님"
-    rf"(?:이|께서|으로부터|(?= ?→)|에게서|(?:에게|한테|께)(?= ?받)){END}"
+    rf"{WORD_START}{NAME} ?님"
+    rf"(?:이|께서|으로부터|(?= ?→)|에게서|(?:에게|한테|께)(?= ?받)){WORD_END}"
 )
 ENGLISH_SENDER = r"\bfrom (?P<value>[A-Za-z]+(?: (?!on\b|at\b|balance)[A-Za-z]+){0,3})"
 # "01/11 14:20", "2027.01.11(월) 오후 2:20"
@@ -48,7 +48,7 @@ TIMESTAMP = (
 PARTIAL_TIMESTAMP = (
     r"(?:오전|오후)? ?(?<!\d)\d\d?:\d\d(?::\d\d)?|(?:20\d\d년 ?)?(?<!\d)\d\d?월 ?\d\d?일"
     r"|(?<!\d)\d\d?(?:분|시간|일) 전"
-    rf"|{START}(?:지금|방금(?: 전)?|어제|오늘|[월화수목금토일]요일){END}"
+    rf"|{WORD_START}(?:지금|방금(?: 전)?|어제|오늘|[월화수목금토일]요일){WORD_END}"
 )
 BALANCE_LABEL = r"(?:출금 ?가능 ?(?:금?액)|(?:거래 ?후 ?|현재 ?)?잔[액고]|balance)"
 BALANCE = rf"{BALANCE_LABEL}[ :은)]*(?:KRW ?|₩)?-?(?P<value>{NUMBER})?원?"
@@ -57,8 +57,8 @@ ACCOUNT_NUMBER = r"(?<![\d*])[\d*]+(?:[-/.][\d*]+)+|(?<![\d*])\d*\*+\d[\d*]*|\(\
 # The shop's own account: "→ 입출금통장", "생활통장", "김*주(1234)"
 OWN_ACCOUNT = (
     rf"(?:→|->) ?(?:내 )?(?:\w+ )?\w*(?:통장|계좌|예금|(?={CONSUMED}))"
-    rf"|{START}(?:내 )?\w*통장(?:으?로|에)?{END}"
-    rf"|{START}[가-힣]\*+[가-힣]?(?: ?고객)?(?:님|(?={CONSUMED}))"
+    rf"|{WORD_START}(?:내 )?\w*통장(?:으?로|에)?{WORD_END}"
+    rf"|{WORD_START}[가-힣]\*+[가-힣]?(?: ?고객)?(?:님|(?={CONSUMED}))"
 )
 # The service that the customer paid through: "한도윤(카카오페이)", "토스 한도윤"
 SENDER_SERVICE = (
@@ -66,13 +66,14 @@ SENDER_SERVICE = (
 )
 # The customer's own note: "한도윤(1/23픽업)"
 SENDER_NOTE = r"(?<=[가-힣])\(\d\d?[/.]\d[^()]{0,10}\)"
-BANK = rf"{START}{BANK_NAME}{END}"
+BANK = rf"{WORD_START}{BANK_NAME}{WORD_END}"
 WITHDRAWAL = (
-    rf"(?<!입)출금|{START}(?:지급|결제|자동이체|체크카드|withdraw)|승인(?:취소|완료)?{END}"
+    rf"(?<!입)출금|{WORD_START}(?:지급|결제|자동이체|체크카드|withdraw)|승인(?:취소|완료)?{WORD_END}"
     rf"|(?<![^ ])-(?={NUMBER}원)"
 )
 DEPOSIT = (
-    rf"(?:{START}{CHANNEL})?(?:이체)?입금(?:액|금액|알림|완료|내역|안내| ?[되됐]\w*|하[였셨]\w*)?"
+    rf"(?:{WORD_START}{CHANNEL})?(?:이체)?입금"
+    r"(?:액|금액|알림|완료|내역|안내| ?[되됐]\w*|하[였셨]\w*)?"
     rf"|받았\w*|들어왔\w*|\b(?:deposit(?:ed)?|received)\b|\+(?={NUMBER}원)"
 )
 # These state a deposit only together with a sender: "한도윤님이 … 보냈어요".
@@ -87,9 +88,9 @@ GROUPED_AMOUNT = r"(?<![\w,.])(?P<value>[1-9]\d{0,2}(?:,\d{3}){1,4})(?![\d,])"
 # Digits right after a name, as in "한도윤 4821", belong to the depositor's memo.
 PLAIN_AMOUNT = r"(?<![\w,.])(?<![가-힣] )(?P<value>[1-9]\d{2,7})(?![\w,])"
 NOISE = (
-    rf"{START}(?:{CHANNEL}|입출금(?:알림|내역)?"
+    rf"{WORD_START}(?:{CHANNEL}|입출금(?:알림|내역)?"
     r"|(?:사업자|보통|저축|자유) ?(?:계좌|예금)|계좌(?:번호)?"
     r"|알림|안내|완료|금액|거래(?:일시|금액|구분|시간)?"
     r"|일시|구분|고객님?|이체|송금|내|KRW|원|님|you)"
-    rf"(?:으?로|[에의])?{END}"
+    rf"(?:으?로|[에의])?{WORD_END}"
 )

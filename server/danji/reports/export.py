@@ -20,8 +20,8 @@ from danji.core.threads import run_in_thread
 from danji.order_forms.blocks import Answer
 from danji.orders.models import Order
 from danji.orders.snapshots import OrderItem
+from danji.reports.filters import build_range_filter
 from danji.reports.prep import describe_choices
-from danji.reports.sales import build_range_filter
 from danji.reports.texts import TEXTS, DocumentTexts
 from danji.shops.models import Language, Shop
 from danji.shops.schedule_schemas import DateRange

@@ -11,7 +11,7 @@ from danji.order_forms.blocks import Answer, QuestionType
 from danji.orders.models import Order
 from danji.orders.snapshots import OrderItem
 from danji.orders.status import INACTIVE_STATUSES
-from danji.reports.sales import build_range_filter
+from danji.reports.filters import build_range_filter
 from danji.shops.models import Shop
 from danji.shops.schedule_schemas import DateRange
 

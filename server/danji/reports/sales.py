@@ -4,13 +4,14 @@ from collections import Counter, defaultdict
 from dataclasses import dataclass
 from datetime import date
 
-from sqlalchemy import BigInteger, ColumnElement, Date, and_, cast, column, func, select, true
+from sqlalchemy import BigInteger, Date, cast, column, func, select, true
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, aggregate_order_by
 
 from danji.core.clock import SEOUL, get_day_end, get_day_start
 from danji.core.database import db
 from danji.orders.models import Order
 from danji.orders.status import OrderStatus
+from danji.reports.filters import build_range_filter
 from danji.shops.availability import list_dates
 from danji.shops.models import Shop
 from danji.shops.schedule_schemas import DateRange
@@ -60,14 +61,6 @@ class SalesReport:
     channels: list[ChannelSales]
     no_shows: Ratio
     repeat_customers: Ratio
-
-
-def build_range_filter(shop: Shop, dates: DateRange) -> ColumnElement[bool]:
-    return and_(
-        Order.shop_id == shop.id,
-        Order.pickup_at >= get_day_start(dates.first_date),
-        Order.pickup_at < get_day_end(dates.last_date),
-    )
 
 
 def build_sales_report(shop: Shop, dates: DateRange) -> SalesReport:

@@ -18,7 +18,7 @@ from danji.core.database import db
 from danji.shops.models import Shop
 from danji.shops.service import find_shop_by_slug
 from dev.channels.fake_adapter import FAKE_CHANNELS
-from dev.forms import redirect_to_control_page
+from dev.redirects import redirect_to_control_page
 
 MAX_IMAGE_BYTES = 20 * 1024 * 1024
 FAKE_SESSION_ID = "fake-session"

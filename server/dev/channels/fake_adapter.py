@@ -19,7 +19,7 @@ from danji.channels.adapter import (
 )
 from danji.channels.enums import Channel, ConnectionStatus, SendOutcome
 from danji.channels.errors import CredentialRejectedError, MalformedWebhookError
-from danji.channels.providers.payloads import compute_digest
+from danji.core.digests import compute_digest
 from danji.core.redis import build_redis_key, get_redis
 from danji.core.settings import get_settings
 

@@ -33,12 +33,12 @@ def create_demo_menu(shop: Shop) -> dict[str, MenuItem]:
 
 
 def build_items(shop: Shop) -> dict[str, dict[str, Any]]:
-    text = partial(localize, shop)
+    translate = partial(localize, shop)
     groups = build_groups(shop)
     return {
         "lettering-cake": {
-            "name": text("Lettering cake", "레터링 케이크"),
-            "description": text(
+            "name": translate("Lettering cake", "레터링 케이크"),
+            "description": translate(
                 "Cream cheese frosting, with your message piped by hand.",
                 "크림치즈 프로스팅 위에 원하는 문구를 손으로 적어 드려요.",
             ),
@@ -47,8 +47,8 @@ def build_items(shop: Shop) -> dict[str, dict[str, Any]]:
             "option_groups": [groups["size"], groups["sponge"]],
         },
         "strawberry-cake": {
-            "name": text("Strawberry cake", "딸기 생크림 케이크"),
-            "description": text(
+            "name": translate("Strawberry cake", "딸기 생크림 케이크"),
+            "description": translate(
                 "Fresh cream and three layers of Nonsan strawberries.",
                 "동물성 생크림과 논산 딸기를 세 단으로 채웠어요.",
             ),
@@ -57,8 +57,8 @@ def build_items(shop: Shop) -> dict[str, dict[str, Any]]:
             "option_groups": [groups["size"]],
         },
         "chocolate-cake": {
-            "name": text("Chocolate cake", "초코 가나슈 케이크"),
-            "description": text(
+            "name": translate("Chocolate cake", "초코 가나슈 케이크"),
+            "description": translate(
                 "Dark chocolate ganache, topped with cherries.",
                 "진한 다크 초콜릿 가나슈에 체리를 올렸어요.",
             ),
@@ -67,8 +67,8 @@ def build_items(shop: Shop) -> dict[str, dict[str, Any]]:
             "option_groups": [groups["size"]],
         },
         "macarons": {
-            "name": text("Macaron box", "마카롱 세트"),
-            "description": text(
+            "name": translate("Macaron box", "마카롱 세트"),
+            "description": translate(
                 "This week's flavours in a gift box.", "이번 주의 맛을 선물 상자에 담아 드려요."
             ),
             "base_price": 18000,
@@ -76,8 +76,8 @@ def build_items(shop: Shop) -> dict[str, dict[str, Any]]:
             "option_groups": [groups["pieces"]],
         },
         "cupcakes": {
-            "name": text("Cupcake set", "컵케이크 세트"),
-            "description": text(
+            "name": translate("Cupcake set", "컵케이크 세트"),
+            "description": translate(
                 "Six cupcakes in up to two flavours.", "6개 한 세트, 맛은 두 가지까지 골라요."
             ),
             "base_price": 24000,
@@ -86,8 +86,10 @@ def build_items(shop: Shop) -> dict[str, dict[str, Any]]:
             "option_groups": [groups["flavours"]],
         },
         "matcha-cake": {
-            "name": text("Matcha cake", "말차 케이크"),
-            "description": text("Jeju matcha and white chocolate.", "제주 말차와 화이트 초콜릿."),
+            "name": translate("Matcha cake", "말차 케이크"),
+            "description": translate(
+                "Jeju matcha and white chocolate.", "제주 말차와 화이트 초콜릿."
+            ),
             "base_price": 44000,
             "allergens": CAKE_ALLERGENS,
             "active": False,
@@ -96,28 +98,31 @@ def build_items(shop: Shop) -> dict[str, dict[str, Any]]:
 
 
 def build_groups(shop: Shop) -> dict[str, GroupInput]:
-    text = partial(localize, shop)
+    translate = partial(localize, shop)
     sizes = [
-        ChoiceInput(text("15 cm", "1호 (15cm)")),
-        ChoiceInput(text("18 cm", "2호 (18cm)"), 8000),
-        ChoiceInput(text("21 cm", "3호 (21cm)"), 18000),
+        ChoiceInput(translate("15 cm", "1호 (15cm)")),
+        ChoiceInput(translate("18 cm", "2호 (18cm)"), 8000),
+        ChoiceInput(translate("21 cm", "3호 (21cm)"), 18000),
     ]
     sponges = [
-        ChoiceInput(text("Vanilla", "바닐라")),
-        ChoiceInput(text("Chocolate", "초코"), 2000),
-        ChoiceInput(text("Earl Grey", "얼그레이"), 3000),
+        ChoiceInput(translate("Vanilla", "바닐라")),
+        ChoiceInput(translate("Chocolate", "초코"), 2000),
+        ChoiceInput(translate("Earl Grey", "얼그레이"), 3000),
     ]
-    pieces = [ChoiceInput(text("6 pieces", "6구")), ChoiceInput(text("12 pieces", "12구"), 16000)]
+    pieces = [
+        ChoiceInput(translate("6 pieces", "6구")),
+        ChoiceInput(translate("12 pieces", "12구"), 16000),
+    ]
     flavours = [
-        ChoiceInput(text("Strawberry", "딸기")),
-        ChoiceInput(text("Lemon", "레몬")),
-        ChoiceInput(text("Red velvet", "레드벨벳"), 2000),
+        ChoiceInput(translate("Strawberry", "딸기")),
+        ChoiceInput(translate("Lemon", "레몬")),
+        ChoiceInput(translate("Red velvet", "레드벨벳"), 2000),
     ]
     return {
-        "size": GroupInput(text("Size", "사이즈"), sizes, required=True),
-        "sponge": GroupInput(text("Sponge", "시트"), sponges, required=True),
-        "pieces": GroupInput(text("Pieces", "구성"), pieces, required=True),
+        "size": GroupInput(translate("Size", "사이즈"), sizes, required=True),
+        "sponge": GroupInput(translate("Sponge", "시트"), sponges, required=True),
+        "pieces": GroupInput(translate("Pieces", "구성"), pieces, required=True),
         "flavours": GroupInput(
-            text("Flavours", "맛"), flavours, required=True, multi=True, max_picks=2
+            translate("Flavours", "맛"), flavours, required=True, multi=True, max_picks=2
         ),
     }

@@ -18,8 +18,8 @@ from danji.notifications.templates import apply_review, load_templates, replace_
 from danji.shops.models import Shop
 from dev.demo.localization import localize
 
-# One in this many customers does not use KakaoTalk.
-SMS_INTERVAL = 9
+# Simulates the customers who do not use KakaoTalk.
+ORDER_COUNT_PER_SMS = 9
 
 
 def create_demo_messages(shop: Shop) -> None:
@@ -29,9 +29,9 @@ def create_demo_messages(shop: Shop) -> None:
         .where(NotificationLog.shop_id == shop.id, NotificationLog.due_at <= get_now())
         .order_by(NotificationLog.due_at.desc())
     )
-    sent_logs = [log for log in due_logs if would_have_been_sent(log)]
+    sent_logs = [log for log in due_logs if is_sendable(log)]
     for log in sent_logs:
-        log.is_sms = log.order.number % SMS_INTERVAL == 0
+        log.is_sms = log.order.number % ORDER_COUNT_PER_SMS == 0
         log.message_text = build_message(shop, templates[log.trigger], log).text
         log.status = NotificationStatus.FALLBACK_SMS if log.is_sms else NotificationStatus.SENT
         log.sent_at = log.due_at
@@ -45,7 +45,7 @@ def create_demo_messages(shop: Shop) -> None:
     add_demo_reviews(shop)
 
 
-def would_have_been_sent(log: NotificationLog) -> bool:
+def is_sendable(log: NotificationLog) -> bool:
     if log.trigger is Trigger.PAYMENT_REMINDER:
         return log.status is NotificationStatus.QUEUED
     return log.trigger is not Trigger.PICKUP_REMINDER or log.order.status != "cancelled"

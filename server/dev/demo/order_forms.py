@@ -12,31 +12,35 @@ from dev.demo.localization import localize
 
 def publish_demo_form(shop: Shop, menu: dict[str, MenuItem]) -> dict[str, Question]:
     """Publish the form and return its questions by name."""
-    text = partial(localize, shop)
+    translate = partial(localize, shop)
     lettering_cake_ids = [str(menu["lettering-cake"].id)]
     questions: dict[str, Question] = {
         "lettering": {
-            **build_question(QuestionType.SHORT_TEXT, text("Lettering", "레터링 문구")),
-            "help_text": text("We pipe it exactly as you type it.", "적어 주신 그대로 써 드려요."),
+            **build_question(QuestionType.SHORT_TEXT, translate("Lettering", "레터링 문구")),
+            "help_text": translate(
+                "We pipe it exactly as you type it.", "적어 주신 그대로 써 드려요."
+            ),
             "required": True,
             "max_length": 40,
             "menu_item_ids": lettering_cake_ids,
         },
         "photo": {
-            **build_question(QuestionType.PHOTO, text("Reference photo", "참고 사진")),
-            "help_text": text("A design or colour that you like.", "원하는 디자인이나 색감이요."),
+            **build_question(QuestionType.PHOTO, translate("Reference photo", "참고 사진")),
+            "help_text": translate(
+                "A design or colour that you like.", "원하는 디자인이나 색감이요."
+            ),
             "menu_item_ids": lettering_cake_ids,
         },
         "extras": {
-            **build_question(QuestionType.CHECKBOX, text("Free extras", "필요한 것")),
+            **build_question(QuestionType.CHECKBOX, translate("Free extras", "필요한 것")),
             "choices": [
-                text("Candles", "초"),
-                text("Cake knife", "칼"),
-                text("Ice pack", "보냉팩"),
+                translate("Candles", "초"),
+                translate("Cake knife", "칼"),
+                translate("Ice pack", "보냉팩"),
             ],
         },
         "requests": {
-            **build_question(QuestionType.LONG_TEXT, text("Anything else?", "요청 사항")),
+            **build_question(QuestionType.LONG_TEXT, translate("Anything else?", "요청 사항")),
             "max_length": 300,
         },
     }

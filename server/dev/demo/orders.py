@@ -1,13 +1,10 @@
 """Two months of past orders and two weeks of upcoming ones, made through the order services."""
 
 from collections.abc import Iterator
-from contextlib import contextmanager
 from dataclasses import dataclass, field
-from datetime import date, datetime, timedelta
+from datetime import datetime, timedelta
 from itertools import cycle
 from random import Random
-
-from flask import current_app
 
 from danji.channels.enums import Channel
 from danji.core.clock import get_now, get_today
@@ -25,12 +22,11 @@ from danji.shops.availability import PickupLimit
 from danji.shops.models import Shop
 from dev.demo import order_samples as samples
 from dev.demo.localization import localize
+from dev.demo.order_schedule import choose_status, choose_status_for_today, count_demo_orders
+from dev.demo.past_clock import use_past_time
 
 HISTORY_DAY_COUNT = 60
 UPCOMING_DAY_COUNT = 12
-TODAY_ORDER_COUNT = 6
-# Monday to Sunday. The week around today is twice as busy.
-ORDER_COUNTS_BY_WEEKDAY = [0, 1, 2, 2, 2, 3, 3]
 ITEM_SEQUENCE = [
     "lettering-cake",
     "strawberry-cake",
@@ -50,25 +46,6 @@ STATUS_PATHS = {
     OrderStatus.CANCELLED: [OrderStatus.CONFIRMED, OrderStatus.CANCELLED],
     OrderStatus.REJECTED: [OrderStatus.REJECTED],
 }
-
-
-@dataclass(frozen=True)
-class FixedClock:
-    now: datetime
-
-    def get_now(self) -> datetime:
-        return self.now
-
-
-@contextmanager
-def use_past_time(now: datetime) -> Iterator[None]:
-    """Set this process's clock to `now`, or leave it as it is if `now` lies ahead."""
-    clock = current_app.extensions["clock"]
-    current_app.extensions["clock"] = FixedClock(min(now, get_now()))
-    try:
-        yield
-    finally:
-        current_app.extensions["clock"] = clock
 
 
 @dataclass(frozen=True)
@@ -121,7 +98,7 @@ class DemoOrderFactory:
         phone_digits = f"105550{1000 + 97 * customer_index}"
 
         item_names = [next(self.item_names)]
-        if self.is_drawn(0.25):
+        if self.draw_boolean(0.25):
             item_names.append("cupcakes")
         extras = self.questions["extras"]
         surcharge = Adjustment(label=localize(self.shop, *samples.SURCHARGE_LABEL), amount=5000)
@@ -134,11 +111,13 @@ class DemoOrderFactory:
                 extras["id"]: extras["choices"][: self.random.randrange(3)],
                 self.questions["requests"]["id"]: self.choose_text(samples.REQUESTS, 0.25),
             },
-            adjustment=surcharge if "lettering-cake" in item_names and self.is_drawn(0.2) else None,
+            adjustment=surcharge
+            if "lettering-cake" in item_names and self.draw_boolean(0.2)
+            else None,
             note=self.choose_text(samples.NOTES, 0.3 if "lettering-cake" in item_names else 0),
             depositor_name=name,
             cash_receipt_number=(
-                f"0{phone_digits}" if status in OPEN_STATUSES and self.is_drawn(0.15) else ""
+                f"0{phone_digits}" if status in OPEN_STATUSES and self.draw_boolean(0.15) else ""
             ),
             overridden_limits=list(PickupLimit),
             send_message=status in OPEN_STATUSES,
@@ -149,7 +128,7 @@ class DemoOrderFactory:
         answers: dict[str, object] = {}
         if item_name == "lettering-cake":
             answers[self.questions["lettering"]["id"]] = self.choose_text(samples.LETTERINGS)
-            if self.is_drawn(0.4):
+            if self.draw_boolean(0.4):
                 answers[self.questions["photo"]["id"]] = [str(item.photo_id)]
         return LineInput(
             item.id,
@@ -180,46 +159,20 @@ class DemoOrderFactory:
                 record_refund(self.shop, order, order.refund_due)
 
     def add_payment(self, order: Order, final_status: OrderStatus) -> None:
-        if final_status is not OrderStatus.CONFIRMED or self.is_drawn(0.7):
+        if final_status is not OrderStatus.CONFIRMED or self.draw_boolean(0.7):
             mark_paid(self.shop, order)
-        elif self.is_drawn(0.2):
+        elif self.draw_boolean(0.2):
             record_payment(self.shop, order, 10000)
 
-    def is_drawn(self, probability: float) -> bool:
+    def draw_boolean(self, probability: float) -> bool:
         return self.random.random() < probability
 
     def choose_text(self, texts: list[tuple[str, str]], probability: float = 1) -> str:
-        return localize(self.shop, *self.random.choice(texts)) if self.is_drawn(probability) else ""
-
-
-def choose_status(index: int, pickup_at: datetime) -> OrderStatus:
-    """Spread the exceptions by `index`, so that every status occurs whatever today's date is."""
-    if pickup_at < get_now():
-        exceptions = {
-            9: OrderStatus.CANCELLED,
-            17: OrderStatus.NO_SHOW,
-            26: OrderStatus.REJECTED,
-            33: OrderStatus.CANCELLED,
-        }
-        return exceptions.get(index % 40, OrderStatus.PICKED_UP)
-    if index % 24 == 1:
-        return OrderStatus.CANCELLED
-    return OrderStatus.REQUESTED if index % 6 == 0 else OrderStatus.CONFIRMED
-
-
-def choose_status_for_today(index_in_day: int, pickup_at: datetime) -> OrderStatus:
-    """Keep the day's last pickups open at any hour, so that there is always one to hand over."""
-    is_first_half = index_in_day < TODAY_ORDER_COUNT // 2
-    if pickup_at < get_now():
-        return OrderStatus.PICKED_UP if is_first_half else OrderStatus.READY
-    return OrderStatus.READY if is_first_half else OrderStatus.CONFIRMED
-
-
-def count_demo_orders(day: date) -> int:
-    if day == get_today():
-        return TODAY_ORDER_COUNT
-    is_near_today = -3 <= (day - get_today()).days <= 6
-    return ORDER_COUNTS_BY_WEEKDAY[day.weekday()] * (2 if is_near_today else 1)
+        return (
+            localize(self.shop, *self.random.choice(texts))
+            if self.draw_boolean(probability)
+            else ""
+        )
 
 
 def create_demo_orders(

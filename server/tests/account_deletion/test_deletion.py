@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from enum import Enum
+from functools import partial
 from itertools import count
 from pathlib import Path
 from threading import Thread
@@ -14,28 +15,21 @@ from danji.channels.events import store_events
 from danji.core.database import Base, db
 from danji.inbox import ingestion
 from danji.inbox.tasks import consume_channel_events
-from danji.media.service import get_storage_url
+from danji.media.storage import get_directory_url
 from tests.fixtures.app import NOW
 from tests.fixtures.inbox import build_event
 from tests.fixtures.processes import wait_until
 
-# The operator's data, which belongs to no account.
-OPERATOR_TABLES = set()
-
 VALUE_FACTORIES = {
     UUID: uuid4,
     str: lambda: uuid4().hex,
-    int: count(1).__next__,
+    int: partial(next, count(1)),
     bool: bool,
     bytes: bytes,
     list: list,
     datetime: lambda: NOW,
     date: NOW.date,
 }
-
-
-def list_account_tables():
-    return [table for table in Base.metadata.sorted_tables if table.name not in OPERATOR_TABLES]
 
 
 def build_value(column, parent_rows):
@@ -51,18 +45,21 @@ def build_value(column, parent_rows):
 def insert_row_into_every_table():
     """Insert one row per table, with every foreign key set, and return the account's id."""
     rows = {}
-    for table in list_account_tables():
+    for table in Base.metadata.sorted_tables:
         values = {
             column.name: build_value(column, rows)
             for column in table.columns
             if not column.identity and (column.foreign_keys or not column.nullable)
         }
-        rows[table.name] = db.session.execute(insert(table).returning(table), values).one()._mapping
+        result = db.session.execute(insert(table).returning(table), values)
+        rows[table.name] = result.mappings().one()
     return rows["accounts"]["id"]
 
 
 def read_all_rows():
-    return {table.name: db.session.execute(select(table)).all() for table in list_account_tables()}
+    return {
+        table.name: db.session.execute(select(table)).all() for table in Base.metadata.sorted_tables
+    }
 
 
 def test_no_table_keeps_a_row(sign_in):
@@ -88,7 +85,7 @@ def test_only_the_shops_media_files_are_deleted(
 ):
     create_media(shop)
     other_media = create_media(create_shop())
-    directory = Path(get_storage_url(shop.id))
+    directory = Path(get_directory_url(shop.id))
     assert list(directory.iterdir())
 
     owner_client.delete("/account")
@@ -105,7 +102,7 @@ def test_worker_deletes_the_files_after_a_storage_failure(
 
     monkeypatch.setattr(service, "delete_shop_files", fail_deletion)
     create_media(shop)
-    directory = Path(get_storage_url(shop.id))
+    directory = Path(get_directory_url(shop.id))
     owner_client.delete("/account")
     assert directory.exists()
 
@@ -115,7 +112,7 @@ def test_worker_deletes_the_files_after_a_storage_failure(
 
 
 @pytest.mark.parametrize("path", ["/shop", "/account"])
-def test_other_device_is_told_that_the_account_was_deleted(owner_client, sign_in, shop, path):
+def test_other_device_receives_account_deleted(owner_client, sign_in, shop, path):
     other_device = sign_in(shop.owner_id)
 
     owner_client.delete("/account")

@@ -9,7 +9,7 @@ from danji.core.database import db
 from danji.notifications.delivery import send_next_notification
 from danji.notifications.provider import ProviderError
 from danji.notifications.templates import load_templates
-from dev.messages import set_send_mode
+from dev.messages.fake_provider import set_send_mode
 from dev.recordings import list_recordings
 from tests.fixtures.notifications import get_log, get_log_state
 from tests.notifications.bizmessage_mock import build_response
@@ -31,7 +31,7 @@ def list_message_types(bizmessage):
     return [message["message_type"] for message in bizmessage.messages]
 
 
-def test_message_holds_the_order_values(approved_bizmessage, order, run_polls):
+def test_message_contains_the_order_values(approved_bizmessage, order, run_polls):
     run_polls()
 
     assert approved_bizmessage.messages[0]["message"] == (
@@ -66,14 +66,14 @@ def test_polled_alimtalk_failure_falls_back_to_sms_without_emoji(
     assert "김하나님" in approved_bizmessage.messages[1]["message"]
 
 
-def test_unregistered_default_goes_by_sms(configured_bizmessage, order, run_polls):
+def test_unregistered_default_is_sent_as_sms(configured_bizmessage, order, run_polls):
     run_polls()
 
     assert get_state(order) == ("fallbackSms", None)
     assert list_message_types(configured_bizmessage) == ["LM"]
 
 
-def test_default_in_review_goes_by_sms(app, configured_bizmessage, order, run_polls):
+def test_default_in_review_is_sent_as_sms(app, configured_bizmessage, order, run_polls):
     db.session.commit()
     app.test_cli_runner().invoke(args=["register-templates"])
 
@@ -116,7 +116,7 @@ def test_failed_message_alerts_the_owner(order, run_polls, list_events):
     assert (alert["kind"], alert["orderId"]) == ("sendFailed", str(order.id))
 
 
-def test_lost_response_is_settled_by_the_polled_result(approved_bizmessage, order, run_polls):
+def test_lost_response_is_resolved_by_the_polled_result(approved_bizmessage, order, run_polls):
     approved_bizmessage.on_send = lambda message: Response("Gateway Timeout", 504)
 
     run_polls()
@@ -201,7 +201,9 @@ def test_provider_failure_pauses_only_that_shop(shop, create_shop, create_order,
     ],
     ids=["fits an LMS", "exceeds an LMS"],
 )
-def test_text_over_1000_characters_after_substitution(shop, order, run_polls, body, expected):
+def test_text_over_1000_characters_is_sent_as_lms_if_it_fits(
+    shop, order, run_polls, body, expected
+):
     load_templates(shop)["orderReceived"].approved_body = body
 
     run_polls()

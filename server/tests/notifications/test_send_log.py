@@ -1,18 +1,18 @@
 import pytest
 
 from danji.notifications import send_log
-from dev.messages import set_send_mode
+from dev.messages.fake_provider import set_send_mode
 from dev.recordings import list_recordings
 from tests.fixtures.notifications import get_log, get_log_state
 
 
 @pytest.fixture
 def list_triggers(owner_client):
-    def list_matching(**query):
+    def _list_triggers(**query):
         items = owner_client.get("/notification-logs", query_string=query).json["items"]
         return [item["trigger"] for item in items]
 
-    return list_matching
+    return _list_triggers
 
 
 @pytest.fixture
@@ -46,7 +46,7 @@ def resend_message(owner_client):
         ({"trigger": "confirmed"}, ["confirmed"]),
     ],
 )
-def test_log_is_filtered(confirmed_order, list_triggers, query, expected):
+def test_filter_selects_the_matching_messages(confirmed_order, list_triggers, query, expected):
     assert list_triggers(**query) == expected
 
 
@@ -69,13 +69,13 @@ def test_reminder_of_a_paid_order_is_listed_only_as_skipped(
     assert list_triggers(status="skipped") == ["paymentReminder"]
 
 
-def test_log_leaves_out_another_shop(create_shop, create_order, list_triggers):
+def test_log_excludes_another_shop(create_shop, create_order, list_triggers):
     other_order = create_order(create_shop())
 
     assert list_triggers(orderId=other_order.id) == []
 
 
-def test_pages_hold_each_entry_once_when_due_times_are_equal(
+def test_pages_contain_each_entry_once_when_due_times_are_equal(
     shop, create_order, owner_client, monkeypatch
 ):
     monkeypatch.setattr(send_log, "PAGE_SIZE", 2)
@@ -90,7 +90,7 @@ def test_pages_hold_each_entry_once_when_due_times_are_equal(
     assert second_page["nextCursor"] is None
 
 
-def test_resend_after_a_definite_failure_tries_alimtalk_again(
+def test_resend_after_a_definite_failure_retries_alimtalk(
     confirmed_order, resend_message, run_polls
 ):
     resend_message(confirmed_order, "confirmed")

@@ -6,7 +6,6 @@ from typing import Any
 
 from danji.channels.adapter import (
     ChannelAccount,
-    ChannelAdapter,
     InboundEvent,
     OutboundImage,
     OutboundMessage,
@@ -14,10 +13,11 @@ from danji.channels.adapter import (
     WebhookRequest,
 )
 from danji.channels.enums import ConnectionStatus, SendOutcome
-from danji.channels.errors import CredentialRejectedError, ProviderUnavailableError
+from danji.channels.errors import ProviderUnavailableError
 from danji.channels.providers.http import create_client, download_file, request_payload
 from danji.channels.providers.kakao_events import parse_events
-from danji.channels.providers.payloads import Payload, compute_digest
+from danji.channels.providers.key_adapter import KeyChannelAdapter
+from danji.channels.providers.payloads import Payload
 from danji.channels.providers.settings import KakaoSettings
 
 CODE_OUTCOMES = {
@@ -44,17 +44,10 @@ class KakaoResult(Payload):
         return CODE_OUTCOMES.get(self.code, SendOutcome.REJECTED)
 
 
-class KakaoAdapter(ChannelAdapter):
+class KakaoAdapter(KeyChannelAdapter):
     def __init__(self, settings: KakaoSettings) -> None:
         self._settings = settings
         self._client = create_client(settings.timeout_seconds)
-
-    def connect(self, credential: str, current_account_id: str | None) -> ChannelAccount:
-        # The sender key is both the account's id and its credential, so the id is its digest.
-        account = ChannelAccount(compute_digest(credential), credential)
-        if self.check_status(account) is ConnectionStatus.EXPIRED:
-            raise CredentialRejectedError("Kakao rejected the sender key")
-        return account
 
     def check_status(self, account: ChannelAccount) -> ConnectionStatus:
         # A send without `user_key` reaches nobody, and its code reveals an invalid sender key.

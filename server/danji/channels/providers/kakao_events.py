@@ -7,10 +7,10 @@ from danji.channels.providers.payloads import (
     Identifier,
     Payload,
     ProviderText,
-    compute_digest,
     convert_epoch_milliseconds,
     parse_webhook,
 )
+from danji.core.digests import compute_digest
 
 
 class Media(Payload):

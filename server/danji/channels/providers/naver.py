@@ -7,28 +7,28 @@ from pydantic.alias_generators import to_camel
 
 from danji.channels.adapter import (
     ChannelAccount,
-    ChannelAdapter,
     InboundEvent,
     OutboundMessage,
     SendResult,
     WebhookRequest,
 )
 from danji.channels.enums import ConnectionStatus, EventKind, SendOutcome
-from danji.channels.errors import CredentialRejectedError, ProviderUnavailableError
+from danji.channels.errors import ProviderUnavailableError
 from danji.channels.providers.http import (
     classify_unanswered_send,
     create_client,
     download_file,
     request_payload,
 )
+from danji.channels.providers.key_adapter import KeyChannelAdapter
 from danji.channels.providers.payloads import (
     Identifier,
     Payload,
     ProviderText,
-    compute_digest,
     parse_webhook,
 )
 from danji.channels.providers.settings import NaverSettings
+from danji.core.digests import compute_digest
 
 INVALID_KEY_CODE = "01"
 IMAGE_DOWNLOAD_TIMEOUT_CODE = "IMG-02"
@@ -86,17 +86,10 @@ class NaverResult(NaverPayload):
         return SendOutcome.REJECTED
 
 
-class NaverAdapter(ChannelAdapter):
+class NaverAdapter(KeyChannelAdapter):
     def __init__(self, settings: NaverSettings) -> None:
         self._settings = settings
         self._client = create_client(settings.timeout_seconds)
-
-    def connect(self, credential: str, current_account_id: str | None) -> ChannelAccount:
-        # Naver exposes no account id, so the digest of the send key stands for the account.
-        account = ChannelAccount(compute_digest(credential), credential)
-        if self.check_status(account) is ConnectionStatus.EXPIRED:
-            raise CredentialRejectedError("Naver rejected the send key")
-        return account
 
     def check_status(self, account: ChannelAccount) -> ConnectionStatus:
         # An event without `user` reaches nobody, and its result code reveals an invalid key.

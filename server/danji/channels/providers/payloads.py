@@ -1,6 +1,5 @@
 """Parsing that the providers' JSON payloads share."""
 
-import hashlib
 import json
 from datetime import UTC, datetime
 from typing import Annotated, Any, TypeVar
@@ -43,7 +42,3 @@ def parse_webhook(model: type[PayloadT], body: bytes) -> PayloadT:
 
 def convert_epoch_milliseconds(milliseconds: int) -> datetime:
     return datetime.fromtimestamp(milliseconds / 1000, UTC)
-
-
-def compute_digest(value: str) -> str:
-    return hashlib.sha256(value.encode()).hexdigest()

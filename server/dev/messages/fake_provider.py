@@ -1,19 +1,11 @@
-"""A fake message provider and its section of the control page."""
+"""A message provider that keeps its state in Redis, which the API and the worker share."""
 
 import json
-from typing import Any, cast
-from uuid import UUID
-
-from flask import Blueprint, abort, request
-from sqlalchemy import select
-from werkzeug import Response
+from typing import cast
 
 from danji.core.clock import get_now
-from danji.core.database import db
-from danji.core.phones import parse_mobile_phone
 from danji.core.redis import build_redis_key, get_redis
 from danji.notifications.enums import ReviewStatus
-from danji.notifications.models import NotificationTemplate
 from danji.notifications.provider import (
     DeliveryResult,
     OutboundMessage,
@@ -21,12 +13,7 @@ from danji.notifications.provider import (
     ResultBatch,
     TemplateReview,
 )
-from danji.notifications.tasks import refresh_template_review
-from danji.shops.models import Shop
-from dev.forms import redirect_to_control_page
 from dev.recordings import add_recording
-
-blueprint = Blueprint("messages", __name__)
 
 ALL_PHONES = "*"
 
@@ -88,32 +75,3 @@ def set_send_mode(mode: str, phone: str = ALL_PHONES) -> None:
 
 def get_send_modes() -> dict[str, str]:
     return cast(dict[str, str], get_redis().hgetall(build_redis_key("dev", "send_modes")))
-
-
-@blueprint.post("/messages/mode")
-def change_send_mode() -> Response:
-    typed_phone = request.form.get("phone")
-    phone = parse_mobile_phone(typed_phone) if typed_phone else ALL_PHONES
-    if phone is None or request.form["mode"] not in SEND_MODES:
-        abort(400, "phone must be blank or a mobile number, and mode must be a key of SEND_MODES")
-    set_send_mode(request.form["mode"], phone)
-    return redirect_to_control_page()
-
-
-@blueprint.post("/messages/review")
-def review_template() -> Response:
-    template = db.get_or_404(NotificationTemplate, UUID(request.form["templateId"]))
-    review = TemplateReview(ReviewStatus(request.form["status"]), request.form.get("comment"))
-    set_review(template.code, review)
-    refresh_template_review.delay(str(template.id))
-    return redirect_to_control_page()
-
-
-@blueprint.app_template_global()
-def get_message_controls() -> dict[str, Any]:
-    templates_in_review = db.session.execute(
-        select(Shop.name, NotificationTemplate)
-        .join(NotificationTemplate)
-        .where(NotificationTemplate.review_status == ReviewStatus.IN_REVIEW)
-    )
-    return {"modes": SEND_MODES, "active_modes": get_send_modes(), "reviews": templates_in_review}

@@ -1,4 +1,4 @@
-"""What a name looks like, and the common words that look like one."""
+"""Patterns of personal names, and of the common words that those patterns also match."""
 
 from danji.order_drafts.patterns import compile_keywords
 

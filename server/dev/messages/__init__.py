@@ -1,0 +1,1 @@
+"""The fake message provider and its section of the control page."""
