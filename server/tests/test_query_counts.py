@@ -28,7 +28,7 @@ LIST_PATHS = [
 def add_rows(shop, create_menu_item, create_order, create_conversation, conversation, post_reply):
     """Add one row, with its related rows, to every list."""
 
-    def add(index):
+    def _add_rows(index):
         create_menu_item(shop, option_groups=[GroupInput("Size", [ChoiceInput("15 cm")])])
         order = create_order(shop, phone=f"+82105550010{index}")
         record_deposits(shop, [DepositInput(build_alert(time=f"01/11 09:2{index}"), order.id)])
@@ -36,7 +36,7 @@ def add_rows(shop, create_menu_item, create_order, create_conversation, conversa
         post_reply(conversation, text="Thank you")
         db.session.commit()
 
-    return add
+    return _add_rows
 
 
 @pytest.mark.parametrize("path", LIST_PATHS)

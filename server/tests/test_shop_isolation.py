@@ -54,7 +54,7 @@ def test_every_owner_route_refuses_a_request_without_a_token(app, client):
     assert open_endpoints == []
 
 
-def test_every_owner_route_answers_404_for_another_shops_id(
+def test_every_owner_route_returns_404_for_another_shops_id(
     app, request, owner_client, create_shop
 ):
     """The row for a path parameter `x_id` comes from the fixture `create_x`."""

@@ -20,21 +20,21 @@ def email(shop):
 
 @pytest.fixture
 def can_sign_in(client, email):
-    def check(password):
+    def _can_sign_in(password):
         response = client.post("/auth/login", json={"email": email, "password": password})
         return response.status_code == 200
 
-    return check
+    return _can_sign_in
 
 
 @pytest.fixture
 def request_link(client, email, run_queued_tasks):
-    def request(language="en"):
+    def _request_link(language="en"):
         client.post("/auth/password-reset", json={"email": email, "language": language})
         run_queued_tasks()
         return re.search(r"https://\S+", list_recordings("mail")[-1]["body"])[0]
 
-    return request
+    return _request_link
 
 
 def test_change_replaces_the_password(owner_client, can_sign_in):
@@ -66,7 +66,9 @@ def test_change_invalidates_a_reset_link(client, owner_client, request_link):
     assert client.get(link).status_code == 410
 
 
-def test_reset_request_answers_the_same_for_an_unknown_email(client, email, run_queued_tasks):
+def test_reset_request_returns_the_same_response_for_an_unknown_email(
+    client, email, run_queued_tasks
+):
     known = client.post("/auth/password-reset", json={"email": email})
     unknown = client.post("/auth/password-reset", json={"email": "nobody@danji.example"})
     run_queued_tasks()

@@ -50,7 +50,7 @@ def test_reconnect_returns_same_account_id(provider, adapter, channel_account):
     assert account.external_id == channel_account.external_id
 
 
-def test_account_id_and_repr_omit_credential(channel_account):
+def test_account_repr_omits_credential(channel_account):
     assert channel_account.credential not in repr(channel_account)
 
 

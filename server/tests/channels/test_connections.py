@@ -40,10 +40,15 @@ def connection(connect_real_channel):
     return connect_real_channel(Channel.NAVER)
 
 
-def test_key_connects_channel_and_notifies_devices(owner_client, list_events):
+def test_key_connects_channel(owner_client):
     response = post_key(owner_client)
 
     assert (response.json["channel"], response.json["status"]) == ("naver", "connected")
+
+
+def test_new_connection_is_emitted_to_devices(owner_client, list_events):
+    response = post_key(owner_client)
+
     assert list_events("channel:status") == [response.json]
 
 
@@ -92,7 +97,7 @@ def test_unconfigured_channel_cannot_be_connected(owner_client, remove_channel_a
 
 
 @pytest.mark.parametrize("channel", [Channel.NAVER, Channel.KAKAO])
-def test_secrets_are_neither_returned_nor_stored_in_clear(owner_client, real_channels, channel):
+def test_secrets_are_neither_returned_nor_stored_in_plaintext(owner_client, real_channels, channel):
     key = real_channels[channel].valid_credential
     response = post_key(owner_client, key, channel)
     webhook_secret = get_webhook_url(owner_client, response.json["id"]).rpartition("/")[2]

@@ -39,11 +39,11 @@ def set_provider_time(clock):
 
 @pytest.fixture
 def deliver_webhook(connection, post_webhook, run_queued_tasks):
-    def deliver(webhook):
+    def _deliver_webhook(webhook):
         assert post_webhook(connection, webhook).status_code == 200
         run_queued_tasks()
 
-    return deliver
+    return _deliver_webhook
 
 
 @pytest.fixture
@@ -51,12 +51,12 @@ def send_reply(provider, deliver_webhook, post_reply, run_queued_tasks):
     """Return a function that replies to the customer's first message and returns the reply."""
     deliver_webhook(provider.build_text_webhook("Hello"))
 
-    def send(**body):
+    def _send_reply(**body):
         post_reply(get_conversation(), **body)
         run_queued_tasks()
         return get_conversation().recent_messages[-1]
 
-    return send
+    return _send_reply
 
 
 def test_reply_reaches_customer(provider, send_reply):

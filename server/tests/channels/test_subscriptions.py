@@ -20,11 +20,11 @@ def connection(connect_real_channel):
 
 @pytest.fixture
 def run_renewal(run_queued_tasks):
-    def run():
+    def _run_renewal():
         renew_subscriptions.delay()
         run_queued_tasks()
 
-    return run
+    return _run_renewal
 
 
 def test_account_that_meta_unsubscribed_is_resubscribed(connection, instagram_mock, run_renewal):

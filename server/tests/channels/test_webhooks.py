@@ -14,7 +14,7 @@ def list_stored_events():
     return db.session.scalars(select(ChannelEvent).order_by(ChannelEvent.sequence)).all()
 
 
-def test_message_is_stored_and_answered_with_empty_200(post_webhook, provider, connection):
+def test_message_is_stored_and_acknowledged_with_empty_200(post_webhook, provider, connection):
     response = post_webhook(connection, provider.build_text_webhook("안녕하세요"))
 
     [event] = list_stored_events()

@@ -87,13 +87,13 @@ def test_provider_secrets_are_not_logged(connect_real_channel, httpserver, read_
 def post_failing_webhook(client, shop, create_connection, monkeypatch):
     """Return a function that makes a request with a secret path fail, and returns the secret."""
 
-    def post():
+    def _post_failing_webhook():
         webhook_url = service.get_webhook_url(create_connection(shop))
         monkeypatch.setattr(events, "store_events", fail_with_private_text)
         client.post(webhook_url, json=[])
         return webhook_url.rpartition("/")[2]
 
-    return post
+    return _post_failing_webhook
 
 
 def test_failed_request_logs_its_stack(post_failing_webhook, read_log):

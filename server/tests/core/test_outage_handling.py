@@ -27,7 +27,7 @@ def test_breaker_runs_commands_again_after_its_open_period(monkeypatch):
     assert command.call_count == 2
 
 
-def test_connection_lost_during_the_commit_gives_503(app, owner_client, monkeypatch):
+def test_connection_lost_during_the_commit_returns_503(app, owner_client, monkeypatch):
     monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
     # The test client commits once itself before the request.
     db.session.commit()
@@ -40,7 +40,7 @@ def test_connection_lost_during_the_commit_gives_503(app, owner_client, monkeypa
     assert response.status_code == 503
 
 
-def test_oversized_sign_in_is_not_mistaken_for_a_redis_outage(client, caplog):
+def test_oversized_sign_in_is_not_reported_as_a_redis_outage(client, caplog):
     response = client.post("/auth/login", json={"email": "a" * MAX_JSON_BYTES})
 
     assert response.status_code == 413

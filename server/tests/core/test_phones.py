@@ -17,7 +17,7 @@ from danji.core.phones import parse_korean_phone, parse_mobile_phone
         "821055500142",
     ],
 )
-def test_usual_spellings_give_one_mobile_number(text):
+def test_common_formats_yield_one_mobile_number(text):
     assert parse_mobile_phone(text) == "+821055500142"
 
 

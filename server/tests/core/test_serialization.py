@@ -10,12 +10,12 @@ from danji.public_orders.service import build_public_page
 
 @pytest.fixture
 def assert_marshmallow_agrees(monkeypatch):
-    def check(schema_class, source):
+    def _assert_marshmallow_agrees(schema_class, source):
         result = schema_class().dump(source)
         monkeypatch.setattr(ResponseSchema, "dump", Schema.dump)
         assert result == schema_class().dump(source)
 
-    return check
+    return _assert_marshmallow_agrees
 
 
 def test_order_is_dumped_as_marshmallow_dumps_it(shop, create_order, assert_marshmallow_agrees):

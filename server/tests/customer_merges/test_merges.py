@@ -10,12 +10,12 @@ PHONE = "+821055500177"
 
 @pytest.fixture
 def get_suggestion(owner_client):
-    def get(conversation):
+    def _get_suggestion(conversation):
         url = f"/conversations/{conversation.id}/merge-suggestion"
         suggestion = owner_client.get(url).json["suggestion"]
         return suggestion and (suggestion["customer"]["id"], suggestion["reason"])
 
-    return get
+    return _get_suggestion
 
 
 @pytest.fixture
@@ -40,10 +40,10 @@ def test_typed_phone_suggests_its_customer(shop, receive_event, create_customer,
 
 
 def test_same_phone_on_two_channels_suggests_a_merge(receive_event, get_suggestion):
-    on_kakao = receive_event(channel=Channel.KAKAO, text="010 5550 0177")
-    on_naver = receive_event(channel=Channel.NAVER, text="01055500177")
+    kakao_conversation = receive_event(channel=Channel.KAKAO, text="010 5550 0177")
+    naver_conversation = receive_event(channel=Channel.NAVER, text="01055500177")
 
-    assert get_suggestion(on_naver) == (str(on_kakao.customer_id), "phone")
+    assert get_suggestion(naver_conversation) == (str(kakao_conversation.customer_id), "phone")
 
 
 def test_customer_of_another_shop_is_not_suggested(
@@ -87,7 +87,9 @@ def test_merge_moves_conversations_and_orders(
     assert response.json["orderCount"] == 1
 
 
-def test_merge_fills_what_the_target_lacks(shop, conversation, create_customer, post_merge):
+def test_merge_fills_the_empty_fields_of_the_target(
+    shop, conversation, create_customer, post_merge
+):
     source, target = conversation.customer, create_customer(shop, name="Yoon Sua", phone=None)
     source.phone, source.note, target.note = PHONE, "Nut allergy", "Regular"
 

@@ -14,7 +14,7 @@ def search_names(client, query):
     return [customer["name"] for customer in response.json["items"]]
 
 
-def test_same_phone_is_one_customer_whatever_the_name(shop, create_customer):
+def test_same_phone_is_one_customer_regardless_of_the_name(shop, create_customer):
     customer = create_customer(shop, "Kim Seoyeon", PHONE)
 
     assert resolve_customer(shop, "Seoyeon's mum", PHONE) is customer
@@ -81,7 +81,7 @@ def test_search_treats_wildcards_as_text(owner_client, shop, create_customer, qu
     assert search_names(owner_client, query) == []
 
 
-def test_search_leaves_out_other_shops(owner_client, create_shop, create_customer):
+def test_search_excludes_other_shops(owner_client, create_shop, create_customer):
     create_customer(create_shop(), "Kim Seoyeon")
 
     assert search_names(owner_client, "Kim") == []

@@ -24,7 +24,7 @@ def wheel_path(tmp_path_factory):
 
 
 @pytest.fixture(scope="module")
-def python(wheel_path, tmp_path_factory):
+def python_path(wheel_path, tmp_path_factory):
     return install_wheel(wheel_path, tmp_path_factory.mktemp("venv"))
 
 
@@ -38,7 +38,7 @@ def database_url(settings):
 
 
 @pytest.fixture
-def installation(app, settings, python, database_url, tmp_path):
+def installation(app, settings, python_path, database_url, tmp_path):
     # Bound but not listening, so the real mail adapter's connections are refused.
     with socket.socket() as mail_socket:
         mail_socket.bind(("127.0.0.1", 0))
@@ -51,13 +51,13 @@ def installation(app, settings, python, database_url, tmp_path):
             "MAIL_SERVER": "127.0.0.1",
             "MAIL_PORT": str(mail_socket.getsockname()[1]),
         }
-        installation = Installation(python, tmp_path, variables)
+        installation = Installation(python_path, tmp_path, variables)
         yield installation
         installation.stop()
 
 
 @pytest.fixture
-def api(installation):
+def api_client(installation):
     """A client of the installed server, signed in as the owner of a shop with one menu item."""
     installation.run_command("db", "upgrade")
     client = installation.start_api()
@@ -69,8 +69,8 @@ def api(installation):
     return client
 
 
-def submit_order(api, customer_name="Kim Seoyeon"):
-    [menu_item] = api.get("/menu-items").json()["items"]
+def submit_order(api_client, customer_name="Kim Seoyeon"):
+    [menu_item] = api_client.get("/menu-items").json()["items"]
     pickup_date = datetime.now(SEOUL).date() + timedelta(days=5)
     body = {
         "customerName": customer_name,
@@ -79,7 +79,7 @@ def submit_order(api, customer_name="Kim Seoyeon"):
         "items": [{"menuItemId": menu_item["id"], "qty": 1, "choiceIds": []}],
         "privacyConsent": True,
     }
-    return api.post("/public/moon/orders", json=body).raise_for_status().json()
+    return api_client.post("/public/moon/orders", json=body).raise_for_status().json()
 
 
 def fetch_value(database_url, query):
@@ -87,7 +87,7 @@ def fetch_value(database_url, query):
         return connection.execute(query).fetchone()[0]
 
 
-def test_wheel_holds_only_danji_package(wheel_path):
+def test_wheel_contains_only_danji_package(wheel_path):
     top_level_names = {name.partition("/")[0] for name in ZipFile(wheel_path).namelist()}
 
     assert top_level_names == {"danji", "danji-0.1.0.dist-info"}
@@ -118,13 +118,13 @@ def test_gunicorn_refuses_preload(installation):
     assert "--preload is not supported" in installation.run_module("gunicorn", *options).stderr
 
 
-def test_installed_server_takes_order_from_its_page(installation, api, database_url):
-    script_path = re.search(r'src="(/assets/[^"]+\.js)"', api.get("/s/moon").text)[1]
-    assert api.get(script_path).status_code == 200
+def test_installed_server_takes_order_from_its_page(installation, api_client, database_url):
+    script_path = re.search(r'src="(/assets/[^"]+\.js)"', api_client.get("/s/moon").text)[1]
+    assert api_client.get(script_path).status_code == 200
 
-    order = submit_order(api)
+    order = submit_order(api_client)
 
-    assert api.get(f"/orders/{order['id']}").json()["total"] == 32000
+    assert api_client.get(f"/orders/{order['id']}").json()["total"] == 32000
     # With the enqueued task gone, only beat can make the worker process the order's message.
     assert get_redis().delete(f"{installation.environment['REDIS_KEY_PREFIX']}:celery:celery")
     installation.start_worker()
@@ -132,49 +132,51 @@ def test_installed_server_takes_order_from_its_page(installation, api, database_
     wait_until(lambda: fetch_value(database_url, "SELECT status = 'FAILED' FROM notification_logs"))
 
 
-def test_installed_server_logs_json_without_order_link(installation, api):
-    link_token = submit_order(api)["orderLink"].rpartition("/")[2]
+def test_installed_server_logs_json_without_order_link(installation, api_client):
+    link_token = submit_order(api_client)["orderLink"].rpartition("/")[2]
 
-    api.get(f"/o/{link_token}")
+    api_client.get(f"/o/{link_token}")
 
     log = installation.read_log("api")
     assert json.loads(log.splitlines()[-1])["route"] == "/o/<link_token>"
     assert link_token not in log
 
 
-def test_blocked_query_does_not_block_other_requests(api, database_url):
+def test_blocked_query_does_not_block_other_requests(api_client, database_url):
     waiting_count_query = (
         "SELECT count(*) FROM pg_stat_activity"
         " WHERE datname = current_database() AND wait_event_type = 'Lock'"
     )
     with ThreadPoolExecutor() as executor, psycopg.connect(database_url) as connection:
         connection.execute("SELECT FROM shops FOR UPDATE")
-        executor.submit(api.patch, "/shop", json={"leadDays": 3})
+        executor.submit(api_client.patch, "/shop", json={"leadDays": 3})
         wait_until(lambda: fetch_value(database_url, waiting_count_query))
 
-        assert api.get("/health").status_code == 200
+        assert api_client.get("/health").status_code == 200
 
 
-def test_device_that_synced_after_backup_catches_up_after_restore(installation, api, database_url):
+def test_device_that_synced_after_backup_resyncs_after_restore(
+    installation, api_client, database_url
+):
     backup_path = installation.directory / "danji.dump"
-    submit_order(api, "Before backup")
+    submit_order(api_client, "Before backup")
     subprocess.run(
         ["pg_dump", "--format=custom", f"--file={backup_path}", database_url], check=True
     )
-    submit_order(api, "Lost")
-    cursor = api.get("/changes").json()["cursor"]
+    submit_order(api_client, "Lost")
+    cursor = api_client.get("/changes").json()["cursor"]
     installation.stop()
 
     options = ["--clean", "--if-exists", "--no-owner", "--single-transaction"]
     subprocess.run(["pg_restore", *options, f"--dbname={database_url}", backup_path], check=True)
     installation.run_command("db", "upgrade")
     installation.run_command("sync", "reset-epoch")
-    restored_api = installation.start_api()
-    restored_api.headers = api.headers
+    restored_client = installation.start_api()
+    restored_client.headers = api_client.headers
     # This order reuses the revision of the lost one, which the device's cursor has passed.
-    submit_order(restored_api, "After restore")
+    submit_order(restored_client, "After restore")
 
-    changes = restored_api.get("/changes", params={"cursor": cursor}).json()
+    changes = restored_client.get("/changes", params={"cursor": cursor}).json()
     assert changes["isReset"]
     names = {order["customerName"] for order in changes["orders"]}
     assert names == {"Before backup", "After restore"}

@@ -38,17 +38,17 @@ def build_headers(token):
 
 
 def create_open_shop(api_url):
-    def post(path, body, token=None):
+    def post_json(path, body, token=None):
         headers = token and build_headers(token)
         response = HTTP_CLIENT.post(api_url + path, json=body, headers=headers)
         return response.raise_for_status().json()
 
     slug = uuid4().hex[:12]
     credentials = {"email": f"{slug}@danji.example", "password": PASSWORD}
-    token = post("/auth/signup", credentials)["sessionToken"]
+    token = post_json("/auth/signup", credentials)["sessionToken"]
     settings = {"slug": slug, "hours": OPEN_EVERY_DAY, "dailyCap": DAILY_CAP}
-    shop = post("/shop", {"name": "Moon", "phone": "02-555-0100", **settings}, token)
-    menu_item = post("/menu-items", {"name": "Cake", "basePrice": 32000}, token)
+    shop = post_json("/shop", {"name": "Moon", "phone": "02-555-0100", **settings}, token)
+    menu_item = post_json("/menu-items", {"name": "Cake", "basePrice": 32000}, token)
     return OpenShop(shop["id"], slug, token, menu_item["id"])
 
 

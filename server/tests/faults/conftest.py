@@ -46,10 +46,10 @@ def open_shop(cluster):
 def connect_device(open_shop):
     devices = []
 
-    def connect(api):
+    def _connect_device(api):
         devices.append(Device(api.url, open_shop.token))
         return devices[-1]
 
-    yield connect
+    yield _connect_device
     for device in devices:
         device.stop()

@@ -138,7 +138,7 @@ def test_handshake_without_postgres_is_refused(cluster, open_shop):
     assert refusals == [{"message": "unavailable"}]
 
 
-def test_order_is_answered_while_redis_hangs(cluster, open_shop):
+def test_order_succeeds_while_redis_hangs(cluster, open_shop):
     cluster.redis.send_signal(signal.SIGSTOP)
     try:
         response = post_order(cluster.apis[0].url, open_shop, build_order_request(open_shop))

@@ -8,11 +8,11 @@ from tests.fixtures.inbox import build_event
 
 @pytest.fixture
 def search_conversations(owner_client):
-    def get_matches(query):
+    def _search_conversations(query):
         items = owner_client.get("/conversations", query_string={"q": query}).json["items"]
         return [(item["conversation"]["id"], item["matchedText"]) for item in items]
 
-    return get_matches
+    return _search_conversations
 
 
 @pytest.fixture

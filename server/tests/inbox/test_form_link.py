@@ -9,11 +9,11 @@ from danji.orders.models import Order, OrderSource
 def submit_with_token(shop, create_menu_item, submit_order):
     """Return a function that orders through a chat's link and returns the response and order."""
 
-    def submit(chat_token):
+    def _submit_with_token(chat_token):
         response = submit_order(shop, create_menu_item(shop), chatToken=chat_token)
         return response, db.session.get_one(Order, response.json["id"])
 
-    return submit
+    return _submit_with_token
 
 
 def test_order_records_the_conversation_of_its_link(conversation, submit_with_token):
@@ -23,7 +23,7 @@ def test_order_records_the_conversation_of_its_link(conversation, submit_with_to
     assert order.source is OrderSource.FORM
 
 
-def test_phone_decides_the_customer_because_links_get_forwarded(conversation, submit_with_token):
+def test_customer_is_resolved_by_phone_not_by_the_link(conversation, submit_with_token):
     _, order = submit_with_token(conversation.chat_token)
 
     assert order.customer_id != conversation.customer_id
@@ -46,7 +46,7 @@ def test_token_of_another_shop_is_ignored(create_shop, create_conversation, subm
 
 
 @pytest.mark.parametrize("chat_token", ["unknown", "", "nul\x00byte", "x" * 500])
-def test_damaged_token_does_not_block_the_order(submit_with_token, chat_token):
+def test_malformed_token_does_not_block_the_order(submit_with_token, chat_token):
     _, order = submit_with_token(chat_token)
 
     assert order.conversation_id is None

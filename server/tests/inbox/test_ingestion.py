@@ -2,14 +2,12 @@ import unicodedata
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
-import pytest
 from sqlalchemy import select
 
 from danji.channels.enums import Channel, EventKind
 from danji.channels.events import store_events
 from danji.channels.models import ChannelEvent
 from danji.core.database import db
-from danji.inbox.contacts import find_mobile_phone
 from danji.inbox.models import Conversation, Direction
 from danji.inbox.tasks import consume_channel_events
 from danji.media.models import MediaFile
@@ -39,14 +37,18 @@ def test_customers_without_a_profile_get_numbered_names(create_conversation, sho
     assert names == ["손님 1", "손님 2"]
 
 
-def test_message_emits_its_events_and_an_owner_alert(list_events, receive_event):
-    conversation = receive_event(text="Hello")
+def test_message_emits_its_events(list_events, receive_event):
+    receive_event(text="Hello")
 
     assert [message["text"] for message in list_events("message:new")] == ["Hello"]
     assert [item["unread"] for item in list_events("conversation:updated")] == [1]
-    assert [alert["conversationId"] for alert in list_events("owner:alert")] == [
-        str(conversation.id)
-    ]
+
+
+def test_message_alerts_the_owner(list_events, receive_event):
+    conversation = receive_event(text="Hello")
+
+    [alert] = list_events("owner:alert")
+    assert alert["conversationId"] == str(conversation.id)
 
 
 def test_redelivered_message_is_stored_once(receive_event):
@@ -60,10 +62,9 @@ def test_concurrent_workers_store_redeliveries_once(shop, connect_channel):
     connection = connect_channel(shop, Channel.INSTAGRAM)
     store_events(connection, [build_event(text="Hello", external_message_id="mid-1")] * 6)
     db.session.commit()
-    task = consume_channel_events._get_current_object()
 
     with ThreadPoolExecutor(4) as executor:
-        list(executor.map(task, [str(shop.id)] * 4))
+        list(executor.map(consume_channel_events, [str(shop.id)] * 4))
 
     conversation = db.session.scalars(select(Conversation)).one()
     assert (list_texts(conversation), conversation.unread) == (["Hello"], 1)
@@ -170,21 +171,3 @@ def test_message_that_arrives_after_its_unsend_stays_erased(receive_event):
     receive_event(EventKind.UNSEND, external_message_id="mid-1")
 
     assert list_texts(receive_event(text="Oops", external_message_id="mid-1")) == [""]
-
-
-@pytest.mark.parametrize(
-    "text",
-    [
-        "번호는01055500177입니다",
-        "윤수아 010 5550 0177 15:30",
-        "010.5550.0177\n1월 16일",
-        "call +82 10-5550-0177",
-    ],
-)
-def test_finds_a_mobile_number_in_chat_text(text):
-    assert find_mobile_phone(text) == "+821055500177"
-
-
-@pytest.mark.parametrize("text", ["02-555-0100", "계좌 110-010-5550-0177", "32,000원"])
-def test_ignores_numbers_that_are_not_mobile_numbers(text):
-    assert find_mobile_phone(text) is None

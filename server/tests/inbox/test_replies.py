@@ -16,26 +16,26 @@ from tests.fixtures.inbox import build_event, list_texts
 
 @pytest.fixture
 def run_poll(clock, run_queued_tasks):
-    def run(**elapsed_time):
+    def _run_poll(**elapsed_time):
         clock.advance(**elapsed_time)
         poll_replies()
         run_queued_tasks()
 
-    return run
+    return _run_poll
 
 
 @pytest.fixture
 def submit_reply(conversation, set_send_outcome, post_reply, run_queued_tasks):
     """Return a function that makes a first attempt with `outcome`. Later attempts succeed."""
 
-    def submit(outcome):
+    def _submit_reply(outcome):
         set_send_outcome(conversation, outcome)
         post_reply(conversation, text="Yes")
         run_queued_tasks()
         set_send_outcome(conversation, SendOutcome.SENT)
         return conversation.recent_messages[-1]
 
-    return submit
+    return _submit_reply
 
 
 def test_reply_is_pending_until_a_worker_sends_it(
@@ -78,10 +78,9 @@ def test_concurrent_workers_send_each_reply_once_and_in_order(
     texts = [f"Reply {number}" for number in range(5)]
     for text in texts:
         post_reply(conversation, text=text)
-    task = send_replies._get_current_object()
 
     with ThreadPoolExecutor(4) as executor:
-        list(executor.map(task, [str(conversation.id)] * 4))
+        list(executor.map(send_replies, [str(conversation.id)] * 4))
 
     assert [sent.text for sent in list_sent_replies(conversation)] == texts
 

@@ -19,11 +19,11 @@ QUERY_VALUES = [*INVALID_TEXTS, *EXTREME_DATES, *EXTREME_TIMESTAMPS, 2**31, 2**6
 
 @pytest.fixture
 def send_request(owner_client, known_values):
-    def send(operation, **options):
+    def _send_request(operation, **options):
         path = operation.path.format(**known_values)
         return owner_client.open(path, method=operation.method.upper(), **options)
 
-    return send
+    return _send_request
 
 
 def has_json_body(operation):

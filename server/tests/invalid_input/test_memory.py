@@ -35,11 +35,11 @@ class MeasuredServer:
         return self._read_peak_memory() - self._initial_peak
 
     def upload_concurrently(self, content, upload_count):
-        def upload(_):
+        def upload_file(_):
             return self.client.post("/media", files={"file": content}).status_code
 
         with ThreadPoolExecutor(upload_count) as executor:
-            return set(executor.map(upload, range(upload_count)))
+            return set(executor.map(upload_file, range(upload_count)))
 
     def _read_peak_memory(self):
         return int(re.search(r"VmHWM:\s*(\d+) kB", self._status_path.read_text())[1]) * 1024
@@ -69,7 +69,7 @@ def build_png_bomb(side):
 
 
 def post_chunked_body(url, path, content_type, prefix, headers):
-    """Send 128 MiB without a Content-Length, stopping early if the server hangs up."""
+    """Send 128 MiB without a Content-Length, stopping early if the server closes the connection."""
     connection = HTTPConnection(url.host, url.port, timeout=120)
     chunks = [prefix, *[b" " * CHUNK_SIZE] * (128 * MIB // CHUNK_SIZE)]
     with suppress(ConnectionError):

@@ -12,24 +12,24 @@ EDITED_BODY = "{customerName}님, 주문 고맙습니다."
 
 @pytest.fixture
 def finish_review(shop, approved_bizmessage, run_queued_tasks):
-    def finish(**provider_fields):
+    def _finish_review(**provider_fields):
         run_queued_tasks()
         code = load_templates(shop)["orderReceived"].code
         approved_bizmessage.templates[code].update(provider_fields)
         poll_template_reviews.delay()
         run_queued_tasks()
 
-    return finish
+    return _finish_review
 
 
 @pytest.fixture
 def send_order_received(shop, create_order, approved_bizmessage, run_polls):
-    def send():
+    def _send_order_received():
         create_order(shop, customer_name="김하나")
         run_polls()
         return approved_bizmessage.messages[-1]["message"]
 
-    return send
+    return _send_order_received
 
 
 def get_first_template(owner_client):

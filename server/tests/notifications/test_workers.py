@@ -22,7 +22,7 @@ from tests.fixtures.processes import find_free_port, wait_until
 
 @pytest.fixture
 def start_celery(start_process, settings, approved_bizmessage):
-    def start(*arguments, redis_url=settings.redis_url):
+    def _start_celery(*arguments, redis_url=settings.redis_url):
         return start_process(
             *["celery", "--quiet", "--app=danji.worker:celery", *arguments, "--loglevel=error"],
             SECRET_KEY=settings.secret_key.get_secret_value(),
@@ -30,7 +30,7 @@ def start_celery(start_process, settings, approved_bizmessage):
             **approved_bizmessage.variables,
         )
 
-    return start
+    return _start_celery
 
 
 @pytest.fixture
@@ -45,7 +45,7 @@ def create_due_reminders(create_shop, create_customer, clock):
     # The production entry point reads the system clock.
     clock.now = datetime.now(UTC)
 
-    def create(phones):
+    def _create_due_reminders(phones):
         shop = create_shop()
         values = {
             "shop_id": shop.id,
@@ -66,7 +66,7 @@ def create_due_reminders(create_shop, create_customer, clock):
         db.session.commit()
         return orders
 
-    return create
+    return _create_due_reminders
 
 
 @pytest.fixture
@@ -74,14 +74,14 @@ def block_sends(approved_bizmessage):
     """Return a function that withholds the response to each send whose phone has a prefix."""
     has_test_ended = Event()
 
-    def block(phone_prefix):
+    def _block_sends(phone_prefix):
         def wait_for_test_end(message):
             if message["phone_number"].startswith(phone_prefix):
                 has_test_ended.wait()
 
         approved_bizmessage.on_send = wait_for_test_end
 
-    yield block
+    yield _block_sends
     has_test_ended.set()
 
 
@@ -90,19 +90,19 @@ def start_redis(tmp_path):
     """Return a function that starts a private, empty Redis on a port."""
     processes = []
 
-    def start(port):
+    def _start_redis(port):
         options = ["--bind", "127.0.0.1", "--port", str(port), "--save", "", "--dir", tmp_path]
         processes.append(subprocess.Popen(["redis-server", *options], stdout=subprocess.DEVNULL))
         return processes[-1]
 
-    yield start
+    yield _start_redis
     for process in processes:
         process.kill()
         process.wait()
 
 
-def build_phones(shop_index, count):
-    return [f"+8210555{shop_index}{index:04}" for index in range(count)]
+def build_phones(shop_index, phone_count):
+    return [f"+8210555{shop_index}{index:04}" for index in range(phone_count)]
 
 
 def count_logs(*conditions):
@@ -112,11 +112,11 @@ def count_logs(*conditions):
 def wait_for_sent_count(expected_count):
     wait_until(lambda: count_logs(NotificationLog.next_attempt_at.is_not(None)) == 0, timeout=240)
 
-    def is_reached():
+    def has_expected_count():
         poll_delivery_results.delay()
         return count_logs(NotificationLog.status == "sent") == expected_count
 
-    wait_until(is_reached, timeout=120)
+    wait_until(has_expected_count, timeout=120)
 
 
 def test_two_workers_send_1000_reminders_exactly_once(
@@ -157,7 +157,7 @@ def test_worker_killed_during_a_send_does_not_repeat_it(
     assert phones == ["01055500000", "01055500001", "01055500002"]
 
 
-def test_shop_with_hanging_sends_does_not_delay_another_shop(
+def test_shop_with_blocked_sends_does_not_delay_another_shop(
     create_due_reminders, start_worker, block_sends, approved_bizmessage
 ):
     create_due_reminders(build_phones(0, 50))

@@ -32,7 +32,7 @@ def build_demo_menu(language):
 
 
 @pytest.mark.parametrize("case", CASES)
-def test_messages_give_their_labelled_lines(case):
+def test_messages_yield_their_labelled_lines(case):
     messages = [ChatMessage(text, NOW) for text in case["texts"]]
 
     lines = parse_messages(messages, build_demo_menu(case["language"])).lines

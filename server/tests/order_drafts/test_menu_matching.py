@@ -42,7 +42,7 @@ MENU = [
         ("1호 하나요", []),
     ],
 )
-def test_text_gives_its_menu_lines(text, expected_lines):
+def test_text_yields_its_menu_lines(text, expected_lines):
     lines = match_menu(text, MENU)
 
     assert [

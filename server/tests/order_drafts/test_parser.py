@@ -51,7 +51,7 @@ def extract_fields(texts, received_at):
 
 
 @pytest.mark.parametrize("case", CASES, ids=lambda case: case["id"])
-def test_message_gives_its_labelled_fields(case):
+def test_message_yields_its_labelled_fields(case):
     assert extract_fields(list_texts(case), case["receivedAt"]) == get_expected_fields(case)
 
 
@@ -90,7 +90,7 @@ def test_letter_that_matches_ascii_case_insensitively_is_read_as_ascii():
     space=st.sampled_from([" ", "  ", "\u00a0", "\u3000"]),
     form=st.sampled_from(["NFC", "NFD"]),
 )
-def test_line_breaks_spaces_and_normal_form_do_not_matter(case, line_break, space, form):
+def test_line_breaks_spaces_and_normal_form_do_not_change_the_result(case, line_break, space, form):
     texts = [
         unicodedata.normalize(form, text.replace(" ", space).replace("\n", line_break))
         for text in list_texts(case)
@@ -100,5 +100,5 @@ def test_line_breaks_spaces_and_normal_form_do_not_matter(case, line_break, spac
 
 
 @given(st.text(max_size=MAX_TEXT_LENGTH) | st.lists(st.sampled_from(WORDS)).map(" ".join))
-def test_any_text_gives_a_draft(text):
+def test_any_text_yields_a_draft(text):
     assert isinstance(parse_order_text(text, NOW), OrderDraft)

@@ -41,7 +41,7 @@ def test_relative_date_counts_from_its_own_message(owner_client):
     assert owner_client.post("/order-drafts", json=body).json["pickupDate"] == "2027-01-12"
 
 
-def test_day_that_was_only_asked_about_gives_way_to_the_chosen_day(owner_client):
+def test_day_that_was_only_asked_about_is_replaced_by_the_chosen_day(owner_client):
     text = "토요일에 예약 되나요?\n그럼 일요일 2시에 픽업할게요"
 
     assert (

@@ -18,7 +18,7 @@ def send_command(owner_client, order, clock):
     base_revision = order.revision
     clock.advance(hours=1)
 
-    def send(device_id, minute, **change):
+    def _send_command(device_id, minute, **change):
         body = {
             "baseRevision": base_revision,
             "actedAt": (NOW + timedelta(minutes=minute)).isoformat(),
@@ -28,7 +28,7 @@ def send_command(owner_client, order, clock):
         route = "paid" if "paid" in change else "status"
         return owner_client.post(f"/orders/{order.id}/{route}", json=body)
 
-    return send
+    return _send_command
 
 
 def test_commands_queued_together_on_one_device_all_apply(send_command, order):

@@ -14,11 +14,11 @@ def get_customer(order):
 
 @pytest.fixture
 def mark_no_show(owner_client, clock):
-    def mark(order):
+    def _mark_no_show(order):
         clock.advance(days=7)
         owner_client.post(f"/orders/{order.id}/status", json={"status": "noShow"})
 
-    return mark
+    return _mark_no_show
 
 
 def test_each_order_keeps_the_name_it_was_placed_under(shop, create_order):
@@ -28,7 +28,7 @@ def test_each_order_keeps_the_name_it_was_placed_under(shop, create_order):
     assert (first.customer_name, second.customer_name) == ("Seoyeon", "Mum")
 
 
-def test_totals_leave_out_cancelled_orders(shop, create_order):
+def test_totals_exclude_cancelled_orders(shop, create_order):
     create_order(shop, paid=True)
     create_order(shop, paid=True, status=OrderStatus.CANCELLED)
     order = create_order(shop)
@@ -67,7 +67,7 @@ def test_corrected_phone_moves_the_order_to_its_customer(owner_client, shop, cre
     assert (customer.order_count, previous_customer.order_count) == (2, 0)
 
 
-def test_phone_added_later_goes_to_the_same_customer(owner_client, shop, create_order):
+def test_phone_added_later_is_stored_on_the_same_customer(owner_client, shop, create_order):
     order = create_order(shop, phone=None)
     customer = get_customer(order)
 

@@ -21,20 +21,20 @@ def list_limits(response):
 def post_order(owner_client, shop, create_menu_item):
     cake = create_menu_item(shop)
 
-    def post(pickup_at=SATURDAY_2PM, **values):
+    def _post_order(pickup_at=SATURDAY_2PM, **values):
         body = build_order_body(cake, pickupAt=pickup_at.isoformat(), **values)
         return owner_client.post("/orders", json=body)
 
-    return post
+    return _post_order
 
 
 @pytest.fixture
 def move_order(owner_client):
-    def move(order, pickup_at, **values):
+    def _move_order(order, pickup_at, **values):
         body = {"pickupAt": pickup_at.isoformat(), **values}
         return owner_client.patch(f"/orders/{order.id}", json=body)
 
-    return move
+    return _move_order
 
 
 def test_refusal_names_every_violated_limit(shop, create_order, post_order):

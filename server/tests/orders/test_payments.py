@@ -20,7 +20,7 @@ def post_to_order(owner_client):
     return lambda order, route, **body: owner_client.post(f"/orders/{order.id}/{route}", json=body)
 
 
-def get_money_state(order):
+def get_payment_state(order):
     return order.paid, order.amount_paid, order.balance_due, order.refund_due
 
 
@@ -32,9 +32,9 @@ def test_marking_paid_records_the_total(shop, create_order, post_to_order):
 
 
 def test_marking_paid_twice_records_the_total_once(shop, create_order, post_to_order):
-    assert (
-        post_to_order(create_order(shop, paid=True), "paid", paid=True).json["amountPaid"] == 32000
-    )
+    order = create_order(shop, paid=True)
+
+    assert post_to_order(order, "paid", paid=True).json["amountPaid"] == 32000
 
 
 def test_order_with_a_total_of_zero_toggles_paid(shop, create_order, post_to_order):
@@ -53,9 +53,9 @@ def test_rejected_order_cannot_be_marked_paid(shop, create_order, post_to_order)
 
 
 def test_picked_up_order_can_be_marked_paid(shop, create_order, post_to_order):
-    assert post_to_order(create_order(shop, status=OrderStatus.PICKED_UP), "paid", paid=True).json[
-        "paid"
-    ]
+    order = create_order(shop, status=OrderStatus.PICKED_UP)
+
+    assert post_to_order(order, "paid", paid=True).json["paid"]
 
 
 def test_marking_unpaid_keeps_an_earlier_deposit(shop, create_order, post_to_order):
@@ -65,7 +65,7 @@ def test_marking_unpaid_keeps_an_earlier_deposit(shop, create_order, post_to_ord
 
     post_to_order(order, "paid", paid=False)
 
-    assert get_money_state(order) == (False, 10000, 22000, 0)
+    assert get_payment_state(order) == (False, 10000, 22000, 0)
 
 
 @pytest.mark.parametrize(
@@ -83,7 +83,7 @@ def test_payment_is_compared_with_the_total(
 
     post_to_order(order, "payments", amount=amount)
 
-    assert get_money_state(order) == expected_state
+    assert get_payment_state(order) == expected_state
 
 
 @pytest.mark.parametrize(
@@ -99,11 +99,13 @@ def test_edit_after_payment_shows_the_difference(
         f"/orders/{order.id}", json={"adjustment": {"label": "Design", "amount": amount}}
     )
 
-    assert get_money_state(order) == expected_state
+    assert get_payment_state(order) == expected_state
 
 
 @pytest.mark.parametrize("status", ["cancelled", "rejected"])
-def test_ending_a_paid_order_makes_its_refund_due(shop, create_order, post_to_order, status):
+def test_cancelling_or_rejecting_a_paid_order_makes_its_refund_due(
+    shop, create_order, post_to_order, status
+):
     result = post_to_order(
         create_order(shop, paid=True), "status", status=status, reason="Sold out"
     ).json
@@ -111,12 +113,12 @@ def test_ending_a_paid_order_makes_its_refund_due(shop, create_order, post_to_or
     assert result["refundDue"] == 32000
 
 
-def test_money_for_a_rejected_order_is_a_refund_due(shop, create_order, post_to_order):
+def test_payment_for_a_rejected_order_is_a_refund_due(shop, create_order, post_to_order):
     order = create_order(shop, status=OrderStatus.REJECTED)
 
     post_to_order(order, "payments", amount=32000)
 
-    assert get_money_state(order) == (False, 32000, 0, 32000)
+    assert get_payment_state(order) == (False, 32000, 0, 32000)
 
 
 def test_refund_clears_the_refund_due(shop, create_order, post_to_order):
@@ -124,7 +126,7 @@ def test_refund_clears_the_refund_due(shop, create_order, post_to_order):
 
     post_to_order(order, "refunds", amount=32000)
 
-    assert get_money_state(order) == (False, 0, 0, 0)
+    assert get_payment_state(order) == (False, 0, 0, 0)
 
 
 def test_refund_cannot_exceed_the_amount_paid(shop, create_order, post_to_order):
@@ -145,7 +147,7 @@ def test_deleting_a_payment_undoes_it(shop, create_order):
 
     delete_payment(shop, record_payment(shop, order, 32000))
 
-    assert get_money_state(order) == (False, 0, 32000, 0)
+    assert get_payment_state(order) == (False, 0, 32000, 0)
 
 
 def test_refunded_payment_cannot_be_deleted(shop, create_order):
@@ -157,7 +159,7 @@ def test_refunded_payment_cannot_be_deleted(shop, create_order):
         delete_payment(shop, payment)
 
 
-MONEY_ACTIONS = st.one_of(
+PAYMENT_ACTIONS = st.one_of(
     st.tuples(st.just("paid"), st.fixed_dictionaries({"paid": st.booleans()})),
     st.tuples(
         st.sampled_from(["payments", "refunds"]),
@@ -167,7 +169,7 @@ MONEY_ACTIONS = st.one_of(
 
 
 @settings(max_examples=20)
-@given(actions=st.lists(MONEY_ACTIONS, min_size=3, max_size=8))
+@given(actions=st.lists(PAYMENT_ACTIONS, min_size=3, max_size=8))
 def test_amount_paid_always_equals_the_ledger(shop, create_order, post_to_order, actions):
     order = create_order(shop)
 

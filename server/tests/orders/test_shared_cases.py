@@ -54,14 +54,14 @@ def test_cases_cover_every_status():
 
 
 @parametrize_cases("statuses", "status")
-def test_transitions_until_the_pickup_time(case):
+def test_transitions_until_pickup_match_the_shared_cases(case):
     next_statuses = list_next_statuses(OrderStatus(case["status"]), SATURDAY_2PM, SATURDAY_2PM)
 
     assert next_statuses == case["nextBeforePickup"]
 
 
 @parametrize_cases("statuses", "status")
-def test_transitions_after_the_pickup_time(case):
+def test_transitions_after_pickup_match_the_shared_cases(case):
     now = SATURDAY_2PM + timedelta(seconds=1)
 
     next_statuses = list_next_statuses(OrderStatus(case["status"]), SATURDAY_2PM, now)

@@ -7,10 +7,10 @@ from tests.fixtures.orders import get_conflict_code
 
 @pytest.fixture
 def post_status(owner_client):
-    def post(order, status, **values):
+    def _post_status(order, status, **values):
         return owner_client.post(f"/orders/{order.id}/status", json={"status": status, **values})
 
-    return post
+    return _post_status
 
 
 @pytest.mark.parametrize("status", OrderStatus)
@@ -72,7 +72,10 @@ def test_history_lists_each_change_in_order(owner_client, shop, create_order, po
 
     events = owner_client.get(f"/orders/{order.id}/history").json["items"]
 
-    assert [(e["type"], e["status"], e["amount"], e["changedFields"]) for e in events] == [
+    assert [
+        (event["type"], event["status"], event["amount"], event["changedFields"])
+        for event in events
+    ] == [
         ("created", "requested", None, []),
         ("statusChanged", "confirmed", None, []),
         ("paymentRecorded", "confirmed", 32000, []),

@@ -11,16 +11,16 @@ from dev.recordings import list_recordings
 
 @pytest.fixture
 def collect_mail(run_queued_tasks):
-    def collect():
+    def _collect_mail():
         email_unacknowledged_alerts.delay()
         run_queued_tasks()
         return list_recordings("mail")
 
-    return collect
+    return _collect_mail
 
 
 @pytest.fixture
-def device(owner_client):
+def device_client(owner_client):
     assert owner_client.put("/push-token", json={"token": "tablet"}).status_code == 204
     return owner_client
 
@@ -61,17 +61,19 @@ def test_toggle_suppresses_only_its_own_kind(shop, owner_client, list_events, di
     assert {alert["kind"] for alert in list_events("owner:alert")} == {*AlertKind} - {disabled_kind}
 
 
-def test_acknowledged_alert_is_not_emailed(shop, device, clock, list_events, collect_mail):
+def test_acknowledged_alert_is_not_emailed(shop, device_client, clock, list_events, collect_mail):
     alert_owner(shop.id, AlertKind.NEW_ORDER, subject="김하나")
     db.session.commit()
 
-    device.delete(f"/owner-alerts/{list_events('owner:alert')[0]['id']}")
+    device_client.delete(f"/owner-alerts/{list_events('owner:alert')[0]['id']}")
     clock.advance(minutes=1)
 
     assert collect_mail() == []
 
 
-def test_unacknowledged_alert_is_emailed_after_the_timeout(shop, device, clock, collect_mail):
+def test_unacknowledged_alert_is_emailed_after_the_timeout(
+    shop, device_client, clock, collect_mail
+):
     alert_owner(shop.id, AlertKind.NEW_ORDER, subject="김하나")
     assert collect_mail() == []
 
@@ -80,8 +82,10 @@ def test_unacknowledged_alert_is_emailed_after_the_timeout(shop, device, clock, 
     assert "김하나님의 새 주문" in collect_mail()[0]["body"]
 
 
-def test_alert_is_emailed_at_once_after_the_only_device_signs_out(shop, device, collect_mail):
-    device.post("/auth/logout")
+def test_alert_is_emailed_immediately_after_the_only_device_signs_out(
+    shop, device_client, collect_mail
+):
+    device_client.post("/auth/logout")
 
     alert_owner(shop.id, AlertKind.CHANNEL_EXPIRED, subject="instagram")
 
@@ -99,7 +103,7 @@ def test_alerts_within_five_minutes_of_an_email_share_the_next_one(shop, clock, 
     assert second_mail["body"].startswith("- 김하나님의 새 메시지 (3)\n")
 
 
-def test_email_leaves_out_the_message_text(shop, collect_mail):
+def test_email_excludes_the_message_text(shop, collect_mail):
     alert_owner(shop.id, AlertKind.NEW_MESSAGE, subject="김하나", detail="010-1234-5678")
 
     assert "010-1234-5678" not in collect_mail()[0]["body"]

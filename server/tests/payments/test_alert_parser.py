@@ -30,7 +30,7 @@ def list_deposits(text):
 
 
 @pytest.mark.parametrize("case", ALL_CASES)
-def test_alert_gives_its_labelled_deposit(case):
+def test_alert_yields_its_labelled_deposit(case):
     assert list_deposits(case["text"]) == case["expected"]
 
 
@@ -42,7 +42,7 @@ def test_deposit_keeps_enough_text_to_be_read_again(case):
 
 
 @pytest.mark.parametrize("separator", ["\n", "\n\n"])
-def test_any_two_alerts_pasted_together_give_both_deposits(separator):
+def test_any_two_alerts_pasted_together_yield_both_deposits(separator):
     misread_texts = [
         text
         for first in CASES
@@ -73,18 +73,18 @@ def test_text_that_is_no_deposit_is_skipped_with_a_reason(text, expected_reason)
     space=st.sampled_from([" ", "  ", "\u00a0", "\u3000"]),
     form=st.sampled_from(["NFC", "NFD"]),
 )
-def test_line_breaks_spaces_and_normal_form_do_not_matter(case, line_break, space, form):
+def test_line_breaks_spaces_and_normal_form_do_not_change_the_result(case, line_break, space, form):
     text = unicodedata.normalize(form, case["text"].replace(" ", space).replace("\n", line_break))
 
     assert parse_alerts(text) == parse_alerts(case["text"])
 
 
 @given(st.text(max_size=MAX_TEXT_LENGTH) | st.lists(st.sampled_from(WORDS)).map(" ".join))
-def test_any_text_gives_only_positive_amounts(text):
+def test_any_text_yields_only_positive_amounts(text):
     assert all(deposit["amount"] > 0 for deposit in list_deposits(text))
 
 
-@given(st.lists(st.sampled_from(CASES)).map(lambda cases: "\n".join(c["text"] for c in cases)))
+@given(st.lists(st.sampled_from([case["text"] for case in CASES])).map("\n".join))
 def test_text_of_a_deposit_reads_as_the_same_deposit(text):
     for alert in parse_alerts(text):
         if isinstance(alert, DepositAlert):

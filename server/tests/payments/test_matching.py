@@ -19,7 +19,7 @@ from tests.fixtures.payments import build_alert
         ("배정호", 10000, "none"),
     ],
 )
-def test_name_and_amount_decide_the_match(
+def test_name_and_amount_determine_the_match(
     shop, create_order, post_alerts, name, amount, expected_match
 ):
     create_order(shop, customer_name="남궁하람")
@@ -57,7 +57,7 @@ def test_two_deposits_for_one_order_are_both_ambiguous(shop, create_order, post_
     assert [item["match"] for item in items] == ["ambiguous", "ambiguous"]
 
 
-def test_order_marked_paid_by_hand_is_not_matched_again(shop, create_order, post_alerts):
+def test_order_marked_paid_manually_is_not_matched_again(shop, create_order, post_alerts):
     create_order(shop, customer_name="김서연", paid=True)
 
     assert post_alerts(build_alert())["items"][0]["match"] == "alreadyPaid"

@@ -22,13 +22,13 @@ def test_page_embeds_the_same_data_as_the_api(client, shop, cake):
     assert page_data == {"view": "form", "content": client.get(f"/public/{shop.slug}").json}
 
 
-def test_inactive_item_is_left_out(client, shop, create_menu_item):
+def test_inactive_item_is_excluded(client, shop, create_menu_item):
     create_menu_item(shop, active=False)
 
     assert client.get(f"/public/{shop.slug}").json["menuItems"] == []
 
 
-def test_unpublished_draft_is_left_out(client, shop):
+def test_unpublished_draft_is_excluded(client, shop):
     save_draft(shop, list(reversed(STANDARD_BLOCKS)))
 
     form = client.get(f"/public/{shop.slug}").json["form"]
@@ -37,7 +37,7 @@ def test_unpublished_draft_is_left_out(client, shop):
     assert "draftBlocks" not in form
 
 
-def test_bank_details_are_left_out(client, create_shop):
+def test_bank_details_are_excluded(client, create_shop):
     shop = create_shop(bank_info="Sample Bank 000-1234-5678")
 
     assert "000-1234-5678" not in client.get(f"/s/{shop.slug}").text

@@ -24,7 +24,7 @@ def test_repeated_view_only_looks_up_the_shop(shop, client, record_statements):
     assert len(statements) == 1
 
 
-def test_order_that_fills_a_day_shows_at_once(shop, create_order, get_page):
+def test_order_that_fills_a_day_shows_immediately(shop, create_order, get_page):
     update_shop(shop, {"daily_cap": 1})
     get_page(shop)
 

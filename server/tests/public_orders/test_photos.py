@@ -6,6 +6,7 @@ from danji.media.service import MAX_UPLOAD_BYTES
 from tests.fixtures.app import get_field_errors
 from tests.fixtures.media import build_image
 from tests.fixtures.order_forms import build_question
+from tests.fixtures.orders import build_line
 
 
 @pytest.fixture
@@ -20,14 +21,11 @@ def upload_photo(client, shop, stream=None):
     return client.post(f"/public/{shop.slug}/photos", data=data)
 
 
-def build_line(cake, photo_question, photo_id):
-    return {"menuItemId": str(cake.id), "qty": 1, "answers": {photo_question["id"]: [photo_id]}}
-
-
 def test_uploaded_photo_is_attached_to_its_line(client, shop, cake, photo_question, submit_order):
     photo = upload_photo(client, shop).json
 
-    response = submit_order(shop, cake, items=[build_line(cake, photo_question, photo["id"])])
+    line = build_line(cake, answers={photo_question["id"]: [photo["id"]]})
+    response = submit_order(shop, cake, items=[line])
 
     assert response.json["items"][0]["answers"][0]["photos"][0]["url"] == photo["url"]
 

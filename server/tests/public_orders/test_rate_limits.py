@@ -1,4 +1,4 @@
-PHONE_SPELLINGS = ["010-5550-0142", "01055500142", "+82 10 5550 0142", "010.5550.0142"]
+PHONE_FORMATS = ["010-5550-0142", "01055500142", "+82 10 5550 0142", "010.5550.0142"]
 
 
 def build_phone(index):
@@ -6,7 +6,7 @@ def build_phone(index):
 
 
 def test_fifth_order_of_a_phone_in_an_hour_is_refused(shop, cake, submit_order):
-    for index, phone in enumerate(PHONE_SPELLINGS):
+    for index, phone in enumerate(PHONE_FORMATS):
         assert submit_order(shop, cake, phone=phone, address=f"192.0.2.{index}").status_code == 201
 
     response = submit_order(shop, cake, address="192.0.2.99")
@@ -22,14 +22,14 @@ def test_phone_limit_spans_shops(create_shop, create_menu_item, submit_order):
     assert status_codes == [201] * 4 + [429]
 
 
-def test_refused_orders_do_not_use_up_the_phone_limit(shop, cake, submit_order):
+def test_refused_orders_do_not_consume_the_phone_limit(shop, cake, submit_order):
     for _ in range(5):
         submit_order(shop, cake, expectedTotal=1)
 
     assert submit_order(shop, cake).status_code == 201
 
 
-def test_retries_do_not_use_up_the_phone_limit(shop, cake, submit_order):
+def test_retries_do_not_consume_the_phone_limit(shop, cake, submit_order):
     for _ in range(5):
         submit_order(shop, cake, headers={"Idempotency-Key": "a"})
 

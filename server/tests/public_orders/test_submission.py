@@ -57,7 +57,7 @@ def test_item_of_another_shop_is_refused(shop, create_shop, create_menu_item, su
     assert get_field_errors(response) == {"items.0.menuItemId": "item_unavailable"}
 
 
-def test_unknown_shop_gives_404(client, cake):
+def test_unknown_shop_returns_404(client, cake):
     response = client.post("/public/no-such-shop/orders", json=build_public_order_body(cake))
 
     assert (response.status_code, response.json["code"]) == (404, "not_found")

@@ -5,7 +5,7 @@ import pytest
 def request_link(owner_client):
     """Request a link for Saturday, 16 January 2027. `values` are JSON fields."""
 
-    def request(document_type, **values):
+    def _request_link(document_type, **values):
         defaults = {
             "type": document_type,
             "language": "en",
@@ -14,7 +14,7 @@ def request_link(owner_client):
         }
         return owner_client.post("/reports/document-links", json=defaults | values)
 
-    return request
+    return _request_link
 
 
 @pytest.fixture

@@ -14,12 +14,12 @@ from tests.fixtures.orders import SATURDAY_2PM
 def export_rows(open_document):
     """Return a function that lists a sheet's rows as {header: cell}."""
 
-    def export(sheet_name="Orders", **values):
+    def _export_rows(sheet_name="Orders", **values):
         workbook = load_workbook(BytesIO(open_document("orderExport", **values).data))
         headers, *rows = workbook[sheet_name].rows
         return [dict(zip((cell.value for cell in headers), row, strict=True)) for row in rows]
 
-    return export
+    return _export_rows
 
 
 def test_phone_and_cash_receipt_number_keep_their_leading_zero(shop, create_order, export_rows):
@@ -62,7 +62,9 @@ def test_amounts_are_numbers(shop, create_order, export_rows):
     assert (row["Total"].value, row["Paid"].value) == (32000, 32000)
 
 
-def test_export_holds_the_shops_orders_of_the_range(shop, create_shop, create_order, export_rows):
+def test_export_contains_the_shops_orders_of_the_range(
+    shop, create_shop, create_order, export_rows
+):
     create_order(shop, customer_name="Inside", status=OrderStatus.CANCELLED)
     create_order(shop, customer_name="Next day", pickup_at=SATURDAY_2PM + timedelta(hours=10))
     create_order(create_shop(), customer_name="Other shop")

@@ -14,13 +14,13 @@ DOCUMENT_TYPES = ["prepSheet", "boxLabels"]
 
 @pytest.fixture
 def create_lettering_order(shop, create_menu_item, create_order, publish_questions):
-    def create(text):
+    def _create_lettering_order(text):
         cake = create_menu_item(shop)
         question = build_question(menu_item_ids=[str(cake.id)])
         publish_questions(shop, question)
         return create_order(shop, items=[LineInput(cake.id, 1, answers={question["id"]: text})])
 
-    return create
+    return _create_lettering_order
 
 
 @pytest.mark.parametrize("document_type", DOCUMENT_TYPES)
@@ -46,13 +46,13 @@ def test_orders_are_listed_by_pickup_time(shop, create_order, open_document):
     assert html.index("Earlier") < html.index("Later")
 
 
-def test_cancelled_order_is_left_out(shop, create_order, open_document):
+def test_cancelled_order_is_excluded(shop, create_order, open_document):
     create_order(shop, status=OrderStatus.CANCELLED)
 
     assert "No pickups on these dates." in open_document("prepSheet").text
 
 
-def test_order_of_another_shop_is_left_out(create_shop, create_order, open_document):
+def test_order_of_another_shop_is_excluded(create_shop, create_order, open_document):
     create_order(create_shop())
 
     assert "No pickups on these dates." in open_document("prepSheet").text

@@ -13,10 +13,10 @@ from tests.fixtures.orders import SATURDAY_2PM
 
 @pytest.fixture
 def get_report(owner_client):
-    def get(first_date="2027-01-01", last_date="2027-01-31"):
+    def _get_report(first_date="2027-01-01", last_date="2027-01-31"):
         return owner_client.get(f"/reports/sales?from={first_date}&to={last_date}").json
 
-    return get
+    return _get_report
 
 
 @pytest.fixture
@@ -58,7 +58,7 @@ def test_sale_counts_on_its_seoul_date_and_month(create_sale, get_report):
     ]
 
 
-def test_sales_of_another_shop_are_left_out(create_shop, create_order, get_report):
+def test_sales_of_another_shop_are_excluded(create_shop, create_order, get_report):
     empty_report = get_report()
 
     create_order(create_shop(), status=OrderStatus.PICKED_UP)

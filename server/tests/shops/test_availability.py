@@ -139,7 +139,7 @@ def test_names_the_violated_limit(rules, pickup_at, expected_limit):
     assert find_violated_limits(rules, {}, pickup_at, MONDAY_NOON) == [expected_limit]
 
 
-def test_names_every_limit_violated_at_once():
+def test_names_every_limit_violated_together():
     rules = replace(build_saturday_rules(replace(OPEN_DAY, daily_cap=1)), lead_days=6, slot_cap=1)
 
     limits = find_violated_limits(rules, {SATURDAY_2PM: 1}, SATURDAY_2PM, MONDAY_NOON)
@@ -176,5 +176,9 @@ def test_accepts_exactly_the_listed_slots(rules, load, current_time):
     days = list_days(rules, load, now, date(2027, 1, 10), date(2027, 1, 17))
 
     open_days = [day for day in days if day.status is DayStatus.OPEN]
-    offered = {slot.pickup_at for day in open_days for slot in day.slots if slot.is_available}
-    assert offered == {at for at in candidates if not find_violated_limits(rules, load, at, now)}
+    offered_times = {slot.pickup_at for day in open_days for slot in day.slots if slot.is_available}
+    assert offered_times == {
+        pickup_at
+        for pickup_at in candidates
+        if not find_violated_limits(rules, load, pickup_at, now)
+    }

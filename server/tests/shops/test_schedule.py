@@ -66,7 +66,7 @@ def test_override_replaces_only_the_dates_of_its_range(shop, set_override):
     assert list_dates(shop, DayStatus.CLOSED) == ["2027-01-17"]
 
 
-def test_shortening_a_range_reopens_the_dates_left_out(shop, set_override):
+def test_shortening_a_range_reopens_the_dates_excluded(shop, set_override):
     set_override(WEEKEND, isClosed=True)
 
     set_override(SATURDAY, isClosed=True, replaces=WEEKEND)

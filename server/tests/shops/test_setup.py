@@ -11,7 +11,7 @@ def new_owner_client(sign_in, create_account):
     return sign_in(create_account().id)
 
 
-def test_account_without_a_shop_is_told_to_set_one_up(new_owner_client):
+def test_account_without_a_shop_receives_shop_required(new_owner_client):
     assert new_owner_client.get("/shop").json["code"] == "shop_required"
 
 

@@ -10,35 +10,35 @@ from danji.shops.models import Shop
 from danji.sync import service
 from tests.fixtures.orders import SATURDAY_2PM
 
-LONG_AGO = SATURDAY_2PM - timedelta(days=60)
+OLD_PICKUP_TIME = SATURDAY_2PM - timedelta(days=60)
 
 
 @pytest.fixture
 def fetch_changes(owner_client):
-    def fetch(previous_page=None):
+    def _fetch_changes(previous_page=None):
         query = {"cursor": previous_page["cursor"]} if previous_page else {}
         response = owner_client.get("/changes", query_string=query)
         assert response.status_code == 200, response.json
         return response.json
 
-    return fetch
+    return _fetch_changes
 
 
 @pytest.fixture
-def page_size_2(monkeypatch):
+def small_page_size(monkeypatch):
     monkeypatch.setattr(service, "PAGE_SIZE", 2)
 
 
 @pytest.fixture
 def commit_menu_items(shop, create_menu_item):
-    def commit(count):
+    def _commit_menu_items(item_count):
         items = []
-        for _ in range(count):
+        for _ in range(item_count):
             items.append(create_menu_item(shop))
             db.session.commit()
         return items
 
-    return commit
+    return _commit_menu_items
 
 
 def get_ids(records):
@@ -100,8 +100,8 @@ def test_first_sync_has_no_deletions(shop, create_menu_item, owner_client, fetch
     assert fetch_changes()["deletions"] == []
 
 
-@pytest.mark.usefixtures("page_size_2")
-def test_pages_hold_every_record_once(commit_menu_items, fetch_changes):
+@pytest.mark.usefixtures("small_page_size")
+def test_pages_contain_every_record_once(commit_menu_items, fetch_changes):
     items = commit_menu_items(5)
 
     pages = [fetch_changes()]
@@ -114,7 +114,7 @@ def test_pages_hold_every_record_once(commit_menu_items, fetch_changes):
     }
 
 
-@pytest.mark.usefixtures("page_size_2")
+@pytest.mark.usefixtures("small_page_size")
 def test_page_does_not_split_a_transaction(shop, create_menu_item, create_order, fetch_changes):
     for _ in range(3):
         create_menu_item(shop)
@@ -126,11 +126,11 @@ def test_page_does_not_split_a_transaction(shop, create_menu_item, create_order,
     assert len(page["orders"]) == 1
 
 
-@pytest.mark.usefixtures("page_size_2")
+@pytest.mark.usefixtures("small_page_size")
 def test_old_order_changed_during_a_first_sync_is_sent(
     shop, create_order, commit_menu_items, owner_client, fetch_changes
 ):
-    order = create_order(shop, pickup_at=LONG_AGO)
+    order = create_order(shop, pickup_at=OLD_PICKUP_TIME)
     commit_menu_items(3)
     page = fetch_changes()
     owner_client.post(f"/orders/{order.id}/paid", json={"paid": True})
@@ -178,7 +178,7 @@ def test_cursor_ahead_of_the_shop_restarts_the_sync(commit_menu_items, fetch_cha
 
 
 @pytest.mark.parametrize("cursor", ["", "text", "1.2.3", f"{UUID(int=1).hex}.1.1"])
-def test_unusable_cursor_restarts_the_sync(fetch_changes, cursor):
+def test_invalid_cursor_restarts_the_sync(fetch_changes, cursor):
     assert fetch_changes({"cursor": cursor})["isReset"]
 
 
