@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, select
 
@@ -19,10 +19,17 @@ PHONE_QUERY = select(Customer).where(
 
 
 def create_customer(shop: Shop, name: str, phone: str | None = None) -> Customer:
-    revision = lock_shop(shop.id).revision
-    customer = Customer(shop_id=shop.id, revision=revision, name=name, phone=phone)
+    """Add a customer without flushing, so that the caller's changes go into the same INSERT."""
+    customer = Customer(
+        id=uuid4(),
+        shop_id=shop.id,
+        revision=lock_shop(shop.id).revision,
+        name=name,
+        phone=phone,
+        order_count=0,
+        no_show_count=0,
+    )
     db.session.add(customer)
-    db.session.flush()
     return customer
 
 

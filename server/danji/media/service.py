@@ -32,5 +32,7 @@ def store_image(shop_id: UUID, stream: IO[bytes]) -> MediaFile:
 
 def are_shop_images(shop_id: UUID, media_ids: Collection[UUID]) -> bool:
     """Return whether each of the distinct `media_ids` names an image of the shop."""
+    if not media_ids:
+        return True
     query = select(func.count()).where(MediaFile.shop_id == shop_id, MediaFile.id.in_(media_ids))
-    return not media_ids or db.session.scalar(query) == len(media_ids)
+    return db.session.scalar(query) == len(media_ids)

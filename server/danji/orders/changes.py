@@ -49,12 +49,14 @@ def record_change(
             changed_fields=list(changed_fields),
         )
     )
-    refresh_customer_totals(shop, order.customer_id)
+    is_new = event_type is OrderEventType.CREATED
+    # A new order has no payment, and assign_customer has counted it.
+    if not is_new:
+        refresh_customer_totals(shop, order.customer_id)
     if event_type in (OrderEventType.CREATED, OrderEventType.STATUS_CHANGED):
         schedule_notifications(shop, order, send_message=send_message)
     else:
         update_reminders(shop, order)
-    is_new = event_type is OrderEventType.CREATED
     publish_order(order, "order:created" if is_new else "order:updated")
 
 

@@ -54,7 +54,6 @@ def create_order(shop: Shop, values: NewOrder) -> Order:
         message = f"total is {total}, not expectedTotal {values.expected_total}"
         raise ConflictError(message, code="price_changed")
 
-    customer = resolve_customer(shop, values.customer_name, values.phone, values.customer_id)
     order = Order(
         shop_id=shop.id,
         revision=shop.revision,
@@ -76,6 +75,7 @@ def create_order(shop: Shop, values: NewOrder) -> Order:
         cash_receipt_number=values.cash_receipt_number,
         accepted_refund_policy=values.accepted_refund_policy,
     )
+    customer = resolve_customer(shop, values.customer_name, values.phone, values.customer_id)
     assign_customer(order, customer)
     db.session.add(order)
     db.session.flush()

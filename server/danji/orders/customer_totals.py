@@ -36,9 +36,13 @@ def refresh_customer_totals(shop: Shop, customer_id: UUID) -> None:
 
 
 def assign_customer(order: Order, customer: Customer) -> None:
-    """Make `order` the next order of `customer`."""
+    """Make `order` the next order of `customer`, and count it."""
+    customer.order_count += 1
+    customer.revision = lock_shop(customer.shop_id).revision
+    # A new customer's row must exist before the order refers to it.
+    db.session.flush()
     order.customer_id = customer.id
-    order.customer_order_number = customer.order_count + 1
+    order.customer_order_number = customer.order_count
     order.customer_no_show_count = customer.no_show_count
 
 
