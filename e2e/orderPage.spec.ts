@@ -16,6 +16,17 @@ async function openWithCake(orderPage: OrderPage, owner: Owner) {
   await orderPage.addItem('Lettering cake', { choices: ['15 cm'] });
 }
 
+/** Submits an order that fills its date, and drops the server's response. */
+async function submitAndLoseResponse(orderPage: OrderPage, owner: Owner) {
+  const { page } = orderPage;
+  await owner.send('PATCH', '/shop', { dailyCap: 1 });
+  await openWithCake(orderPage, owner);
+  await orderPage.goToReview();
+  await page.route('**/orders', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await orderPage.goToNextStep();
+  await expect(page.getByRole('alert')).toContainText("couldn't reach the shop");
+}
+
 async function listOrders(owner: Owner) {
   return (await owner.send('GET', '/orders')).items;
 }
@@ -180,17 +191,46 @@ test('a placed order leaves no draft behind', async ({ page, orderPage, owner })
   await expect(orderPage.continueButton).toBeHidden();
 });
 
-test('a retry after a lost response creates one order', async ({ page, orderPage, owner }) => {
-  await owner.send('PATCH', '/shop', { dailyCap: 1 });
-  await openWithCake(orderPage, owner);
-  await orderPage.goToReview();
-  await page.route('**/orders', route => route.fetch().then(() => route.abort()), { times: 1 });
-  await orderPage.goToNextStep();
-  await expect(page.getByRole('alert')).toContainText("couldn't reach the shop");
+test('a retry after a lost response creates one order', async ({ orderPage, owner }) => {
+  await submitAndLoseResponse(orderPage, owner);
 
   await orderPage.placeOrder();
 
   expect(await listOrders(owner)).toHaveLength(1);
+});
+
+test('a reload after a lost response opens the order', async ({ page, orderPage, owner }) => {
+  await submitAndLoseResponse(orderPage, owner);
+
+  await page.reload();
+
+  await expect(page.getByRole('note')).toContainText('had already reached the shop');
+});
+
+test('an edit after a lost response opens the first order', async ({ page, orderPage, owner }) => {
+  await submitAndLoseResponse(orderPage, owner);
+  await page.getByRole('button', { name: /^Edit.*Pickup/i }).click();
+  await orderPage.pickTime(getDateAfter(4));
+  await orderPage.goToNextStep();
+  await orderPage.goToNextStep();
+
+  await orderPage.placeOrder();
+
+  await expect(page.getByRole('note')).toContainText('had already reached the shop');
+  expect(await listOrders(owner)).toHaveLength(1);
+});
+
+test('a reload does not place an order that never arrived', async ({ page, orderPage, owner }) => {
+  await openWithCake(orderPage, owner);
+  await orderPage.goToReview();
+  await page.route('**/orders', route => route.abort(), { times: 1 });
+  await orderPage.goToNextStep();
+  await expect(page.getByRole('alert')).toContainText("couldn't reach the shop");
+
+  await page.reload();
+
+  await expect(orderPage.getStepTitle('review')).toBeVisible();
+  expect(await listOrders(owner)).toEqual([]);
 });
 
 test('a date that has just filled returns to the calendar', async ({

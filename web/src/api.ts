@@ -57,6 +57,11 @@ export function submitOrder(
   });
 }
 
+/** Rejects with `not_found` unless a submission with `idempotencyKey` placed an order. */
+export function fetchSubmittedOrder(slug: string, idempotencyKey: string): Promise<PublicOrder> {
+  return sendRequest(`/public/${slug}/submissions/${idempotencyKey}`);
+}
+
 export function uploadPhoto(slug: string, file: File): Promise<Photo> {
   const body = new FormData();
   body.append('file', file);

@@ -10,7 +10,7 @@ from danji.core.rate_limits import limiter
 from danji.media.models import MediaFile
 from danji.media.schemas import ImageUploadSchema, MediaFileSchema
 from danji.media.service import MAX_UPLOAD_BYTES
-from danji.public_orders import limits, page_cache, service
+from danji.public_orders import limits, page_cache, service, submissions
 from danji.public_orders.schemas import (
     PublicOrderRequest,
     PublicOrderRequestSchema,
@@ -57,6 +57,13 @@ def get_public_page(query: dict[str, list[UUID]], slug: str) -> Response:
 @blueprint.response(201, PublicOrderSchema)
 def create_public_order(order_request: PublicOrderRequest, slug: str) -> service.LinkedOrder:
     return service.place_order(g.shop, order_request)
+
+
+@blueprint.get("/public/<slug>/submissions/<uuid:idempotency_key>")
+@limiter.limit(limits.READ_LIMIT)
+@blueprint.response(200, PublicOrderSchema)
+def get_submitted_order(slug: str, idempotency_key: UUID) -> service.LinkedOrder:
+    return submissions.get_submitted_order(service.get_public_shop(slug), idempotency_key)
 
 
 @blueprint.post("/public/<slug>/photos")

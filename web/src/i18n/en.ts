@@ -180,6 +180,8 @@ export const en = {
     progress: 'Order progress',
     number: 'Order number',
     addToCalendar: 'Add to calendar',
+    recovered:
+      'Your order had already reached the shop, as shown below. To change it, contact the shop.',
     changeHint: 'To change or cancel this order, contact the shop.',
     copyLink: 'Copy the link to this order',
     orderAgain: 'Start a new order',

@@ -186,6 +186,8 @@ export const ko: typeof en = {
     progress: '주문 진행 상황',
     number: '주문 번호',
     addToCalendar: '캘린더에 추가',
+    recovered:
+      '앞서 보낸 주문이 아래 내용으로 이미 접수됐어요. 바꿀 내용이 있으면 가게에 문의해 주세요.',
     changeHint: '주문 변경이나 취소는 가게에 문의해 주세요.',
     copyLink: '주문 확인 링크 복사',
     orderAgain: '새로 주문하기',

@@ -1,8 +1,10 @@
 import { useReducer } from 'react';
 
+import { ShopHeader } from '../shop/ShopHeader';
 import type { PublicPage } from '../types';
 import { getUnavailableReason, UnavailablePage } from './UnavailablePage';
 import { OrderSteps } from './OrderSteps';
+import { useOrderRecovery } from './orderRecovery';
 import { useDraft } from './useDraft';
 import { usePublicPage } from './usePublicPage';
 
@@ -13,7 +15,11 @@ export function OrderFormPage({ initialPage }: { initialPage: PublicPage }) {
     (count: number, delta: number) => count + delta,
     0,
   );
+  const isRecoveringOrder = useOrderRecovery(page.shop.slug);
 
+  if (isRecoveringOrder) {
+    return <ShopHeader name={page.shop.name} photoUrl={page.shop.thumbnailUrl} />;
+  }
   const unavailableReason = getUnavailableReason(page, initialPage);
   if (unavailableReason) {
     return <UnavailablePage page={page} reason={unavailableReason} />;

@@ -1,5 +1,3 @@
-import { v4 as createUuid } from 'uuid';
-
 import type { AnswerValue } from '../../../src/domain/questions';
 import { readStoredValue, writeStoredValue } from '../storage';
 
@@ -36,8 +34,6 @@ export interface Draft {
   privacyConsent: boolean;
   /** The text that was agreed to, so that a changed policy needs a new consent. */
   acceptedRefundPolicy: string | null;
-  /** Replaced whenever the order changes: a retry repeats it, a changed order does not. */
-  idempotencyKey: string;
 }
 
 export function createDraft(): Draft {
@@ -54,23 +50,11 @@ export function createDraft(): Draft {
     thumbnailUrls: {},
     privacyConsent: false,
     acceptedRefundPolicy: null,
-    idempotencyKey: createUuid(),
   };
 }
 
-function serializeOrderFields(draft: Draft): string {
-  return JSON.stringify({ ...draft, editedLine: null, thumbnailUrls: null });
-}
-
-/** Looking at a line's sheet keeps the key, so that a retry after it cannot place a second order. */
-export function applyDraftChanges(draft: Draft, changes: Partial<Draft>): Draft {
-  const changedDraft = { ...draft, ...changes };
-  return serializeOrderFields(changedDraft) === serializeOrderFields(draft)
-    ? changedDraft
-    : { ...changedDraft, idempotencyKey: createUuid() };
-}
-
 const getStorageKey = (slug: string) => `danji:draft:${slug}`;
+const getSubmissionStorageKey = (slug: string) => `danji:submission:${slug}`;
 
 export function loadDraft(slug: string): Draft {
   const stored = readStoredValue<{ draft: Draft; expiresAt: number }>(getStorageKey(slug));
@@ -83,6 +67,20 @@ export function saveDraft(slug: string, draft: Draft): void {
   writeStoredValue(getStorageKey(slug), { draft, expiresAt: Date.now() + DRAFT_LIFETIME_MS });
 }
 
+/** Returns the idempotency key of the stored draft, or null if it was never submitted. */
+export function loadIdempotencyKey(slug: string): string | null {
+  const stored = readStoredValue<{ key: string; expiresAt: number }>(getSubmissionStorageKey(slug));
+  return stored && stored.expiresAt > Date.now() ? stored.key : null;
+}
+
+export function saveIdempotencyKey(slug: string, key: string): void {
+  writeStoredValue(getSubmissionStorageKey(slug), {
+    key,
+    expiresAt: Date.now() + DRAFT_LIFETIME_MS,
+  });
+}
+
 export function deleteDraft(slug: string): void {
   writeStoredValue(getStorageKey(slug), null);
+  writeStoredValue(getSubmissionStorageKey(slug), null);
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { applyDraftChanges, loadDraft, saveDraft, type Draft } from './draft';
+import { loadDraft, saveDraft, type Draft } from './draft';
 import type { UpdateDraft } from './OrderFormContext';
 
 /** Holds the draft and stores every change, so that it survives a reload. */
@@ -10,9 +10,10 @@ export function useDraft(slug: string): [Draft, UpdateDraft] {
   useEffect(() => saveDraft(slug, draft), [slug, draft]);
 
   const updateDraft: UpdateDraft = changes =>
-    setDraft(current =>
-      applyDraftChanges(current, typeof changes === 'function' ? changes(current) : changes),
-    );
+    setDraft(current => ({
+      ...current,
+      ...(typeof changes === 'function' ? changes(current) : changes),
+    }));
 
   return [draft, updateDraft];
 }

@@ -13,6 +13,7 @@ import { ShopCard } from '../shop/ShopCard';
 import type { PublicOrder } from '../types';
 import styles from './OrderLinkPage.module.css';
 import { PaymentCard } from './PaymentCard';
+import { RECOVERED_ORDER_HASH } from './recoveredOrder';
 import { StatusHeader } from './StatusHeader';
 import { StatusTimeline } from './StatusTimeline';
 import { useCurrentOrder } from './useCurrentOrder';
@@ -27,6 +28,9 @@ export function OrderLinkPage({ initialOrder }: { initialOrder: PublicOrder }) {
     <>
       <main className="column stack">
         <StatusHeader order={order} />
+        {location.hash === RECOVERED_ORDER_HASH && (
+          <Notice tone="information">{t('order.recovered')}</Notice>
+        )}
         {order.rejectReason && <Notice tone="information">{order.rejectReason}</Notice>}
         <StatusTimeline status={order.status} />
         <PaymentCard order={order} />
