@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import exists, select, tuple_
 from sqlalchemy.orm import joinedload
 
 from danji.core.clock import get_now
@@ -66,6 +66,19 @@ def list_logs(shop: Shop, query: LogQuery) -> dict[str, Any]:
     ).all()
     next_cursor = logs[PAGE_SIZE - 1].id if len(logs) > PAGE_SIZE else None
     return {"items": logs[:PAGE_SIZE], "next_cursor": next_cursor}
+
+
+def has_pending_cancellation(order_id: UUID) -> bool:
+    """Return whether the order's cancellation message may still need a send attempt."""
+    # An AlimTalk attempt can fall back to SMS. An SMS attempt is final, and its result takes days.
+    is_sms_in_flight = NotificationLog.is_sms & NotificationLog.result_due_at.is_not(None)
+    pending = exists().where(
+        NotificationLog.order_id == order_id,
+        NotificationLog.trigger == Trigger.CANCELLED,
+        NotificationLog.status == NotificationStatus.QUEUED,
+        ~is_sms_in_flight,
+    )
+    return bool(db.session.scalar(select(pending)))
 
 
 def resend_notification(shop: Shop, log_id: UUID) -> NotificationLog:

@@ -8,6 +8,7 @@ from danji.core.clock import SEOUL
 from danji.core.errors import ConflictError
 from danji.core.schemas import convert_to_camel_case
 from danji.customers.service import resolve_customer
+from danji.notifications.send_log import has_pending_cancellation
 from danji.order_forms.answers import resolve_owner_answers
 from danji.orders.capacity import enforce_limits, find_pickup_limits
 from danji.orders.changes import lock_order, record_change
@@ -74,6 +75,9 @@ def delete_order(shop: Shop, order_id: UUID) -> None:
         raise ConflictError(f"cannot delete a {order.status} order", code="order_not_deletable")
     if order.refund_due:
         raise ConflictError(f"a refund of {order.refund_due} is due", code="refund_due")
+    if has_pending_cancellation(order.id):
+        message = f"the cancellation message of order {order.id} is still queued"
+        raise ConflictError(message, code="cancellation_message_pending")
     delete_synced_record(shop, order)
 
 

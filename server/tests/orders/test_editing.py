@@ -2,10 +2,13 @@ import pytest
 
 from danji.core.database import db
 from danji.core.models import Tombstone
+from danji.notifications.delivery import claim_log
+from danji.notifications.enums import Trigger
 from danji.orders.inputs import LineInput
 from danji.orders.status import EDITABLE_STATUSES, INACTIVE_STATUSES, OrderStatus
 from tests.fixtures.app import get_field_errors
 from tests.fixtures.menu import SIZE_GROUP
+from tests.fixtures.notifications import get_log
 from tests.fixtures.order_forms import build_question
 from tests.fixtures.orders import build_line, get_conflict_code
 
@@ -146,3 +149,27 @@ def test_deletion_waits_until_the_refund_is_recorded(owner_client, shop, create_
     owner_client.post(f"{path}/refunds", json={"amount": 32000})
 
     assert owner_client.delete(path).status_code == 204
+
+
+def test_deletion_waits_until_the_cancellation_message_is_sent(
+    owner_client, order, change_status, run_polls
+):
+    path = f"/orders/{order.id}"
+    change_status(order, "cancelled")
+    assert get_conflict_code(owner_client.delete(path)) == "cancellation_message_pending"
+
+    run_polls()
+
+    assert owner_client.delete(path).status_code == 204
+
+
+@pytest.mark.parametrize(("is_sms", "expected_status"), [(False, 409), (True, 204)])
+def test_deletion_waits_for_a_result_only_if_a_fallback_can_follow(
+    owner_client, order, change_status, is_sms, expected_status
+):
+    change_status(order, "cancelled")
+    log = get_log(order, Trigger.CANCELLED)
+    log.is_sms = is_sms
+    claim_log(log)
+
+    assert owner_client.delete(f"/orders/{order.id}").status_code == expected_status
