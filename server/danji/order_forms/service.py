@@ -5,7 +5,9 @@ from typing import Any
 from sqlalchemy import bindparam, select
 
 from danji.core.database import db
-from danji.core.errors import ConflictError
+from danji.core.errors import ConflictError, FieldError, InvalidFieldsError
+from danji.core.models import Tombstone
+from danji.menu.models import MenuItem
 from danji.order_forms.blocks import STANDARD_BLOCKS, Block
 from danji.order_forms.models import FormVersion, OrderForm
 from danji.shops.models import Shop
@@ -62,6 +64,7 @@ def require_accepting_orders(shop: Shop) -> None:
 def save_draft(shop: Shop, blocks: list[Block] | None) -> PublishedForm:
     """Store `blocks` as the draft. None, or blocks equal to the published ones, discards it."""
     form = lock_order_form(shop)
+    require_shop_menu_items(shop, blocks or [])
     form.draft_blocks = None if blocks == get_form_version(shop).blocks else blocks
     return get_published_form(shop)
 
@@ -69,10 +72,24 @@ def save_draft(shop: Shop, blocks: list[Block] | None) -> PublishedForm:
 def publish_form(shop: Shop, blocks: list[Block]) -> PublishedForm:
     """Publish the blocks that the owner sees, whatever draft another device has saved."""
     lock_order_form(shop).draft_blocks = None
+    require_shop_menu_items(shop, blocks)
     version = get_form_version(shop)
     if blocks != version.blocks:
         db.session.add(FormVersion(shop_id=shop.id, number=version.number + 1, blocks=blocks))
     return get_published_form(shop)
+
+
+def require_shop_menu_items(shop: Shop, blocks: list[Block]) -> None:
+    """A deleted item's id stays valid: without it, its question would apply to every order."""
+    current_ids = select(MenuItem.id).filter_by(shop_id=shop.id)
+    deleted_ids = select(Tombstone.id).filter_by(shop_id=shop.id, table_name=MenuItem.__tablename__)
+    shop_item_ids = set(map(str, db.session.scalars(current_ids.union(deleted_ids))))
+    for index, block in enumerate(blocks):
+        for item_id in block["question"]["menu_item_ids"] if block["question"] else []:
+            if item_id not in shop_item_ids:
+                path = f"blocks.{index}.question.menuItemIds"
+                message = f"menu item {item_id} does not exist"
+                raise InvalidFieldsError(FieldError(path, "item_unavailable", message))
 
 
 def set_pause(shop: Shop, values: dict[str, Any]) -> PublishedForm:

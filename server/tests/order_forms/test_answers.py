@@ -7,8 +7,12 @@ from danji.core.errors import ApiError
 from danji.order_forms.answers import resolve_customer_answers, resolve_owner_answers
 from tests.fixtures.order_forms import build_question
 
-CAKE_ID = uuid4()
 COLOURS = ["Pink", "Blue"]
+
+
+@pytest.fixture
+def cake(shop, create_menu_item):
+    return create_menu_item(shop)
 
 
 def build_fixed_question(**values):
@@ -87,20 +91,20 @@ def test_photo_of_another_shop_is_refused(shop, publish_questions, create_shop, 
     assert errors == {"answers.q": "unknown_photo"}
 
 
-def test_each_line_has_its_own_answer(shop, publish_questions):
-    version = publish_questions(shop, build_fixed_question(menu_item_ids=[str(CAKE_ID)]))
-    lines = [(CAKE_ID, {"q": "Mum"}), (CAKE_ID, {"q": "Dad"})]
+def test_each_line_has_its_own_answer(shop, cake, publish_questions):
+    version = publish_questions(shop, build_fixed_question(menu_item_ids=[str(cake.id)]))
+    lines = [(cake.id, {"q": "Mum"}), (cake.id, {"q": "Dad"})]
 
     resolved = resolve_customer_answers(shop, version, {}, lines)
 
     assert [answers[0]["values"] for answers in resolved.lines] == [["Mum"], ["Dad"]]
 
 
-def test_item_question_is_required_only_for_lines_of_its_item(shop, publish_questions):
+def test_item_question_is_required_only_for_lines_of_its_item(shop, cake, publish_questions):
     version = publish_questions(
-        shop, build_fixed_question(required=True, menu_item_ids=[str(CAKE_ID)])
+        shop, build_fixed_question(required=True, menu_item_ids=[str(cake.id)])
     )
-    lines = [(uuid4(), {}), (CAKE_ID, {})]
+    lines = [(uuid4(), {}), (cake.id, {})]
 
     _, errors = get_refusal(resolve_customer_answers, shop, version, {}, lines)
 

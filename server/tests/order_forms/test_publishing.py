@@ -126,3 +126,21 @@ def test_resuming_keeps_the_notice_for_the_next_pause(owner_client):
     form = owner_client.put("/order-form/pause", json={"isPaused": False}).json
 
     assert (form["isPaused"], form["pauseNotice"]) == (False, "Back soon")
+
+
+@pytest.mark.parametrize("request_name", ["save_draft", "publish_blocks"])
+def test_menu_item_of_another_shop_is_refused(request, create_shop, create_menu_item, request_name):
+    block = build_block(menuItemIds=[str(create_menu_item(create_shop()).id)])
+
+    response = request.getfixturevalue(request_name)([block, *STANDARD])
+
+    assert get_field_errors(response) == {"blocks.0.question.menuItemIds": "item_unavailable"}
+
+
+def test_question_of_a_deleted_menu_item_can_be_published(
+    owner_client, shop, create_menu_item, publish_blocks
+):
+    item_id = str(create_menu_item(shop).id)
+    owner_client.delete(f"/menu-items/{item_id}")
+
+    assert publish_blocks([build_block(menuItemIds=[item_id]), *STANDARD]).status_code == 200
