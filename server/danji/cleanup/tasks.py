@@ -5,12 +5,12 @@ from celery import shared_task
 from celery.schedules import crontab
 from sqlalchemy import delete, select
 
-from danji.cleanup import uploads
+from danji.cleanup import orphaned_files, uploads
 from danji.core.clock import get_now
 from danji.core.database import db
 from danji.core.models import IdempotencyRecord
 from danji.core.tasks import enqueue_after_commit
-from danji.media.models import MediaFile
+from danji.shops.models import Shop
 
 # A device that was offline for longer can replay a write whose response it never received.
 IDEMPOTENCY_RECORD_LIFETIME = timedelta(days=30)
@@ -24,12 +24,14 @@ def delete_expired_idempotency_records() -> None:
 
 @shared_task
 def delete_unused_uploads() -> None:
-    for shop_id in db.session.scalars(select(MediaFile.shop_id).distinct()):
+    for shop_id in db.session.scalars(select(Shop.id)):
         enqueue_after_commit(delete_unused_shop_uploads, str(shop_id))
 
 
 @shared_task
 def delete_unused_shop_uploads(shop_id: str) -> None:
+    # First, because the second step locks the shop and the media store can be remote.
+    orphaned_files.delete_orphaned_files(UUID(shop_id))
     uploads.delete_unused_uploads(UUID(shop_id))
 
 

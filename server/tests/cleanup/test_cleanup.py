@@ -1,3 +1,6 @@
+import os
+from pathlib import Path
+
 import pytest
 from sqlalchemy import select
 
@@ -7,7 +10,9 @@ from danji.cleanup.tasks import delete_expired_idempotency_records, delete_unuse
 from danji.core.database import db
 from danji.core.models import IdempotencyRecord
 from danji.media.models import MediaFile
+from danji.media.service import get_storage_url
 from danji.orders.inputs import LineInput
+from tests.fixtures.app import NOW
 from tests.fixtures.order_forms import build_question
 
 
@@ -119,3 +124,35 @@ def test_cleanup_without_work_does_not_make_devices_sync(shop, photo, clean_up_a
     clean_up_after(days=1)
 
     assert shop.revision == revision
+
+
+def list_files(shop):
+    return sorted(Path(get_storage_url(shop.id)).iterdir())
+
+
+def backdate_files(shop):
+    """Give the shop's files the time of the frozen clock."""
+    for path in list_files(shop):
+        os.utime(path, (NOW.timestamp(), NOW.timestamp()))
+
+
+@pytest.mark.parametrize(("days", "expected_file_count"), [(0, 2), (1, 0)])
+def test_files_of_a_rolled_back_upload_are_deleted_after_a_day(
+    shop, create_media, clean_up_after, days, expected_file_count
+):
+    db.session.commit()
+    create_media(shop)
+    db.session.rollback()
+    backdate_files(shop)
+
+    clean_up_after(days=days)
+
+    assert len(list_files(shop)) == expected_file_count
+
+
+def test_files_of_a_committed_upload_are_kept(shop, photo, clean_up_after):
+    backdate_files(shop)
+
+    clean_up_after(days=1)
+
+    assert len(list_files(shop)) == 2
