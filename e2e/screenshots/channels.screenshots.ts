@@ -2,7 +2,7 @@ import type { Route } from '@playwright/test';
 
 import { channels as en } from '../../src/i18n/locales/en/channels';
 import { channels as ko } from '../../src/i18n/locales/ko/channels';
-import { allowAccess, openConsentPage } from '../support/channels';
+import { allowAccess, enterConfirmationCode, openConsentPage } from '../support/channels';
 import { createOwner } from '../support/owner';
 import { describeVariants } from '../support/screenshots';
 import { openSecondarySection } from '../support/sections';
@@ -39,8 +39,8 @@ describeVariants(({ device, isPhone, language, localize, capture }) => {
     await capture(consentPage, 'channel-instagram-page-denied');
     await consentPage.goBack();
     await allowAccess(consentPage, `butter.moon.${device}.${language}`);
-    await capture(consentPage, 'channel-instagram-page-connected');
-    await consentPage.close();
+    await capture(consentPage, 'channel-instagram-page-code');
+    await enterConfirmationCode(page, consentPage);
     await waitForText(texts.connectedOn);
     await capture(page, 'channel-instagram-connected');
     await closePane();

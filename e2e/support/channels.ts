@@ -14,8 +14,16 @@ export async function allowAccess(consentPage: Page, username: string): Promise<
   await consentPage.waitForURL(/\/callback/);
 }
 
+/** Enters the code of the server's result page in the app, and closes that page. */
+export async function enterConfirmationCode(page: Page, consentPage: Page): Promise<void> {
+  const code = await consentPage.getByRole('status').innerText();
+  await consentPage.close();
+  await page.getByLabel(/Code from the browser|브라우저에 나온 번호/).fill(code);
+  await page.getByRole('button', { name: /^(Connect|연결하기)$/ }).click();
+}
+
 export async function signInToInstagram(page: Page, username: string): Promise<void> {
   const consentPage = await openConsentPage(page);
   await allowAccess(consentPage, username);
-  await consentPage.close();
+  await enterConfirmationCode(page, consentPage);
 }

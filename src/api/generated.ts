@@ -184,6 +184,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["channels"],
       }),
+      confirmInstagramAuthorization: build.mutation<
+        ConfirmInstagramAuthorizationApiResponse,
+        ConfirmInstagramAuthorizationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/channels/instagram/authorizations/confirm`,
+          method: "POST",
+          body: queryArg.authorizationConfirmation,
+        }),
+        invalidatesTags: ["channels"],
+      }),
       connectChannel: build.mutation<
         ConnectChannelApiResponse,
         ConnectChannelApiArg
@@ -665,6 +676,15 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["public"],
       }),
+      getSubmittedOrder: build.query<
+        GetSubmittedOrderApiResponse,
+        GetSubmittedOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/public/${encodeURIComponent(String(queryArg.slug))}/submissions/${encodeURIComponent(String(queryArg.idempotencyKey))}`,
+        }),
+        providesTags: ["public"],
+      }),
       uploadPublicPhoto: build.mutation<
         UploadPublicPhotoApiResponse,
         UploadPublicPhotoApiArg
@@ -867,6 +887,11 @@ export type GetChannelConfigurationApiArg = void;
 export type StartInstagramAuthorizationApiResponse =
   /** status 201 Created */ ChannelAuthorization;
 export type StartInstagramAuthorizationApiArg = void;
+export type ConfirmInstagramAuthorizationApiResponse =
+  /** status 200 OK */ ChannelConnection;
+export type ConfirmInstagramAuthorizationApiArg = {
+  authorizationConfirmation: AuthorizationConfirmation;
+};
 export type ConnectChannelApiResponse = /** status 200 OK */ ChannelConnection;
 export type ConnectChannelApiArg = {
   channelKey: ChannelKey;
@@ -1097,6 +1122,11 @@ export type CreatePublicOrderApiResponse =
 export type CreatePublicOrderApiArg = {
   slug: string;
   publicOrderRequest: PublicOrderRequest;
+};
+export type GetSubmittedOrderApiResponse = /** status 200 OK */ PublicOrder;
+export type GetSubmittedOrderApiArg = {
+  slug: string;
+  idempotencyKey: string;
 };
 export type UploadPublicPhotoApiResponse = /** status 201 Created */ MediaFile;
 export type UploadPublicPhotoApiArg = {
@@ -1337,6 +1367,9 @@ export type ChannelConnection = {
   connectedAt: string;
   disconnectedAt: string | null;
   lastEventAt: string | null;
+};
+export type AuthorizationConfirmation = {
+  confirmationCode: string;
 };
 export type ChannelKey = {
   channel: "kakao" | "naver";
@@ -2265,6 +2298,7 @@ export const {
   useGetChannelConfigurationQuery,
   useLazyGetChannelConfigurationQuery,
   useStartInstagramAuthorizationMutation,
+  useConfirmInstagramAuthorizationMutation,
   useConnectChannelMutation,
   useDisconnectChannelMutation,
   useGetChannelWebhookQuery,
@@ -2329,6 +2363,8 @@ export const {
   useGetPublicPageQuery,
   useLazyGetPublicPageQuery,
   useCreatePublicOrderMutation,
+  useGetSubmittedOrderQuery,
+  useLazyGetSubmittedOrderQuery,
   useUploadPublicPhotoMutation,
   useGetPublicOrderQuery,
   useLazyGetPublicOrderQuery,

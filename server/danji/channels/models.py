@@ -66,9 +66,12 @@ class ChannelEvent(ShopRecord):
 
 
 class ChannelAuthorization(ShopRecord):
-    """An OAuth flow in progress. The random `id` is its single-use `state` parameter."""
+    """An OAuth flow in progress. The random `id` is its `state` parameter."""
 
     __tablename__ = "channel_authorizations"
     __table_args__ = (Index(None, "shop_id"),)
 
     expires_at: Mapped[datetime]
+    # Both are set by the callback.
+    encrypted_oauth_code: Mapped[bytes | None]
+    confirmation_code: Mapped[str | None]

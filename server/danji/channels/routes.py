@@ -5,6 +5,7 @@ from danji.channels.enums import Channel
 from danji.channels.models import ChannelConnection
 from danji.channels.registry import get_adapters
 from danji.channels.schemas import (
+    AuthorizationConfirmationSchema,
     ChannelAuthorizationSchema,
     ChannelConfigurationSchema,
     ChannelConnectionSchema,
@@ -19,6 +20,7 @@ from danji.shops.service import get_shop_record
 blueprint = OwnerBlueprint("channels", __name__)
 
 # Each attempt calls a provider, which can block the whole server for bursts of requests.
+# The limit also prevents guessing a confirmation code.
 limit_connect_attempts = limiter.limit("30 per hour", key_func=get_current_shop_key)
 
 
@@ -33,6 +35,14 @@ def get_channel_configuration() -> dict[str, list[Channel]]:
 @blueprint.response(201, ChannelAuthorizationSchema)
 def start_instagram_authorization() -> dict[str, str]:
     return {"authorization_url": oauth.start_authorization(get_current_shop())}
+
+
+@blueprint.post("/channels/instagram/authorizations/confirm")
+@limit_connect_attempts
+@blueprint.arguments(AuthorizationConfirmationSchema)
+@blueprint.response(200, ChannelConnectionSchema)
+def confirm_instagram_authorization(body: dict[str, str]) -> ChannelConnection:
+    return oauth.confirm_authorization(get_current_shop(), body["confirmation_code"])
 
 
 @blueprint.post("/channel-connections")

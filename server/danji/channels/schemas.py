@@ -28,6 +28,10 @@ class ChannelAuthorizationSchema(ResponseSchema):
     authorization_url = fields.String()
 
 
+class AuthorizationConfirmationSchema(RequestSchema):
+    confirmation_code = Text(MAX_KEY_LENGTH, required=True)
+
+
 class ChannelWebhookSchema(ResponseSchema):
     url = fields.String()
 

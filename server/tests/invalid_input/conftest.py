@@ -1,7 +1,10 @@
 import pytest
 import schemathesis
+from sqlalchemy import select
 
 from danji.accounts.models import Account
+from danji.channels import oauth
+from danji.channels.models import ChannelAuthorization
 from danji.core.database import db
 from danji.core.rate_limits import limiter
 from tests.fixtures.menu import SIZE_GROUP
@@ -48,10 +51,13 @@ def known_values(request, shop, owner_client, create_order, create_menu_item, pu
         build_question(id=TEXT_QUESTION_ID, max_length=40),
         build_question(id=PHOTO_QUESTION_ID, type="photo"),
     )
+    oauth.start_authorization(shop)
+    authorization = db.session.scalar(select(ChannelAuthorization))
     return {f"{name}_id": str(row.id) for name, row in rows.items()} | {
         "shop_id": str(shop.id),
         "photo_id": str(rows["media"].id),
         "source_customer_id": str(rows["order"].customer_id),
+        "confirmation_code": oauth.store_oauth_code(authorization, "butter.moon"),
         "slug": shop.slug,
         "link_token": rows["order"].link_token,
         "email": db.session.get_one(Account, shop.owner_id).email,

@@ -31,6 +31,7 @@ def build_example_bodies(values):
         "requestPasswordReset": {"email": credentials["email"], "language": "en"},
         "changePassword": {"currentPassword": PASSWORD, "newPassword": f"new {PASSWORD}"},
         "connectChannel": {"channel": "kakao", "key": "example-key"},
+        "confirmInstagramAuthorization": {"confirmationCode": values["confirmation_code"]},
         "updateCustomer": {"name": "Mina", "phone": "010-5550-0199", "note": "No nuts"},
         "extractOrderDraft": message | {"earlierMessages": [message]},
         "parseDeposits": {"text": build_alert()},

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { api } from '../../api/generated';
 import { createCollection } from './createCollection';
 
-const { connectChannel, disconnectChannel, rotateChannelWebhook } = api.endpoints;
+const { confirmInstagramAuthorization, connectChannel, disconnectChannel, rotateChannelWebhook } =
+  api.endpoints;
 
 export const channelConnections = createCollection('channelConnections', {
   events: ['channel:status'],
@@ -12,6 +13,7 @@ export const channelConnections = createCollection('channelConnections', {
   addResultCases: (builder, { upsert }) =>
     builder.addMatcher(
       isAnyOf(
+        confirmInstagramAuthorization.matchFulfilled,
         connectChannel.matchFulfilled,
         disconnectChannel.matchFulfilled,
         rotateChannelWebhook.matchFulfilled,

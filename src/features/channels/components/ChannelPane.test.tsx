@@ -10,6 +10,7 @@ import { ChannelPane } from './ChannelPane';
 
 const WEBHOOK_URL = 'https://danji.example/webhooks/naver-id/secret';
 const WEBHOOK_ROUTE = 'GET /channel-connections/naver-id/webhook';
+const CONFIRM_ROUTE = 'POST /channels/instagram/authorizations/confirm';
 const naverConnection = buildChannelConnection({ id: 'naver-id', channel: 'naver' });
 
 function renderPane(channel: Channel, responses = {}, connection?: ChannelConnection) {
@@ -83,8 +84,38 @@ test("opens Instagram's consent page in the browser", async () => {
 
   await pressButton('Continue with Instagram');
 
-  expect(await screen.findByText(/Finish in your browser/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Code from the browser')).toBeOnTheScreen();
   expect(openUrl).toHaveBeenCalledWith(authorizationUrl);
+});
+
+async function submitInstagramCode(code: string, response: unknown) {
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const { server } = renderPane('instagram', {
+    'POST /channels/instagram/authorizations': { authorizationUrl: 'https://meta.example' },
+    [CONFIRM_ROUTE]: response,
+  });
+  await pressButton('Continue with Instagram');
+  await userEvent.paste(await screen.findByLabelText('Code from the browser'), code);
+  await pressButton('Connect');
+  return server;
+}
+
+test('connects Instagram with the code from the browser', async () => {
+  const connection = buildChannelConnection({ accountName: 'butter.moon' });
+
+  const server = await submitInstagramCode('012 345', connection);
+
+  expect(await screen.findByText('@butter.moon')).toBeOnTheScreen();
+  expect(server.listRequests(CONFIRM_ROUTE)[0].body).toEqual({ confirmationCode: '012345' });
+});
+
+test.each([
+  ['channel_credential_rejected', /allow every permission/],
+  ['channel_account_selection', /select only your shop's professional account/],
+])('explains the Instagram refusal %s', async (code, expectedMessage) => {
+  await submitInstagramCode('012345', buildErrorResponse(409, code));
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 test('shows the account when channel:status reports the connection', async () => {

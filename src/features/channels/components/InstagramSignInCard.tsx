@@ -8,8 +8,9 @@ import { Card } from '../../../components/Card';
 import { GuideSteps } from '../../../components/GuideSteps';
 import { showErrorToast } from '../../../components/Toast';
 import { getErrorMessage } from '../../../i18n';
+import { InstagramCodeForm } from './InstagramCodeForm';
 
-/** The owner signs in through the browser, and the connection then arrives by sync. */
+/** The owner signs in through the browser, then enters the code that the browser shows. */
 export function InstagramSignInCard({ title }: { title: string }) {
   const { t } = useTranslation('channels');
   const [startAuthorization, { isLoading, isSuccess, error, reset }] =
@@ -29,9 +30,10 @@ export function InstagramSignInCard({ title }: { title: string }) {
     <Card title={title}>
       <GuideSteps steps={t('instagram.steps', { returnObjects: true })} />
       {error ? <Banner isInset tone="danger" message={getErrorMessage(error)} /> : null}
-      {isSuccess && <Banner isInset tone="info" message={t('instagram.waiting')} />}
+      {isSuccess && <InstagramCodeForm />}
       <Button
-        label={t('instagram.signIn')}
+        variant={isSuccess ? 'secondary' : 'primary'}
+        label={t(isSuccess ? 'instagram.signInAgain' : 'instagram.signIn')}
         icon="open-outline"
         isLoading={isLoading}
         onPress={handleSignIn}

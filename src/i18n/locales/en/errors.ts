@@ -23,6 +23,8 @@ export const errors = {
   invalid_channel_key: 'Paste only the key, without spaces or other text.',
   channel_credential_rejected: "This key wasn't accepted. Check that you copied all of it.",
   channel_account_taken: 'Another shop uses this account. Disconnect it there first.',
+  channel_account_selection: "Sign in again and select only your shop's professional account.",
+  wrong_confirmation_code: 'This code is wrong or has expired. Check it, or sign in again.',
   channel_not_configured: "This channel isn't configured on this server.",
   channel_unavailable: "The channel isn't responding. Try again in a moment.",
   slug_taken: 'Another shop uses this address.',
@@ -53,6 +55,8 @@ export const errors = {
   invalid_cash_receipt_number: 'Enter a mobile number or a business registration number.',
   order_not_editable: 'Only requested and confirmed orders can be edited.',
   order_not_deletable: 'Only cancelled and rejected orders can be deleted.',
+  cancellation_message_pending:
+    'The cancellation message is still on its way to the customer. Delete the order once it is sent.',
   refund_due: 'Record the refund before deleting this order.',
   exceeds_amount_paid: 'This is more than the customer has paid.',
   no_phone: 'The order has no mobile number.',
