@@ -1,4 +1,4 @@
-import type { Connectivity, KeyValueStorage, Services } from '../../src/services';
+import type { Connectivity, KeyValueStorage, Services, TokenStore } from '../../src/services';
 import { DateTimePicker, Gradient } from './components';
 import { imagePicker } from './imagePicker';
 import { push } from './push';
@@ -17,6 +17,12 @@ const storage: KeyValueStorage = {
   getAllKeys: async () => Object.keys(localStorage).filter(key => key !== TOKEN_KEY),
 };
 
+const createTokenStore = (key: string): TokenStore => ({
+  getToken: () => storage.getItem(key),
+  setToken: token => storage.setItem(key, token),
+  clearToken: () => storage.removeItem(key),
+});
+
 const connectivity: Connectivity = {
   subscribe(listener) {
     const subscription = new AbortController();
@@ -31,11 +37,8 @@ const connectivity: Connectivity = {
 /** Browser stand-ins for the device services. */
 export const previewServices: Services = {
   config: { apiUrl: new URLSearchParams(window.location.search).get('apiUrl') ?? DEFAULT_API_URL },
-  tokenStore: {
-    getToken: () => storage.getItem(TOKEN_KEY),
-    setToken: token => storage.setItem(TOKEN_KEY, token),
-    clearToken: () => storage.removeItem(TOKEN_KEY),
-  },
+  tokenStore: createTokenStore(TOKEN_KEY),
+  signedOutTokenStore: createTokenStore('signedOutTokens'),
   storage,
   connectivity,
   imagePicker,

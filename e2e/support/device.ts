@@ -3,9 +3,11 @@ import { setImmediate } from 'node:timers/promises';
 import axios, { AxiosError, type AxiosAdapter } from 'axios';
 
 import { createSocket } from '../../src/api/socket';
+import type { TokenStore } from '../../src/services/types';
 import { createStore, type AppStore } from '../../src/store/createStore';
 import { restoreSession } from '../../src/store/session/sessionThunks';
 import { createMemoryStorage } from '../../src/testing/createMemoryStorage';
+import { createMemoryTokenStore } from '../../src/testing/createMemoryTokenStore';
 
 const sendHttpRequest = axios.getAdapter('http');
 
@@ -18,11 +20,14 @@ export class Device {
   readonly answeredKeys = new Set<string>();
 
   private readonly storage = createMemoryStorage();
+  private readonly tokenStore: TokenStore;
   private isOnline = true;
   private losesNextResponse = false;
   private reportConnectivity = (_isOnline: boolean) => {};
 
-  constructor(private readonly apiUrl: string, private token: string | null) {}
+  constructor(private readonly apiUrl: string, token: string | null) {
+    this.tokenStore = createMemoryTokenStore(token);
+  }
 
   private readonly httpAdapter: AxiosAdapter = async config => {
     const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK);
@@ -51,11 +56,8 @@ export class Device {
     const services: any = {
       config: { apiUrl: this.apiUrl },
       storage: this.storage,
-      tokenStore: {
-        getToken: async () => this.token,
-        setToken: async (token: string) => (this.token = token),
-        clearToken: async () => (this.token = null),
-      },
+      tokenStore: this.tokenStore,
+      signedOutTokenStore: createMemoryTokenStore(),
       connectivity: {
         subscribe: (listener: (isOnline: boolean) => void) => {
           this.reportConnectivity = listener;

@@ -15,6 +15,8 @@ export interface ApiRequest {
   headers?: Record<string, string | undefined>;
   /** Replaces the automatic key, for a write that is retried across restarts. */
   idempotencyKey?: string;
+  /** Replaces the token of the current session. */
+  token?: string;
 }
 
 export type ApiResult<Data = unknown> =
@@ -59,7 +61,7 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized, adapter }: 
     request: ApiRequest,
     signal?: AbortSignal,
   ): Promise<ApiResult<Data>> {
-    const token = getToken();
+    const token = request.token ?? getToken();
     try {
       const response = await http.request<Data>({
         url: request.url,

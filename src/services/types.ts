@@ -80,6 +80,8 @@ export interface DateTimePickerProps {
 export interface Services {
   config: AppConfig;
   tokenStore: TokenStore;
+  /** Holds the tokens that still have to be revoked, separated by spaces. */
+  signedOutTokenStore: TokenStore;
   storage: KeyValueStorage;
   connectivity: Connectivity;
   imagePicker: ImagePicker;

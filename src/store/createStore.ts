@@ -6,6 +6,7 @@ import { api } from '../api/generated';
 import { createSocket, type SocketFactory } from '../api/socket';
 import { rootReducer } from './rootReducer';
 import { handleUnauthorized } from './session/sessionThunks';
+import { createTokenRevoker } from './session/tokenRevoker';
 import type { StoreServices, ThunkExtra } from './types';
 
 // Both checks would traverse every cached record on every action. They still traverse a page of
@@ -18,16 +19,18 @@ export interface Transport {
 }
 
 export function createStore(services: StoreServices, transport: Transport = { createSocket }) {
+  const apiClient = createApiClient({
+    baseUrl: services.config.apiUrl,
+    adapter: transport.httpAdapter,
+    getToken: (): string | null => store.getState().session.token,
+    onUnauthorized: (token, error): void => {
+      store.dispatch(handleUnauthorized(token, error));
+    },
+  });
   const extraArgument: ThunkExtra = {
     services,
-    apiClient: createApiClient({
-      baseUrl: services.config.apiUrl,
-      adapter: transport.httpAdapter,
-      getToken: (): string | null => store.getState().session.token,
-      onUnauthorized: (token, error): void => {
-        store.dispatch(handleUnauthorized(token, error));
-      },
-    }),
+    apiClient,
+    tokenRevoker: createTokenRevoker(apiClient, services.signedOutTokenStore),
     createSocket: transport.createSocket,
     workers: null,
   };

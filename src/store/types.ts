@@ -10,10 +10,11 @@ import type { ApiClient } from '../api/apiClient';
 import type { SocketFactory } from '../api/socket';
 import type { Services } from '../services';
 import type { RootState } from './rootReducer';
+import type { TokenRevoker } from './session/tokenRevoker';
 
 export type StoreServices = Pick<
   Services,
-  'config' | 'tokenStore' | 'storage' | 'connectivity' | 'imagePicker'
+  'config' | 'tokenStore' | 'signedOutTokenStore' | 'storage' | 'connectivity' | 'imagePicker'
 >;
 
 /** The background work of a signed-in session. */
@@ -26,6 +27,7 @@ export interface SessionWorkers {
 export interface ThunkExtra {
   services: StoreServices;
   apiClient: ApiClient;
+  tokenRevoker: TokenRevoker;
   createSocket: SocketFactory;
   workers: SessionWorkers | null;
 }

@@ -51,7 +51,10 @@ export function createTestDevice() {
     },
 
     async restart() {
-      await device.dispatch((_dispatch, _getState, { workers }) => workers?.stop());
+      await device.dispatch((_dispatch, _getState, { workers, tokenRevoker }) => {
+        tokenRevoker.stop();
+        return workers?.stop();
+      });
       Object.assign(device, createProcess());
       await device.dispatch(restoreSession());
     },

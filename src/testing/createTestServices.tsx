@@ -2,6 +2,7 @@ import { Pressable, TextInput, View } from 'react-native';
 
 import type { DateTimePickerProps, Services } from '../services';
 import { createMemoryStorage } from './createMemoryStorage';
+import { createMemoryTokenStore } from './createMemoryTokenStore';
 import { createTestPush } from './createTestPush';
 
 /** Pick a value with `fireEvent.changeText(screen.getByLabelText('Picker'), '14:30')`. */
@@ -21,20 +22,12 @@ export interface TestServices extends Services {
 export function createTestServices(overrides: Partial<Services> = {}): TestServices {
   const listeners = new Set<(isOnline: boolean) => void>();
   let isOnline = true;
-  let sessionToken: string | null = null;
   let clipboardText = '';
 
   return {
     config: { apiUrl: 'https://api.danji.test' },
-    tokenStore: {
-      getToken: async () => sessionToken,
-      setToken: async token => {
-        sessionToken = token;
-      },
-      clearToken: async () => {
-        sessionToken = null;
-      },
-    },
+    tokenStore: createMemoryTokenStore(),
+    signedOutTokenStore: createMemoryTokenStore(),
     storage: createMemoryStorage(),
     connectivity: {
       subscribe: listener => {

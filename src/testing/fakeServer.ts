@@ -6,6 +6,7 @@ export interface FakeRequest {
   params: Record<string, unknown>;
   body: any;
   idempotencyKey?: string;
+  authorization?: string;
 }
 
 /** The request fails without a response. */
@@ -25,6 +26,7 @@ function parseRequest(config: InternalAxiosRequestConfig): FakeRequest {
     params: config.params ?? {},
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     idempotencyKey: config.headers['Idempotency-Key'] as string | undefined,
+    authorization: config.headers.Authorization as string | undefined,
   };
 }
 

@@ -10,7 +10,7 @@ import { DateTimePicker } from './DateTimePicker';
 import { Gradient } from './Gradient';
 import { imagePicker } from './imagePicker';
 import { createPush } from './push';
-import { tokenStore } from './tokenStore';
+import { createTokenStore } from './tokenStore';
 
 export function createNativeServices(): Services {
   const apiUrl = resolveApiUrl(Config.API_URL, { requiresHttps: !__DEV__ });
@@ -18,7 +18,8 @@ export function createNativeServices(): Services {
 
   return {
     config: { apiUrl },
-    tokenStore,
+    tokenStore: createTokenStore('kr.danji.app.session'),
+    signedOutTokenStore: createTokenStore('kr.danji.app.signedOutSessions'),
     storage,
     connectivity: createConnectivity(),
     imagePicker,

@@ -7,21 +7,21 @@ import {
 
 import type { TokenStore } from '../types';
 
-const service = 'kr.danji.app.session';
-
-export const tokenStore: TokenStore = {
-  async getToken() {
-    const credentials = await getGenericPassword({ service });
-    return credentials ? credentials.password : null;
-  },
-  async setToken(token) {
-    // A restored backup must not sign another device in.
-    await setGenericPassword('session', token, {
-      service,
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-    });
-  },
-  async clearToken() {
-    await resetGenericPassword({ service });
-  },
-};
+export function createTokenStore(service: string): TokenStore {
+  return {
+    async getToken() {
+      const credentials = await getGenericPassword({ service });
+      return credentials ? credentials.password : null;
+    },
+    async setToken(token) {
+      // A restored backup must not sign another device in.
+      await setGenericPassword('session', token, {
+        service,
+        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      });
+    },
+    async clearToken() {
+      await resetGenericPassword({ service });
+    },
+  };
+}

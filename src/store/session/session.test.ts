@@ -116,3 +116,53 @@ test('signing out revokes the token and closes the socket', async () => {
   expect(device.server.listRequests('POST /auth/logout')).toHaveLength(1);
   expect(device.socket.connected).toBe(false);
 });
+
+describe('after signing out offline', () => {
+  let token;
+
+  const listRevocations = () =>
+    device.server.listRequests('POST /auth/logout').map(request => request.authorization);
+
+  async function reconnect() {
+    await device.setOnline(true);
+    await jest.advanceTimersByTimeAsync(30_000);
+  }
+
+  beforeEach(async () => {
+    device.server.respond('POST /auth/logout', '');
+    await device.signIn();
+    token = await device.services.tokenStore.getToken();
+    await device.setOnline(false);
+    await device.dispatch(signOut());
+  });
+
+  test('the token is revoked once the device is online', async () => {
+    await reconnect();
+
+    expect(listRevocations()).toEqual([`Bearer ${token}`]);
+  });
+
+  test('the token is revoked after a restart', async () => {
+    await device.restart();
+
+    await reconnect();
+
+    expect(listRevocations()).toEqual([`Bearer ${token}`]);
+  });
+
+  test('a restart does not sign in with the token', async () => {
+    await device.restart();
+
+    expect(device.select(selectSessionStatus)).toBe('signedOut');
+  });
+
+  test('a token that was already revoked is dropped without ending the next session', async () => {
+    device.server.respond('POST /auth/logout', buildErrorResponse(401, 'unauthorized'));
+    await device.signIn({}, 'other-account');
+
+    await reconnect();
+
+    expect(await device.services.signedOutTokenStore.getToken()).toBeNull();
+    expect(device.select(selectSessionStatus)).not.toBe('signedOut');
+  });
+});

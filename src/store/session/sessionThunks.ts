@@ -68,11 +68,14 @@ const endSession =
 /** Opens the session in the keychain from the cache, without waiting for the network. */
 export const restoreSession =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { services }) => {
+  async (dispatch, getState, { services, tokenRevoker }) => {
     if (!getState().session.isRestoring) {
       return;
     }
-    const token = await services.tokenStore.getToken().catch(() => null);
+    const [token] = await Promise.all([
+      services.tokenStore.getToken().catch(() => null),
+      tokenRevoker.resume(),
+    ]);
     const accountId = getAccountId(token);
     if (token && accountId) {
       await dispatch(startSession(token, accountId));
@@ -101,10 +104,12 @@ export const signIn =
 /** Erases the cache and the outbox. Ask first when `selectPendingCount` is not zero. */
 export const signOut =
   (): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { apiClient }) => {
-    // Not awaited: signing out works offline.
-    apiClient.sendRequest({ url: '/auth/logout', method: 'POST' });
-    return dispatch(endSession('signedOut'));
+  async (dispatch, getState, { tokenRevoker }) => {
+    const { token } = getState().session;
+    await Promise.all([
+      token && tokenRevoker.revokeToken(token),
+      dispatch(endSession('signedOut')),
+    ]);
   };
 
 export const handleUnauthorized =
