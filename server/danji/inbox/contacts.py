@@ -6,6 +6,7 @@ from sqlalchemy import func, select
 
 from danji.channels.enums import Channel
 from danji.core.database import db
+from danji.core.pasted_text import split_clean_lines
 from danji.core.phones import parse_mobile_phone
 from danji.core.text import normalize_text
 from danji.customers.models import Customer
@@ -39,7 +40,7 @@ def build_placeholder_name(shop: Shop) -> str:
 
 def find_mobile_phone(text: str) -> str | None:
     """Return the first Korean mobile number in `text`, in E.164."""
-    for match in PHONE_CANDIDATE.finditer(text):
+    for match in PHONE_CANDIDATE.finditer("\n".join(split_clean_lines(text))):
         if phone := parse_mobile_phone(match.group()):
             return phone
     return None
