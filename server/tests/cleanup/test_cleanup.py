@@ -10,7 +10,7 @@ from danji.cleanup.tasks import delete_expired_idempotency_records, delete_unuse
 from danji.core.database import db
 from danji.core.models import IdempotencyRecord
 from danji.media.models import MediaFile
-from danji.media.service import get_storage_url
+from danji.media.storage import get_directory_url
 from danji.orders.inputs import LineInput
 from tests.fixtures.app import NOW
 from tests.fixtures.order_forms import build_question
@@ -127,7 +127,7 @@ def test_cleanup_without_work_does_not_make_devices_sync(shop, photo, clean_up_a
 
 
 def list_files(shop):
-    return sorted(Path(get_storage_url(shop.id)).iterdir())
+    return sorted(Path(get_directory_url(shop.id)).iterdir())
 
 
 def backdate_files(shop):
