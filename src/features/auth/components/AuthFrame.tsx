@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '../../../components/IconButton';
-import { Logo } from '../../../components/Logo';
-import { ScrollPane } from '../../../components/ScrollPane';
-import { Column, Row } from '../../../components/Stack';
+import { GradientHeader } from '../../../components/GradientHeader';
+import { Icon } from '../../../components/Icon';
+import { InputScrollView } from '../../../components/InputScrollView';
+import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
-import { palette, spacing } from '../../../theme';
-import { BrandPanel } from './BrandPanel';
+import { useServices } from '../../../services';
+import { gradientColors, palette, radii, shadows, spacing } from '../../../theme';
+import { BrandPanel, PANEL_WIDTH } from './BrandPanel';
 
 interface AuthFrameProps {
   title: string;
@@ -19,51 +20,66 @@ interface AuthFrameProps {
   children: ReactNode;
 }
 
-/** The layout of the signed-out screens: the form, beside the brand panel on a wide window. */
+/** The layout of the signed-out screens: the form is a bottom sheet on a phone, otherwise a card. */
 export function AuthFrame({ title, message, onBack, children }: AuthFrameProps) {
   const { t } = useTranslation();
-  const { hasSidebar } = useLayout();
+  const { Gradient } = useServices();
+  const { isPhone, hasSidebar } = useLayout();
   const insets = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: insets.bottom + spacing.xxl };
+
+  const wordmark = (
+    <>
+      <Icon name="ice-cream" size={26} color="inverseText" />
+      <Text variant="section" color="inverseText">
+        {t('appName')}
+      </Text>
+    </>
+  );
 
   return (
-    <View style={styles.screen}>
-      {hasSidebar && <BrandPanel />}
-      <View style={[styles.formPane, { paddingTop: insets.top }]}>
-        {onBack && (
-          <IconButton
-            icon="arrow-back"
-            label={t('back')}
-            onPress={onBack}
-            style={styles.backButton}
-          />
-        )}
-        <ScrollPane contentContainerStyle={styles.form}>
-          <Row gap="md">
-            <Logo size={48} />
-            <Text variant="page">{t('appName')}</Text>
-          </Row>
-          <Column gap="xs" style={styles.heading}>
-            <Text role="heading" variant="section">
+    <Gradient colors={gradientColors} style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      <GradientHeader title={wordmark} onBack={onBack} />
+      <InputScrollView
+        bounces={false}
+        contentContainerStyle={[
+          styles.content,
+          !isPhone && [styles.centered, bottomPadding],
+          hasSidebar && styles.sideBySide,
+        ]}
+      >
+        <BrandPanel />
+        <Column gap="lg" style={isPhone ? [styles.sheet, bottomPadding] : styles.card}>
+          <Column gap="xs">
+            <Text role="heading" variant={isPhone ? 'section' : 'page'}>
               {title}
             </Text>
             <Text color="secondaryText">{message}</Text>
           </Column>
           {children}
-        </ScrollPane>
-      </View>
-    </View>
+        </Column>
+      </InputScrollView>
+    </Gradient>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, flexDirection: 'row', backgroundColor: palette.card },
-  formPane: { flex: 1 },
-  backButton: { margin: spacing.sm },
-  form: {
-    maxWidth: 440,
-    justifyContent: 'center',
-    gap: spacing.lg,
-    paddingHorizontal: spacing.xxl,
+  screen: { flex: 1 },
+  content: { flexGrow: 1 },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  sideBySide: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  sheet: {
+    padding: spacing.xxl,
+    borderTopLeftRadius: radii.pill,
+    borderTopRightRadius: radii.pill,
+    backgroundColor: palette.card,
   },
-  heading: { marginTop: spacing.sm },
+  card: {
+    width: PANEL_WIDTH,
+    padding: spacing.xxxl,
+    borderRadius: radii.pill,
+    backgroundColor: palette.card,
+    ...shadows.floating,
+  },
 });

@@ -1,11 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useServices } from '../../../services';
-import { gradientColors, palette, radii, spacing } from '../../../theme';
+import { useLayout } from '../../../hooks/useLayout';
+import { palette, radii, spacing } from '../../../theme';
+import { DessertIllustration } from './DessertIllustration';
+
+/** In a lower window the illustration is beside the tagline, which keeps the form in view. */
+const STACKED_MIN_HEIGHT = 760;
+
+/** The width of this panel and of the form's card on a tablet. */
+export const PANEL_WIDTH = 460;
 
 const HIGHLIGHTS = [
   { key: 'inbox', icon: 'chatbubbles' },
@@ -13,44 +20,76 @@ const HIGHLIGHTS = [
   { key: 'reminders', icon: 'notifications' },
 ] as const;
 
-export function BrandPanel() {
+function Highlights() {
   const { t } = useTranslation('auth');
-  const { Gradient } = useServices();
 
   return (
-    <Gradient colors={gradientColors} style={styles.panel}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <Text variant="display" color="inverseText" style={styles.tagline}>
+    <Column gap="lg" style={styles.highlights}>
+      {HIGHLIGHTS.map(({ key, icon }) => (
+        <Row key={key} gap="lg">
+          <Icon name={icon} size={26} color="inverseText" />
+          <Column fill>
+            <Text variant="row" color="inverseText">
+              {t(`highlights.${key}.title`)}
+            </Text>
+            <Text variant="small" color="inverseText">
+              {t(`highlights.${key}.message`)}
+            </Text>
+          </Column>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/** What the app is for, on the gradient beside or above a signed-out form. */
+export function BrandPanel() {
+  const { t } = useTranslation('auth');
+  const { isPhone, hasSidebar } = useLayout();
+  const { height } = useWindowDimensions();
+
+  if (hasSidebar) {
+    return (
+      <Column style={styles.tabletPanel}>
+        <Text variant="display" color="inverseText" align="center">
           {t('tagline')}
         </Text>
-        {HIGHLIGHTS.map(({ key, icon }) => (
-          <Row key={key} gap="lg" style={styles.tile}>
-            <Icon name={icon} size={28} color="inverseText" />
-            <Column fill>
-              <Text variant="row" color="inverseText">
-                {t(`highlights.${key}.title`)}
-              </Text>
-              <Text variant="small" color="inverseText">
-                {t(`highlights.${key}.message`)}
-              </Text>
-            </Column>
-          </Row>
-        ))}
-      </ScrollView>
-    </Gradient>
+        <DessertIllustration style={styles.tabletIllustration} />
+        <Highlights />
+      </Column>
+    );
+  }
+
+  if (height < STACKED_MIN_HEIGHT) {
+    return (
+      <Row align="stretch" style={isPhone ? styles.topPanel : styles.tabletPanel}>
+        <Text variant="section" color="inverseText" style={styles.compactTagline}>
+          {t('tagline')}
+        </Text>
+        <DessertIllustration style={styles.phoneIllustration} />
+      </Row>
+    );
+  }
+
+  return (
+    <Column gap="md" style={isPhone && styles.topPanel}>
+      <Text variant={isPhone ? 'page' : 'display'} color="inverseText" align="center">
+        {t('tagline')}
+      </Text>
+      <DessertIllustration style={isPhone ? styles.phoneIllustration : styles.tabletIllustration} />
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    width: 460,
-    alignSelf: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.xxxl,
+  tabletPanel: { width: PANEL_WIDTH },
+  topPanel: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  compactTagline: { flexShrink: 1, alignSelf: 'center', paddingBottom: spacing.lg },
+  phoneIllustration: { flexGrow: 1, minHeight: 80 },
+  tabletIllustration: { height: 250, marginTop: spacing.lg },
+  highlights: {
+    padding: spacing.xl,
+    borderRadius: radii.pill,
+    backgroundColor: palette.gradientTile,
   },
-  tagline: { marginBottom: spacing.xl },
-  tile: { padding: spacing.xl, borderRadius: radii.lg, backgroundColor: palette.gradientTile },
 });

@@ -7,6 +7,7 @@ import { Button } from '../../../components/Button';
 import { Form } from '../../../components/form/Form';
 import { FormError, SubmitButton } from '../../../components/form/FormActions';
 import { EmailField, PasswordField } from '../../../components/form/TextField';
+import { Column } from '../../../components/Stack';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { selectSessionEndReason, signIn, useAppDispatch, useAppSelector } from '../../../store';
 import { AuthFrame } from '../components/AuthFrame';
@@ -46,16 +47,18 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
           />
           <FormError />
           <SubmitButton label={t('signIn.submit')} />
-          <Button
-            variant="secondary"
-            label={t('signIn.openSignUp')}
-            onPress={() => navigation.navigate('SignUp')}
-          />
-          <Button
-            variant="link"
-            label={t('signIn.openForgotPassword')}
-            onPress={() => navigation.navigate('ForgotPassword', { email: values.email })}
-          />
+          <Column gap="xs">
+            <Button
+              variant="secondary"
+              label={t('signIn.openSignUp')}
+              onPress={() => navigation.navigate('SignUp')}
+            />
+            <Button
+              variant="link"
+              label={t('signIn.openForgotPassword')}
+              onPress={() => navigation.navigate('ForgotPassword', { email: values.email })}
+            />
+          </Column>
         </AuthFrame>
       )}
     </Form>

@@ -20,7 +20,7 @@ export const auth = {
   },
   signUp: {
     title: 'Create your account',
-    message: 'Next, you set up your shop and get its order link.',
+    message: 'Set up your shop and get its order link.',
     submit: 'Sign up',
   },
   forgotPassword: {

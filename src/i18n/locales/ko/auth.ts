@@ -19,12 +19,12 @@ export const auth: typeof en = {
   },
   signUp: {
     title: '계정 만들기',
-    message: '가입하고 가게를 등록하면 주문서 링크가 만들어져요.',
+    message: '가게를 등록하면 주문서 링크가 생겨요.',
     submit: '가입하기',
   },
   forgotPassword: {
     title: '비밀번호 재설정',
-    message: '새 비밀번호를 정할 수 있는 링크를 이메일로 보내 드려요.',
+    message: '재설정 링크를 이메일로 보내 드려요.',
     submit: '재설정 링크 받기',
     resend: '다시 보내기',
     sent: '{{email}} 계정이 있다면 링크를 보내 드렸어요. 스팸함도 확인해 주세요.',
