@@ -4,14 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import type { OpeningHours, WeeklyHours } from '../../api/generated';
 import { translateErrorCode } from '../../i18n';
-import { sizes } from '../../theme';
 import { DateTimeInput } from '../form/DateTimeInput';
 import { FieldMessage } from '../form/FieldFrame';
 import { useFormField } from '../form/useFormField';
-import { Pill } from '../Pill';
 import { Column, Row } from '../Stack';
 import { SwitchRow } from '../Switch';
 import { Text } from '../Text';
+import { WeekdayToggle } from './WeekdayToggle';
 
 type Weekday = keyof WeeklyHours;
 
@@ -91,14 +90,12 @@ export function WeeklyHoursField({ name }: { name: string }) {
     <Column gap="md">
       <Row gap="xs">
         {WEEKDAYS.map(weekday => (
-          <Pill
+          <WeekdayToggle
             key={weekday}
-            role="checkbox"
-            label={t(`hours.shortWeekdays.${weekday}`)}
-            aria-label={t(`hours.weekdays.${weekday}`)}
-            isSelected={week[weekday] !== null}
+            name={t(`hours.weekdays.${weekday}`)}
+            shortName={t(`hours.shortWeekdays.${weekday}`)}
+            isOpen={week[weekday] !== null}
             onPress={() => setDayHours(weekday, week[weekday] ? null : firstHours)}
-            style={styles.dayPill}
           />
         ))}
       </Row>
@@ -125,7 +122,6 @@ export function WeeklyHoursField({ name }: { name: string }) {
 }
 
 const styles = StyleSheet.create({
-  dayPill: { flex: 1, minWidth: 0, minHeight: sizes.touchTarget, paddingHorizontal: 0 },
   dayName: { minWidth: 36 },
   time: { flex: 1 },
 });

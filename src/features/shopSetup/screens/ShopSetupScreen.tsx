@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { useCreateShopMutation, type WeeklyHours } from '../../../api/generated';
@@ -12,6 +12,7 @@ import { DailyCapField, LeadDaysField } from '../../../components/shop/limitFiel
 import { PhoneField, TextField } from '../../../components/form/TextField';
 import { GradientHeader } from '../../../components/GradientHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
+import { SettingsRow } from '../../../components/SettingsRow';
 import {
   MAX_SHOP_NAME_LENGTH,
   shopNameSchema,
@@ -21,9 +22,10 @@ import {
 } from '../../../components/shop/shopSchemas';
 import { SlugField } from '../../../components/shop/SlugField';
 import { DEFAULT_HOURS, WeeklyHoursField } from '../../../components/shop/WeeklyHoursField';
-import { Text } from '../../../components/Text';
+import { Column } from '../../../components/Stack';
+import { useLayout } from '../../../hooks/useLayout';
 import { useLanguage } from '../../../i18n';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { useSignOut } from '../../auth/hooks/useSignOut';
 
 const schema = z.object({
@@ -51,6 +53,7 @@ const INITIAL_VALUES: z.input<typeof schema> = {
 export function ShopSetupScreen() {
   const { t } = useTranslation(['shopSetup', 'auth']);
   const language = useLanguage();
+  const { hasSidebar } = useLayout();
   const requestSignOut = useSignOut();
   const [createShop] = useCreateShopMutation();
 
@@ -61,6 +64,7 @@ export function ShopSetupScreen() {
       onSubmit={values => createShop({ shopInput: { ...values, language } }).unwrap()}
       warnsBeforeDiscard={false}
     >
+      <StatusBar barStyle="light-content" />
       <GradientHeader
         title={t('title')}
         actions={
@@ -72,29 +76,35 @@ export function ShopSetupScreen() {
           />
         }
       />
-      <ScrollPane>
-        <Text color="secondaryText" style={styles.introduction}>
-          {t('introduction')}
-        </Text>
-        <Card title={t('shopSection')}>
-          <TextField name="name" label={t('name')} characterLimit={MAX_SHOP_NAME_LENGTH} />
-          <PhoneField
-            name="phone"
-            label={t('phone')}
-            placeholder="02-123-4567"
-            hint={t('phoneHint')}
-            autoComplete="tel"
+      <ScrollPane contentContainerStyle={hasSidebar && styles.twoColumns}>
+        <Column gap="md" fill={hasSidebar}>
+          <SettingsRow
+            icon="storefront-outline"
+            title={t('introduction')}
+            subtitle={t('introductionHint')}
           />
-          <SlugField />
-        </Card>
-        <Card title={t('hours.title')} description={t('hours.description')}>
-          <WeeklyHoursField name="hours" />
-        </Card>
-        <Card title={t('limitsSection')}>
-          <LeadDaysField />
-          <Divider />
-          <DailyCapField />
-        </Card>
+          <Card title={t('shopSection')}>
+            <TextField name="name" label={t('name')} characterLimit={MAX_SHOP_NAME_LENGTH} />
+            <PhoneField
+              name="phone"
+              label={t('phone')}
+              placeholder="02-123-4567"
+              hint={t('phoneHint')}
+              autoComplete="tel"
+            />
+            <SlugField />
+          </Card>
+        </Column>
+        <Column gap="md" fill={hasSidebar}>
+          <Card title={t('hours.title')} description={t('hours.description')}>
+            <WeeklyHoursField name="hours" />
+          </Card>
+          <Card title={t('limitsSection')}>
+            <LeadDaysField />
+            <Divider />
+            <DailyCapField />
+          </Card>
+        </Column>
       </ScrollPane>
       <FormActionBar submitLabel={t('submit')} isDiscardHidden />
     </Form>
@@ -102,5 +112,5 @@ export function ShopSetupScreen() {
 }
 
 const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: spacing.xs },
+  twoColumns: { maxWidth: 2 * sizes.formWidth, flexDirection: 'row', gap: spacing.lg },
 });

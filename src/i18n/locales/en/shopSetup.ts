@@ -1,6 +1,7 @@
 export const shopSetup = {
   title: 'Set up your shop',
-  introduction: 'Your order form is built from these. You can change them later in Settings.',
+  introduction: 'These build your order form',
+  introductionHint: 'Change them any time in Settings.',
   shopSection: 'Your shop',
   name: 'Shop name',
   phone: 'Shop phone',
@@ -13,7 +14,7 @@ export const shopSetup = {
   slugAvailable: 'Available',
   hours: {
     title: 'Pickup hours',
-    description: 'Tap the days you are closed to turn them off.',
+    description: 'Turn off the days you are closed.',
     open: 'Opens',
     close: 'Closes',
     perDay: 'Different hours on some days',
@@ -39,9 +40,9 @@ export const shopSetup = {
   },
   limitsSection: 'Taking orders',
   leadDays: 'Lead time in days',
-  leadDaysHint: '0 allows same-day pickup.',
+  leadDaysHint: '0 for same-day pickup',
   hasDailyCap: 'Limit orders per day',
-  dailyCapHint: 'A full day closes on the order form by itself.',
+  dailyCapHint: 'A full day closes by itself.',
   dailyCap: 'Orders per day',
   submit: 'Create shop',
 };

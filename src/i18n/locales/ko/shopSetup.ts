@@ -2,7 +2,8 @@ import type { shopSetup as en } from '../en/shopSetup';
 
 export const shopSetup: typeof en = {
   title: '가게 등록',
-  introduction: '입력한 내용으로 주문서가 만들어져요. 나중에 설정에서 바꿀 수 있어요.',
+  introduction: '이 내용으로 주문서를 만들어요',
+  introductionHint: '나중에 설정에서 바꿀 수 있어요.',
   shopSection: '가게 정보',
   name: '가게 이름',
   phone: '가게 전화번호',
@@ -32,9 +33,9 @@ export const shopSetup: typeof en = {
   },
   limitsSection: '예약 받기',
   leadDays: '준비 기간(일)',
-  leadDaysHint: '0일이면 당일 픽업도 받아요.',
+  leadDaysHint: '0일이면 당일 픽업 가능',
   hasDailyCap: '하루 주문 수 제한',
-  dailyCapHint: '다 찬 날은 주문서에서 자동으로 마감돼요.',
+  dailyCapHint: '다 찬 날은 자동으로 마감돼요.',
   dailyCap: '하루 최대 주문 수',
   submit: '가게 시작하기',
 };
