@@ -14,6 +14,8 @@ describeVariants(({ language, localize, capture }) => {
 
     await page.getByRole('button', { name: new RegExp(`^${items[0].name} [₩\\d]`) }).click();
     await capture(page, 'menu-item');
+    await page.getByRole('button', { name: localize('Add choice', '옵션 추가') }).click();
+    await capture(page, 'menu-item-options');
     await page
       .getByText(localize('Last pickup date', '픽업 종료일'))
       .evaluate(label => label.scrollIntoView());

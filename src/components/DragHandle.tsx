@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
-import { spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import { useActionMenu } from './dialog/useActionMenu';
 import { IconButton } from './IconButton';
 
@@ -69,5 +69,5 @@ export function DragHandle({ label, onDrag, onDrop, onMoveUp, onMoveDown }: Drag
 }
 
 const styles = StyleSheet.create({
-  handle: { width: 28 },
+  handle: { width: 28, height: sizes.control },
 });

@@ -66,12 +66,14 @@ export function MoneyField({ isSigned, ...props }: MoneyFieldProps) {
           />
         )
       }
-      trailing={isKorean && <Text>원</Text>}
+      trailing={isKorean && <Text style={styles.unit}>원</Text>}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // Cancels the input's gap, so that the amount reads "32,000원" as it does elsewhere.
+  unit: { marginLeft: -spacing.xs },
   signButton: { marginLeft: -spacing.lg, marginRight: -spacing.md },
 });

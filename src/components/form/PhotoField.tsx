@@ -60,7 +60,7 @@ export function PhotoField({ label, size }: PhotoFieldProps) {
           {isLoading ? (
             <ActivityIndicator color={palette.accent} />
           ) : (
-            <Icon name="camera-outline" size={20} color="secondaryText" />
+            <Icon name="camera-outline" size={18} />
           )}
         </View>
       </Touchable>
@@ -73,10 +73,10 @@ const styles = StyleSheet.create({
   photo: { borderRadius: radii.md },
   cameraBadge: {
     position: 'absolute',
-    right: spacing.sm,
-    bottom: spacing.sm,
-    width: 36,
-    height: 36,
+    right: spacing.xs,
+    bottom: spacing.xs,
+    width: 32,
+    height: 32,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

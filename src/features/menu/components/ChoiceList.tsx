@@ -10,7 +10,8 @@ import { IconButton } from '../../../components/IconButton';
 import { ReorderableList } from '../../../components/ReorderableList';
 import { moveItem } from '../../../components/reordering';
 import { Column, Row } from '../../../components/Stack';
-import { spacing } from '../../../theme';
+import { Text } from '../../../components/Text';
+import { sizes, spacing } from '../../../theme';
 import { createChoiceValues, MAX_CHOICE_COUNT, type ChoiceValues } from '../menuItemForm';
 
 export function ChoiceList({ path }: { path: string }) {
@@ -20,6 +21,16 @@ export function ChoiceList({ path }: { path: string }) {
 
   return (
     <>
+      {choices.length > 0 && (
+        <Row aria-hidden justify="space-between" style={styles.columnLabels}>
+          <Text variant="label" color="secondaryText">
+            {t('choice.nameColumn')}
+          </Text>
+          <Text variant="label" color="secondaryText">
+            {t('choice.priceColumn')}
+          </Text>
+        </Row>
+      )}
       <ReorderableList
         items={choices}
         gap={spacing.sm}
@@ -72,8 +83,9 @@ export function ChoiceList({ path }: { path: string }) {
 }
 
 const styles = StyleSheet.create({
+  columnLabels: { paddingLeft: spacing.xxxl, paddingRight: spacing.xxxl + spacing.xs },
   name: { flexGrow: 12, flexBasis: 100 },
   price: { flexGrow: 1, flexBasis: 132 },
-  removeButton: { width: 32 },
+  removeButton: { width: 32, height: sizes.control },
   footer: { paddingHorizontal: spacing.xs },
 });

@@ -48,9 +48,9 @@ export function MenuItemCard({ item, handle, isSelected, onPress }: MenuItemCard
     <Card isSelected={isSelected} style={styles.card}>
       {handle}
       <Touchable aria-selected={isSelected} onPress={onPress} style={styles.content}>
-        <RemoteImage path={item.thumbnailUrl} size={76} style={!isActive && styles.inactive} />
-        <Column fill>
-          <Text variant="row" numberOfLines={2}>
+        <RemoteImage path={item.thumbnailUrl} size={72} style={!isActive && styles.inactive} />
+        <Column fill style={styles.texts}>
+          <Text variant="row" numberOfLines={3}>
             {item.name}
           </Text>
           <Text variant="smallStrong">{formatWon(item.basePrice, language)}</Text>
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
   },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { paddingRight: spacing.xs },
   inactive: { opacity: opacity.disabled },
 });

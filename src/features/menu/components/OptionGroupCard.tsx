@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
 import { TextField } from '../../../components/form/TextField';
 import { useFormField } from '../../../components/form/useFormField';
 import { Icon } from '../../../components/Icon';
@@ -41,7 +42,7 @@ export function OptionGroupCard({
   if (!isExpanded) {
     const summary = [
       t(group.required ? 'group.required' : 'group.optional'),
-      t('group.pickLimit', { count: maxPicks }),
+      maxPicks === 1 ? t('group.pickOne') : t('group.pickLimit', { maxPicks }),
       group.choices.map(choice => choice.name).join(', '),
     ];
     return (
@@ -79,11 +80,13 @@ export function OptionGroupCard({
           label={t('group.remove', { name: title })}
           color="secondaryText"
           onPress={onRemove}
+          style={styles.headerButton}
         />
         <IconButton
           icon="chevron-up"
           label={t('group.collapse', { name: title })}
           onPress={onToggle}
+          style={styles.headerButton}
         />
       </Row>
       <Row wrap justify="space-between" style={styles.rules}>
@@ -119,6 +122,7 @@ export function OptionGroupCard({
           />
         </Row>
       )}
+      <Divider />
       <ChoiceList path={`${path}.choices`} />
     </Card>
   );
@@ -140,6 +144,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  headerButton: { height: sizes.control },
   name: { flex: 1 },
   rules: { paddingLeft: spacing.xxxl, paddingRight: spacing.sm },
 });

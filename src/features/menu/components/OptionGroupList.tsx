@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { useFormField } from '../../../components/form/useFormField';
 import { ReorderableList } from '../../../components/ReorderableList';
 import { moveItem } from '../../../components/reordering';
+import { SectionHeading } from '../../../components/SectionHeading';
 import { createGroupValues, MAX_GROUP_COUNT, type GroupValues } from '../menuItemForm';
 import { OptionGroupCard } from './OptionGroupCard';
 
@@ -43,6 +44,7 @@ export function OptionGroupList() {
 
   return (
     <>
+      <SectionHeading title={t('group.sectionTitle')} description={t('group.sectionDescription')} />
       {groups.length > 0 && (
         <ReorderableList
           items={groups}

@@ -28,15 +28,16 @@ export function BasicsCard() {
 
   return (
     <Card>
-      <Row gap="lg" align="flex-start">
-        <PhotoField label={t('photo')} size={hasSidebar ? 156 : 104} />
-        <Column fill gap="md">
+      <Row gap="lg" align="flex-start" wrap={!hasSidebar} justify="center">
+        <PhotoField label={t('photo')} size={hasSidebar ? 156 : 132} />
+        <Column gap="md" fill={hasSidebar} style={!hasSidebar && styles.fullWidth}>
           <TextField name="name" label={t('name')} characterLimit={MAX_NAME_LENGTH} />
           <MoneyField name="basePrice" label={t('basePrice')} />
         </Column>
       </Row>
       <TextField
         multiline
+        isCompact
         name="description"
         label={t('description')}
         placeholder={t('descriptionPlaceholder')}
@@ -98,7 +99,7 @@ export function AvailabilityCard() {
           {t('availability.seasonDescription')}
         </Text>
       </Column>
-      <Row wrap align="flex-start">
+      <Row wrap gap="md" align="flex-start">
         {(['seasonStart', 'seasonEnd'] as const).map(name => (
           <DateTimeField
             key={name}
@@ -116,5 +117,6 @@ export function AvailabilityCard() {
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
   date: { flexGrow: 1, flexBasis: 180 },
 });

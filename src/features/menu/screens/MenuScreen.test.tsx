@@ -104,3 +104,10 @@ test('deletes an item only after a confirmation', async () => {
   expect(await screen.findByText('No item selected')).toBeOnTheScreen();
   expect(screen.queryByText('Tart')).toBeNull();
 });
+
+test('an empty menu shows a guide instead of asking for a selection', () => {
+  renderMenu({ menuItems: [] });
+
+  expect(screen.getByText('Three steps to your first order')).toBeOnTheScreen();
+  expect(screen.queryByText('No item selected')).toBeNull();
+});

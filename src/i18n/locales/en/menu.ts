@@ -13,6 +13,12 @@ export const menu = {
     title: 'No item selected',
     message: 'Choose an item to edit its price and options.',
   },
+  guide: {
+    title: 'Three steps to your first order',
+    basics: 'Add an item with its photo, name and price.',
+    options: 'Give it options, such as sizes or flavours, each with its extra price.',
+    share: 'Share your order form link. The item is already on it.',
+  },
   hidden: 'Hidden from the form',
   seasonEnded: 'Season has ended',
   noOptions: 'No options',
@@ -23,6 +29,8 @@ export const menu = {
   description: 'Description',
   descriptionPlaceholder: 'Flavour, servings, how long it keeps',
   group: {
+    sectionTitle: 'Options',
+    sectionDescription: 'What customers choose, such as a size or a flavour.',
     add: 'Add option group',
     untitled: 'New option group',
     name: 'Group name',
@@ -35,10 +43,12 @@ export const menu = {
     required: 'Required',
     optional: 'Optional',
     maxPicks: 'Max picks',
-    pickLimit_one: 'pick one',
-    pickLimit_other: 'pick up to {{count}}',
+    pickOne: 'pick one',
+    pickLimit: 'pick up to {{maxPicks}}',
   },
   choice: {
+    nameColumn: 'Choices',
+    priceColumn: 'Extra price',
     add: 'Add choice',
     name: 'Choice {{number}}',
     namePlaceholder: 'Choice',
@@ -64,8 +74,8 @@ export const menu = {
   availability: {
     title: 'When it can be picked up',
     hasLeadTime: 'Needs a longer lead time',
-    shopLeadTime_one: "Your shop's lead time is {{count}} day. The longer one applies.",
-    shopLeadTime_other: "Your shop's lead time is {{count}} days. The longer one applies.",
+    shopLeadTime_one: "Your shop's lead time is {{count}} day.",
+    shopLeadTime_other: "Your shop's lead time is {{count}} days.",
     leadDays: 'Lead time in days',
     season: 'Seasonal item',
     seasonDescription: 'Leave the dates empty to sell it all year.',
@@ -76,7 +86,6 @@ export const menu = {
   delete: {
     action: 'Delete item',
     title: 'Delete {{name}}?',
-    message:
-      'Existing orders keep its name and price. To stop selling it for a while, switch it off instead.',
+    message: 'Existing orders keep its name and price. To pause sales, switch it off instead.',
   },
 };

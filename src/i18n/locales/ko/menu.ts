@@ -8,10 +8,16 @@ export const menu: typeof en = {
   offline: '오프라인 · 메뉴는 연결된 뒤에 수정할 수 있어요',
   empty: {
     title: '아직 메뉴가 없어요',
-    message: '케이크나 디저트를 추가하면 주문서에 바로 나타나요.',
+    message: '메뉴를 추가하면 주문서에 바로 나타나요.',
     action: '첫 메뉴 추가하기',
   },
   placeholder: { title: '메뉴를 선택해 주세요', message: '가격과 옵션을 수정할 수 있어요.' },
+  guide: {
+    title: '첫 주문까지 세 단계면 돼요',
+    basics: '사진, 이름, 가격을 넣어 메뉴를 추가해요.',
+    options: '사이즈나 맛 같은 옵션과 추가 금액을 정해요.',
+    share: '주문서 링크를 손님에게 공유해요.',
+  },
   hidden: '주문서에서 숨김',
   seasonEnded: '판매 기간 종료',
   noOptions: '옵션 없음',
@@ -22,6 +28,8 @@ export const menu: typeof en = {
   description: '설명',
   descriptionPlaceholder: '맛, 인원, 보관 방법 등',
   group: {
+    sectionTitle: '옵션',
+    sectionDescription: '사이즈나 맛처럼 손님이 고르는 항목이에요.',
     add: '옵션 그룹 추가',
     untitled: '새 옵션 그룹',
     name: '그룹 이름',
@@ -34,10 +42,12 @@ export const menu: typeof en = {
     required: '필수',
     optional: '선택',
     maxPicks: '최대 선택 수',
-    pickLimit_one: '최대 {{count}}개',
-    pickLimit_other: '최대 {{count}}개',
+    pickOne: '하나만',
+    pickLimit: '최대 {{maxPicks}}개',
   },
   choice: {
+    nameColumn: '선택지',
+    priceColumn: '추가 금액',
     add: '옵션 추가',
     name: '옵션 {{number}}',
     namePlaceholder: '옵션 이름',
@@ -74,7 +84,7 @@ export const menu: typeof en = {
   },
   delete: {
     action: '메뉴 삭제',
-    title: '{{name}} 메뉴를 삭제할까요?',
-    message: '이미 받은 주문의 이름과 가격은 그대로 남아요. 잠시 판매를 쉬려면 스위치를 꺼 주세요.',
+    title: '‘{{name}}’ 메뉴를 삭제할까요?',
+    message: '이미 받은 주문은 그대로 남아요.\n잠시만 쉬려면 스위치를 꺼 주세요.',
   },
 };
