@@ -17,7 +17,7 @@ describeVariants(({ language, localize, capture }) => {
     await page.getByRole('button', { name: text.rules.title }).click();
     await capture(page, 'pickup-rules');
 
-    await page.getByText(text.rules.earliest.split('{{')[0]).scrollIntoViewIfNeeded();
+    await page.getByText(text.rules.earliest).scrollIntoViewIfNeeded();
     await capture(page, 'pickup-rules-earliest-pickup');
 
     await page.getByRole('switch', { name: text.rules.hasCutoff }).click();
@@ -42,7 +42,13 @@ describeVariants(({ language, localize, capture }) => {
     await createPublicOrder(owner, await createCake(owner));
     await openApp(owner);
     await openSecondarySection(page, 'Settings', language);
+    await page.route('**/shop/calendar*', route => route.abort());
     await page.getByRole('button', { name: text.calendar.title }).click();
+    const retryButton = page.getByRole('button', { name: localize('Try again', '다시 시도') });
+    await retryButton.waitFor();
+    await capture(page, 'shop-calendar-error');
+    await page.unroute('**/shop/calendar*');
+    await retryButton.click();
     await page.getByText(text.calendar.noOverrides).waitFor();
 
     const pickupDate = getDateAfter(3);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { formatSeoulDate } from '../../domain/dateFormat';
+import { formatSeoulDate, type DateStyle } from '../../domain/dateFormat';
 import { getSeoulDate } from '../../domain/seoulTime';
 import { useLanguage } from '../../i18n';
 import { useServices } from '../../services';
@@ -18,6 +18,7 @@ export interface DateTimeInputProps extends FieldFrameProps {
   onChange(value: string): void;
   onClear?(): void;
   placeholder?: string;
+  dateStyle?: DateStyle;
   minimumDate?: string;
   maximumDate?: string;
 }
@@ -27,6 +28,7 @@ export function DateTimeInput({
   mode,
   value,
   onChange,
+  dateStyle = 'full',
   minimumDate,
   maximumDate,
   ...props
@@ -43,7 +45,7 @@ export function DateTimeInput({
   return (
     <>
       <SelectInput
-        valueText={value && isDate ? formatSeoulDate(value, 'full', language) : value}
+        valueText={value && isDate ? formatSeoulDate(value, dateStyle, language) : value}
         placeholder={t(isDate ? 'selectDate' : 'selectTime')}
         icon={isDate ? 'calendar-outline' : 'time-outline'}
         onPress={() => {

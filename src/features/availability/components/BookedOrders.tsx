@@ -34,6 +34,7 @@ export function BookedOrders({ range, isClosed, onOpenOrder }: BookedOrdersProps
       {orders.map(order => (
         <SettingsRow
           key={order.id}
+          icon="receipt-outline"
           title={order.customerName}
           subtitle={[
             formatSeoulDateTime(order.pickupAt, language),

@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Divider } from '../../../components/Divider';
 import { DateTimeInput } from '../../../components/form/DateTimeInput';
 import { DateTimeField, FieldError, SwitchField } from '../../../components/form/fields';
 import { OptionalStepperField } from '../../../components/form/OptionalStepperField';
@@ -25,6 +26,7 @@ export function OverrideFields({ allowedRange }: { allowedRange: DateRange }) {
       <Row wrap align="flex-start">
         <DateTimeInput
           mode="date"
+          dateStyle="short"
           label={t('editor.from')}
           value={values.from}
           minimumDate={allowedRange.from}
@@ -35,6 +37,7 @@ export function OverrideFields({ allowedRange }: { allowedRange: DateRange }) {
         <DateTimeField
           name="to"
           mode="date"
+          dateStyle="short"
           label={t('editor.to')}
           minimumDate={values.from}
           maximumDate={allowedRange.to}
@@ -85,6 +88,7 @@ function OpenDayFields({ hasHours }: { hasHours: boolean }) {
           ))}
         </Row>
       )}
+      <Divider />
       <OptionalStepperField
         name="dailyCap"
         switchLabel={t('editor.hasCap')}
@@ -94,11 +98,12 @@ function OpenDayFields({ hasHours }: { hasHours: boolean }) {
         max={MAX_CAP}
       />
       <FieldError name="hasHours" />
+      <Divider />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   half: { flex: 1 },
-  date: { flexGrow: 1, flexBasis: 172 },
+  date: { flexGrow: 1, flexBasis: 152 },
 });

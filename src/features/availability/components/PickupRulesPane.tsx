@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { Banner } from '../../../components/Banner';
@@ -10,11 +11,13 @@ import { DateTimeField } from '../../../components/form/fields';
 import { OptionalStepperField } from '../../../components/form/OptionalStepperField';
 import { useFormField } from '../../../components/form/useFormField';
 import { Pill } from '../../../components/Pill';
+import { SettingsRow } from '../../../components/SettingsRow';
 import { DailyCapField, LeadDaysField, MAX_CAP } from '../../../components/shop/limitFields';
 import { weeklyHoursSchema } from '../../../components/shop/shopSchemas';
 import { WeeklyHoursField } from '../../../components/shop/WeeklyHoursField';
-import { Row } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { SwitchRow } from '../../../components/Switch';
+import { Text } from '../../../components/Text';
 import { formatSeoulDateTime } from '../../../domain/dateFormat';
 import { useLanguage } from '../../../i18n';
 import { useShop } from '../../../store';
@@ -85,6 +88,7 @@ function SlotLengthField() {
             label={t('rules.minutes', { minutes })}
             isSelected={minutes === value}
             onPress={() => onChange(minutes)}
+            style={styles.slotLength}
           />
         ))}
       </Row>
@@ -105,7 +109,18 @@ function CutoffField() {
         onChange={isOn => onChange(isOn ? DEFAULT_CUTOFF_TIME : null)}
       />
       {value !== null && (
-        <DateTimeField name="cutoffTime" mode="time" label={t('rules.cutoffTime')} />
+        <Row gap="md">
+          <Column fill>
+            <Text>{t('rules.cutoffTime')}</Text>
+          </Column>
+          <DateTimeField
+            isLabelHidden
+            name="cutoffTime"
+            mode="time"
+            label={t('rules.cutoffTime')}
+            style={styles.cutoffTime}
+          />
+        </Row>
       )}
     </>
   );
@@ -124,8 +139,14 @@ function EarliestPickup() {
   const slot = openDays.at(0)?.slots[0];
   const dateTime = slot && formatSeoulDateTime(slot.pickupAt, language);
   return dateTime ? (
-    <Banner isInset tone="info" message={t('rules.earliest', { dateTime })} />
+    <SettingsRow icon="flash-outline" title={dateTime} subtitle={t('rules.earliest')} />
   ) : (
     <Banner isInset tone="warning" message={t('rules.noFreeDate')} />
   );
 }
+
+const styles = StyleSheet.create({
+  // Three in a row in a narrow pane, all six in a wide one.
+  slotLength: { flexGrow: 1, flexBasis: 88 },
+  cutoffTime: { width: 134 },
+});

@@ -67,7 +67,7 @@ test('refuses other hours that close before they open', async () => {
   renderCalendar();
   await pressButton(/Saturday, Jan 16/);
   await userEvent.press(await screen.findByRole('radio', { name: 'Open' }));
-  await userEvent.press(screen.getByRole('switch', { name: 'Other hours' }));
+  await userEvent.press(screen.getByRole('switch', { name: 'Different hours' }));
 
   await pickValue(/^Closes, /, '06:00');
   await pressButton('Save');
