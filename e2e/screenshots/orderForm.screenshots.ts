@@ -63,6 +63,11 @@ describeVariants(({ isPhone, language, localize, capture }) => {
     await page.getByText(text.publish.draft).waitFor();
     await capture(page, 'order-form-draft');
 
+    await page.getByRole('button', { name: text.publish.discard }).click();
+    await page.getByText(text.publish.discardTitle).waitFor();
+    await capture(page, 'order-form-discard');
+    await page.getByRole('button', { name: localize('Cancel', '취소'), exact: true }).click();
+
     await page.getByRole('switch', { name: text.pause.switch }).click();
     await page.getByRole('textbox', { name: text.pause.notice }).fill(text.pause.noticePlaceholder);
     await capture(page, 'order-form-pause-dialog');

@@ -38,6 +38,7 @@ export function DialogFrame({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isAtBottom = useDialogPlacement(variant) === 'bottom';
+  const hasSheetFooter = variant === 'sheet' && Boolean(footer);
   const edgeSpacing = isAtBottom
     ? { marginTop: insets.top + spacing.xxl, paddingBottom: Math.max(insets.bottom, spacing.lg) }
     : { marginTop: insets.top + spacing.xxl, marginBottom: insets.bottom + spacing.xxl };
@@ -58,12 +59,22 @@ export function DialogFrame({
           />
         )}
       </Row>
-      <InputScrollView style={styles.body} contentContainerStyle={[styles.inset, styles.content]}>
+      <InputScrollView
+        style={styles.body}
+        contentContainerStyle={[
+          styles.inset,
+          styles.content,
+          hasSheetFooter && styles.sheetContent,
+        ]}
+      >
         {message ? <Text color="secondaryText">{message}</Text> : null}
         {children}
       </InputScrollView>
       {footer ? (
-        <Row align="stretch" style={[styles.inset, styles.footer]}>
+        <Row
+          align="stretch"
+          style={[styles.inset, styles.footer, hasSheetFooter && styles.sheetFooter]}
+        >
           {footer}
         </Row>
       ) : null}
@@ -88,4 +99,12 @@ const styles = StyleSheet.create({
   body: { flexGrow: 0 },
   content: { gap: spacing.md, paddingVertical: spacing.xs },
   footer: { paddingTop: spacing.sm },
+  // Marks the edge that long content scrolls under.
+  sheetFooter: {
+    marginTop: -spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
+  },
+  sheetContent: { paddingBottom: spacing.lg },
 });

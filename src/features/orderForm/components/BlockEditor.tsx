@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { FormBlock } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { ReorderableList } from '../../../components/ReorderableList';
 import { moveItem } from '../../../components/reordering';
+import { SectionHeading } from '../../../components/SectionHeading';
 import { Column } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
 import { showErrorToast } from '../../../components/Toast';
 import { selectMenuItems, useAppSelector } from '../../../store';
 import { spacing } from '../../../theme';
@@ -37,15 +36,11 @@ export function BlockEditor({ draft: { blocks, saveBlocks }, editor }: BlockEdit
   const renderSection = (isPerItem: boolean) => {
     const sectionBlocks = blocks.filter(block => isItemBlock(block) === isPerItem);
     return (
-      <Column gap="md" style={styles.section}>
-        <Column>
-          <Text role="heading" variant="row">
-            {t(isPerItem ? 'blocks.itemTitle' : 'blocks.orderTitle')}
-          </Text>
-          <Text variant="footnote" color="secondaryText">
-            {t(isPerItem ? 'blocks.itemHint' : 'blocks.orderHint')}
-          </Text>
-        </Column>
+      <Column gap="md">
+        <SectionHeading
+          title={t(isPerItem ? 'blocks.itemTitle' : 'blocks.orderTitle')}
+          description={t(isPerItem ? 'blocks.itemHint' : 'blocks.orderHint')}
+        />
         {sectionBlocks.length > 0 && (
           <ReorderableList
             items={sectionBlocks}
@@ -80,7 +75,3 @@ export function BlockEditor({ draft: { blocks, saveBlocks }, editor }: BlockEdit
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { marginTop: spacing.md },
-});

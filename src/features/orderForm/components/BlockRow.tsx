@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FormBlock, Question } from '../../../api/generated';
-import { Chip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { selectMenuItems, useAppSelector } from '../../../store';
 import { useBlockLabel } from '../hooks/useBlockLabel';
@@ -42,13 +42,14 @@ export function BlockRow({ block, handle, onEditQuestion }: BlockRowProps) {
     question.menuItemIds.length > 0
       ? itemNames.join(', ') || t('blocks.deletedItems')
       : question.choices.join(', ');
+  const summary = [question.required && t('editor.required'), t(`types.${question.type}`), details];
 
   return (
     <SettingsRow
       icon={BLOCK_ICONS[question.type]}
       title={title}
-      subtitle={[t(`types.${question.type}`), details].filter(Boolean).join(' · ')}
-      status={question.required && <Chip tone="warning" label={t('editor.required')} />}
+      subtitle={summary.filter(Boolean).join(' · ')}
+      status={<Icon name="create-outline" size={20} color="accentText" />}
       control={handle}
       onPress={() => onEditQuestion(question)}
     />

@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ReorderableList } from '../../../components/ReorderableList';
 import { moveItem } from '../../../components/reordering';
 import { Row } from '../../../components/Stack';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { createChoice, LIMITS, type ChoiceValue } from '../questionForm';
 
 export function ChoicesField() {
@@ -41,6 +41,7 @@ export function ChoicesField() {
               label={t('editor.removeChoice', { number: index + 1 })}
               disabled={choices.length === 1}
               onPress={() => onChange(choices.filter(other => other !== choice))}
+              style={styles.removeButton}
             />
           </Row>
         )}
@@ -61,4 +62,5 @@ export function ChoicesField() {
 
 const styles = StyleSheet.create({
   input: { flex: 1 },
+  removeButton: { height: sizes.control },
 });

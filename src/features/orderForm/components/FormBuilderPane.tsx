@@ -51,7 +51,7 @@ export function FormBuilderPane({ draft }: { draft: FormDraft }) {
       <GradientHeader title={t('title')} actions={draft.form && headerButton} />
       <ScrollPane>
         <FormLinkCard form={draft.form} />
-        <SetupPrompts />
+        {draft.form && <SetupPrompts />}
         {draft.form ? <BlockEditor draft={draft} editor={editor} /> : placeholder}
       </ScrollPane>
       {draft.hasChanges && <PublishBar draft={draft} />}

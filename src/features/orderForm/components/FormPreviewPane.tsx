@@ -1,24 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { FormBlock, OrderForm } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { Chip } from '../../../components/Chip';
+import { EmptyState } from '../../../components/EmptyState';
 import { PaneHeader } from '../../../components/PaneHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
+import { Skeleton } from '../../../components/Skeleton';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useServices } from '../../../services';
 import { useShop } from '../../../store';
-import { gradientColors, palette, radii, spacing } from '../../../theme';
+import { palette, radii, shadows, spacing } from '../../../theme';
 import { getBlockKey, isItemBlock } from '../blocks';
 import type { FormDraft } from '../hooks/useFormDraft';
 import { PreviewBlock } from './PreviewBlock';
+import { PreviewHeader } from './PreviewHeader';
 
 /** The draft as customers will see it, with the order page's steps on one sheet. */
-export function FormPreviewPane({ draft: { form, blocks, hasChanges } }: { draft: FormDraft }) {
+export function FormPreviewPane({ draft }: { draft: FormDraft }) {
   const { t } = useTranslation('orderForm');
-  const { Gradient } = useServices();
-  const shop = useShop();
+  const { form, blocks, hasChanges, error } = draft;
 
   const statusChip = form && (
     <Column>
@@ -28,38 +30,45 @@ export function FormPreviewPane({ draft: { form, blocks, hasChanges } }: { draft
       />
     </Column>
   );
+  const placeholder = error ? (
+    <EmptyState icon="eye-off-outline" tone="neutral" title={t('preview.unavailable')} />
+  ) : (
+    <Skeleton isInset />
+  );
 
   return (
     <Column fill role="region" aria-label={t('preview.title')}>
       <PaneHeader title={t('preview.title')} actions={statusChip} />
-      <ScrollPane>
-        <Column style={styles.page}>
-          <Gradient colors={gradientColors} style={styles.header}>
-            <Text variant="section" color="inverseText">
-              {shop.name}
-            </Text>
-          </Gradient>
-          {form?.isPaused && (
-            <Banner
-              tone="warning"
-              icon="pause-circle"
-              message={form.pauseNotice || t('preview.paused')}
-            />
-          )}
-          <Column gap="lg" style={styles.body}>
-            {shop.introduction ? (
-              <Text variant="small" color="secondaryText">
-                {shop.introduction}
-              </Text>
-            ) : null}
-            {blocks
-              .filter(block => !isItemBlock(block))
-              .map(block => (
-                <PreviewBlock key={getBlockKey(block)} block={block} blocks={blocks} />
-              ))}
-          </Column>
-        </Column>
-      </ScrollPane>
+      <ScrollPane>{form ? <PreviewPage form={form} blocks={blocks} /> : placeholder}</ScrollPane>
+    </Column>
+  );
+}
+
+function PreviewPage({ form, blocks }: { form: OrderForm; blocks: FormBlock[] }) {
+  const { t } = useTranslation('orderForm');
+  const { introduction, notice } = useShop();
+
+  return (
+    <Column style={styles.page}>
+      <PreviewHeader />
+      {form.isPaused && (
+        <Banner
+          tone="warning"
+          icon="pause-circle"
+          message={form.pauseNotice || t('preview.paused')}
+        />
+      )}
+      <Column gap="xl" style={styles.body}>
+        {introduction ? <Text variant="small">{introduction}</Text> : null}
+        {notice ? (
+          <Banner isInset tone="warning" icon="information-circle" message={notice} />
+        ) : null}
+        {blocks
+          .filter(block => !isItemBlock(block))
+          .map(block => (
+            <PreviewBlock key={getBlockKey(block)} block={block} blocks={blocks} />
+          ))}
+      </Column>
     </Column>
   );
 }
@@ -67,11 +76,9 @@ export function FormPreviewPane({ draft: { form, blocks, hasChanges } }: { draft
 const styles = StyleSheet.create({
   page: {
     overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: palette.border,
     borderRadius: radii.pill,
     backgroundColor: palette.card,
+    ...shadows.card,
   },
-  header: { padding: spacing.lg, paddingTop: spacing.xxl },
   body: { padding: spacing.lg },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { FormBlock, MenuItem, Question } from '../../../api/generated';
-import { FieldFrame } from '../../../components/form/FieldFrame';
+import { FieldMessage } from '../../../components/form/FieldFrame';
 import { Input } from '../../../components/form/Input';
 import { QuestionInput } from '../../../components/questions/QuestionInput';
 import { RemoteImage } from '../../../components/RemoteImage';
@@ -54,14 +54,13 @@ function PreviewMenu({ blocks }: { blocks: FormBlock[] }) {
   const hint = hiddenItemCount > 0 ? t('preview.moreItems', { count: hiddenItemCount }) : undefined;
 
   return (
-    <FieldFrame
-      label={t('blocks.menu')}
-      hint={activeItems.length > 0 ? hint : t('preview.emptyMenu')}
-    >
+    <Column gap="md">
+      <Text variant="row">{t('preview.menuTitle')}</Text>
       {shownItems.map(item => (
         <PreviewItem key={item.id} item={item} questions={listQuestions(blocks, item.id)} />
       ))}
-    </FieldFrame>
+      <FieldMessage hint={activeItems.length > 0 ? hint : t('preview.emptyMenu')} />
+    </Column>
   );
 }
 
@@ -72,12 +71,15 @@ function PreviewItem({ item, questions }: { item: MenuItem; questions: Question[
   return (
     <Column gap="sm">
       <Row gap="md">
-        <RemoteImage path={item.thumbnailUrl} size={56} />
+        <RemoteImage path={item.thumbnailUrl} size={72} />
         <Column fill>
           <Text variant="bodyStrong">{item.name}</Text>
-          <Text variant="small" color="secondaryText">
-            {formatWon(item.basePrice, language)}
-          </Text>
+          {item.description ? (
+            <Text variant="footnote" color="secondaryText" numberOfLines={2}>
+              {item.description}
+            </Text>
+          ) : null}
+          <Text variant="smallStrong">{formatWon(item.basePrice, language)}</Text>
         </Column>
       </Row>
       {questions.length > 0 && (

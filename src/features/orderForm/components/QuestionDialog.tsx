@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Question } from '../../../api/generated';
 import { useConfirm } from '../../../components/dialog/useConfirm';
@@ -9,6 +10,7 @@ import { TextField } from '../../../components/form/TextField';
 import { IconButton } from '../../../components/IconButton';
 import { showErrorToast } from '../../../components/Toast';
 import { MAX_ANSWER_LENGTH } from '../../../domain/questions';
+import { sizes } from '../../../theme';
 import {
   createQuestionSchema,
   hasChoices,
@@ -60,9 +62,11 @@ export function QuestionDialog({ onSave, onDelete, ...dialogProps }: QuestionDia
         onDelete && (
           <IconButton
             icon="trash-outline"
+            variant="secondary"
             color="danger"
             label={t('editor.delete')}
             onPress={handleDelete}
+            style={styles.deleteButton}
           />
         )
       }
@@ -98,3 +102,7 @@ export function QuestionDialog({ onSave, onDelete, ...dialogProps }: QuestionDia
     </FormDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  deleteButton: { width: sizes.control, height: sizes.control },
+});

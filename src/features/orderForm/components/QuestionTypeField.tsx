@@ -1,10 +1,12 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Question } from '../../../api/generated';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Stack';
+import { radii, spacing } from '../../../theme';
 import {
   BLOCK_ICONS,
   DEFAULT_MAX_LENGTHS,
@@ -34,9 +36,22 @@ export function QuestionTypeField() {
             label={t(`types.${type}`)}
             isSelected={type === values.type}
             onPress={() => selectType(type)}
+            style={styles.tile}
           />
         ))}
       </Row>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    flexDirection: 'column',
+    gap: 2,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+  },
+});

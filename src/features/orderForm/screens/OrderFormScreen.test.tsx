@@ -165,3 +165,26 @@ test('copies the link while the form cannot be loaded', async () => {
 
   expect(await services.clipboard.getText()).toBe(shop.formUrl);
 });
+
+test('says that there is no preview while the form cannot be loaded', async () => {
+  renderWithProviders(<OrderFormScreen />, { responses: { 'GET /order-form': NO_RESPONSE } });
+
+  expect(await screen.findByText('No preview yet')).toBeOnTheScreen();
+});
+
+test.each([
+  { hasMore: false, expectedCount: 1 },
+  { hasMore: true, expectedCount: 0 },
+])(
+  'prompts for a menu item only once the menu has synced: %o',
+  async ({ hasMore, expectedCount }) => {
+    renderWithProviders(<OrderFormScreen />, {
+      hasMore,
+      menuItems: [],
+      responses: { 'GET /order-form': buildOrderForm() },
+    });
+    await screen.findByRole('button', { name: 'Add question' });
+
+    expect(screen.queryAllByText('Put an item on sale')).toHaveLength(expectedCount);
+  },
+);
