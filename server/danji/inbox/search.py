@@ -55,16 +55,9 @@ def build_conversation_statement(mode: SearchMode | None) -> Select[Conversation
     if mode is None:
         return statement.add_columns(null())
 
-    is_message_match = build_text_filter(Message.text, mode)
-    # One scan of the shop's messages is faster than an index lookup for each conversation.
-    matched_ids = (
-        select(Message.conversation_id)
-        .where(Message.shop_id == bindparam("shop_id"), is_message_match)
-        .correlate(None)
-    )
     matched_text = (
         select(Message.text)
-        .where(Message.conversation_id == Conversation.id, is_message_match)
+        .where(Message.conversation_id == Conversation.id, build_text_filter(Message.text, mode))
         .order_by(Message.sequence.desc())
         .limit(1)
         .correlate(Conversation)
@@ -72,7 +65,7 @@ def build_conversation_statement(mode: SearchMode | None) -> Select[Conversation
     )
     is_customer_match = build_contact_filter(Customer.name, Customer.phone, mode)
     return statement.add_columns(matched_text).where(
-        or_(is_customer_match, Conversation.id.in_(matched_ids))
+        or_(is_customer_match, matched_text.is_not(None))
     )
 
 

@@ -3,8 +3,9 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, true
+from sqlalchemy import ColumnElement, select, true, union_all
 
 from danji.channels.models import ChannelConnection
 from danji.core.models import SyncedRecord
@@ -17,26 +18,31 @@ from danji.orders.models import Order
 @dataclass(frozen=True)
 class Collection:
     model: type[SyncedRecord]
-    # Selects the rows of a first sync, given the start of the recent period.
-    is_recent: Callable[[datetime], ColumnElement[bool]] = lambda since: true()
+    # Selects the rows of a first sync, given the shop's id and the start of the recent period.
+    is_recent: Callable[[UUID, datetime], ColumnElement[bool]] = lambda shop_id, since: true()
 
 
-def is_recent_conversation(since: datetime) -> ColumnElement[bool]:
-    return (Conversation.last_message_at >= since) | (Conversation.unread > 0)
+def is_recent_order(shop_id: UUID, since: datetime) -> ColumnElement[bool]:
+    return (Order.shop_id == shop_id) & (Order.pickup_at >= since)
 
 
-def is_recent_customer(since: datetime) -> ColumnElement[bool]:
-    has_order = exists().where(Order.customer_id == Customer.id, Order.pickup_at >= since)
-    has_chat = exists().where(
-        Conversation.customer_id == Customer.id, is_recent_conversation(since)
+def is_recent_conversation(shop_id: UUID, since: datetime) -> ColumnElement[bool]:
+    is_active = (Conversation.last_message_at >= since) | (Conversation.unread > 0)
+    return (Conversation.shop_id == shop_id) & is_active
+
+
+def is_recent_customer(shop_id: UUID, since: datetime) -> ColumnElement[bool]:
+    customer_ids = union_all(
+        select(Order.customer_id).where(is_recent_order(shop_id, since)),
+        select(Conversation.customer_id).where(is_recent_conversation(shop_id, since)),
     )
-    return has_order | has_chat
+    return Customer.id.in_(customer_ids)
 
 
 COLLECTIONS = [
     Collection(MenuItem),
     Collection(ChannelConnection),
-    Collection(Order, lambda since: Order.pickup_at >= since),
+    Collection(Order, is_recent_order),
     Collection(Customer, is_recent_customer),
     Collection(Conversation, is_recent_conversation),
     Collection(SavedReply),

@@ -17,7 +17,7 @@ PAGE_SIZE = 300
 RECENT_DAY_COUNT = 30
 
 # A device that has never synced holds no record to delete.
-TOMBSTONES = Collection(Tombstone, lambda since: false())
+TOMBSTONES = Collection(Tombstone, lambda shop_id, since: false())
 
 
 def list_changes(shop_id: UUID, cursor_text: str | None) -> dict[str, Any]:
@@ -77,7 +77,8 @@ def build_change_condition(
     if cursor.revision >= cursor.initial_revision:
         return condition
     since = get_day_start(get_today() - timedelta(days=RECENT_DAY_COUNT))
-    return condition & ((model.revision > cursor.initial_revision) | collection.is_recent(since))
+    is_recent = collection.is_recent(shop.id, since)
+    return condition & ((model.revision > cursor.initial_revision) | is_recent)
 
 
 def list_next_changes(
