@@ -22,7 +22,7 @@ from danji.orders.pricing import MAX_LINE_COUNT
 from danji.orders.schemas import AdjustmentSchema, OrderItemSchema, StoredJson
 from danji.orders.status import OrderStatus
 from danji.shops.availability_schemas import PublicPickupDaySchema
-from danji.shops.schemas import WeeklyHoursSchema
+from danji.shops.schemas import PublicShopSchema
 
 MAX_FORM_VERSION = 2**31 - 1
 
@@ -64,26 +64,6 @@ class PublicPageQuerySchema(RequestSchema):
     menu_item_ids = fields.List(
         fields.UUID(), data_key="menuItemId", validate=limit_count(0, MAX_LINE_COUNT)
     )
-
-
-class PublicShopSchema(ResponseSchema):
-    """What anyone may see. Bank details are shown only with an order."""
-
-    name = fields.String()
-    slug = fields.String()
-    phone = fields.String()
-    lead_days = fields.Integer()
-    payment_deadline_hours = fields.Integer(allow_none=True)
-    hours = fields.Nested(WeeklyHoursSchema)
-    introduction = fields.String()
-    notice = fields.String()
-    address = fields.String()
-    thumbnail_url = fields.String(allow_none=True)
-    business_name = fields.String()
-    representative_name = fields.String()
-    business_registration_number = fields.String()
-    contact_email = fields.String()
-    refund_policy = fields.String()
 
 
 class PublicPageSchema(ResponseSchema):

@@ -104,33 +104,38 @@ class ShopChangesSchema(PartialRequestSchema, ShopInputSchema):
     refund_policy = Text(1000, allow_blank=True, multiline=True)
 
 
-class ShopSchema(ResponseSchema):
-    id = fields.UUID()
-    owner_id = fields.UUID()
+class PublicShopSchema(ResponseSchema):
+    """What anyone may see. Bank details are shown only with an order."""
+
     name = fields.String()
-    phone = fields.String()
     slug = fields.String()
-    form_url = fields.String()
-    language = fields.Enum(Language, by_value=True)
+    phone = fields.String()
     lead_days = fields.Integer()
-    daily_cap = fields.Integer(allow_none=True)
-    slot_minutes = fields.Integer()
-    hours = fields.Nested(WeeklyHoursSchema)
-    cutoff_time = fields.String(allow_none=True)
-    slot_cap = fields.Integer(allow_none=True)
-    bank_info = fields.String()
     payment_deadline_hours = fields.Integer(allow_none=True)
+    hours = fields.Nested(WeeklyHoursSchema)
     introduction = fields.String()
     notice = fields.String()
     address = fields.String()
-    photo_id = fields.UUID(allow_none=True)
-    photo_url = fields.String(allow_none=True)
     thumbnail_url = fields.String(allow_none=True)
     business_name = fields.String()
     representative_name = fields.String()
     business_registration_number = fields.String()
     contact_email = fields.String()
     refund_policy = fields.String()
+
+
+class ShopSchema(PublicShopSchema):
+    id = fields.UUID()
+    owner_id = fields.UUID()
+    form_url = fields.String()
+    language = fields.Enum(Language, by_value=True)
+    daily_cap = fields.Integer(allow_none=True)
+    slot_minutes = fields.Integer()
+    cutoff_time = fields.String(allow_none=True)
+    slot_cap = fields.Integer(allow_none=True)
+    bank_info = fields.String()
+    photo_id = fields.UUID(allow_none=True)
+    photo_url = fields.String(allow_none=True)
     created_at = Timestamp()
     revision = fields.Integer(attribute="settings_revision")
 

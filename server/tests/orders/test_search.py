@@ -10,11 +10,11 @@ from tests.fixtures.orders import SATURDAY_2PM
 
 @pytest.fixture
 def list_numbers(owner_client):
-    def list_order_numbers(query):
+    def _list_numbers(query):
         response = owner_client.get("/orders", query_string=query)
         return [order["number"] for order in response.json["items"]]
 
-    return list_order_numbers
+    return _list_numbers
 
 
 @pytest.mark.parametrize(
@@ -63,7 +63,7 @@ def test_search_text_is_literal(shop, create_order, list_numbers, text):
     assert list_numbers({"q": text}) == []
 
 
-def test_list_leaves_out_other_shops(create_shop, create_order, list_numbers):
+def test_list_excludes_other_shops(create_shop, create_order, list_numbers):
     create_order(create_shop())
 
     assert list_numbers({}) == []
@@ -75,14 +75,14 @@ def test_empty_parameters_do_not_filter(shop, create_order, list_numbers):
     assert list_numbers("q=&status=&from=&to=") == [1]
 
 
-def test_status_filter(shop, create_order, list_numbers):
+def test_status_filter_selects_that_status(shop, create_order, list_numbers):
     create_order(shop)
     create_order(shop, status=OrderStatus.PICKED_UP)
 
     assert list_numbers({"status": "pickedUp"}) == [2]
 
 
-def test_unpaid_filter_leaves_out_paid_and_cancelled_orders(shop, create_order, list_numbers):
+def test_unpaid_filter_excludes_paid_and_cancelled_orders(shop, create_order, list_numbers):
     create_order(shop)
     create_order(shop, paid=True)
     create_order(shop, status=OrderStatus.CANCELLED)
@@ -90,7 +90,7 @@ def test_unpaid_filter_leaves_out_paid_and_cancelled_orders(shop, create_order, 
     assert list_numbers({"unpaid": "true"}) == [1]
 
 
-def test_customer_filter(shop, create_order, list_numbers):
+def test_customer_filter_selects_that_customer(shop, create_order, list_numbers):
     order = create_order(shop)
     create_order(shop, phone=None)
 
