@@ -1,5 +1,6 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
+import type { Order } from '../src/api/generated';
 import { createOrderDueIn, openConnectedApp, waitForMessage } from './support/messages';
 import { createCake, createPublicOrder } from './support/orders';
 import { expect, test } from './support/test';
@@ -10,7 +11,7 @@ async function openOrder(page: Page) {
   return page.getByRole('region', { name: 'Order #1' });
 }
 
-async function countSends(request: APIRequestContext, order: any, phrase: string) {
+async function countSends(request: APIRequestContext, order: Order, phrase: string) {
   const sends: { text: string }[] = await (await request.get('/dev/recordings/messages')).json();
   return sends.filter(({ text }) => text.includes(order.orderLink) && text.includes(phrase)).length;
 }

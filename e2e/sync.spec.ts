@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import fc from 'fast-check';
 
+import type { Order } from '../src/api/generated';
 import { listNextStatuses } from '../src/domain/orderStatus';
 import { selectOrderById, selectOrders } from '../src/store/cache/orderSelectors';
 import { selectOrderAlerts, selectPendingEntries } from '../src/store/outbox/outboxSelectors';
@@ -118,7 +119,8 @@ const stepArbitrary = fc.record({
   statusIndex: fc.nat(3),
 });
 
-const sortByNumber = (orders: any[]) => [...orders].sort((a, b) => a.number - b.number);
+const sortByNumber = (orders: Order[]) =>
+  [...orders].sort((first, second) => first.number - second.number);
 const listServerOrders = async (owner: Owner) =>
   sortByNumber((await owner.send('GET', '/orders')).items);
 

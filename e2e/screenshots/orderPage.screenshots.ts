@@ -14,7 +14,7 @@ describeVariants(({ language, localize, capture }) => {
     const owner = await signInToDemoShop(request, language);
     const { menuItems, availability } = await owner.send('GET', `/public/${owner.shop.slug}`);
     const [cake] = menuItems;
-    const openDays = availability.filter((day: any) => day.status === 'open');
+    const openDays = availability.filter((day: { status: string }) => day.status === 'open');
     const orderPage = new OrderPage(page, language);
 
     await orderPage.open(owner);
@@ -27,7 +27,7 @@ describeVariants(({ language, localize, capture }) => {
     await orderPage.saveSheet();
     await capture(page, 'order-page-options-errors');
     await orderPage.fillSheet({
-      choices: cake.optionGroups.map((group: any) => group.choices[1].name),
+      choices: cake.optionGroups.map(group => group.choices[1].name),
       answers: {
         [localize('Lettering', '레터링')]: localize('Happy 60th, Mum ♥', '엄마 환갑 축하해요 ♥'),
       },

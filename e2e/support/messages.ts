@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { MenuItem, Order } from '../../src/api/generated';
 import { getSeoulDate, getSeoulTime, toSeoulTimestamp } from '../../src/domain/seoulTime';
 import type { Owner } from './owner';
 
@@ -13,7 +14,7 @@ function getTimeAfter(hourCount: number): string {
 }
 
 /** Creates an order for one `cake` as the owner, whatever the shop's hours and lead time. */
-export function createOrderDueIn(owner: Owner, cake: any, hourCount: number, values = {}) {
+export function createOrderDueIn(owner: Owner, cake: MenuItem, hourCount: number, values = {}) {
   return owner.send('POST', '/orders', {
     customerName: 'Kim Seoyeon',
     phone: '010-5550-0142',
@@ -24,13 +25,13 @@ export function createOrderDueIn(owner: Owner, cake: any, hourCount: number, val
   });
 }
 
-export function movePickup(owner: Owner, order: any, hourCount: number) {
+export function movePickup(owner: Owner, order: Order, hourCount: number) {
   const changes = { pickupAt: getTimeAfter(hourCount), overriddenLimits: OVERRIDDEN_LIMITS };
   return owner.send('PATCH', `/orders/${order.id}`, changes);
 }
 
 /** Waits until the worker has given the order's message of `trigger` this status. */
-export async function waitForMessage(owner: Owner, order: any, trigger: string, status: string) {
+export async function waitForMessage(owner: Owner, order: Order, trigger: string, status: string) {
   const path = `/notification-logs?orderId=${order.id}&trigger=${trigger}`;
   await expect
     .poll(async () => (await owner.send('GET', path)).items[0]?.status, { timeout: 30_000 })

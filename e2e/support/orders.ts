@@ -1,3 +1,4 @@
+import type { MenuItem } from '../../src/api/generated';
 import { addDays, getSeoulDate } from '../../src/domain/seoulTime';
 import type { Owner } from './owner';
 
@@ -6,8 +7,8 @@ export function getDateAfter(dayCount: number): string {
   return addDays(getSeoulDate(Date.now()), dayCount);
 }
 
-/** Creates the item of acceptance check 2: 32,000 won, with sizes at +0 and +8,000. */
-export function createCake(owner: Owner, values = {}): Promise<any> {
+/** Creates a menu item at 32,000 won, with sizes at +0 and +8,000. */
+export function createCake(owner: Owner, values = {}): Promise<MenuItem> {
   const choices = [
     { name: '15 cm', priceDelta: 0 },
     { name: '18 cm', priceDelta: 8000 },
@@ -21,7 +22,7 @@ export function createCake(owner: Owner, values = {}): Promise<any> {
 }
 
 /** Orders one `cake` in its first size through the public route, for 14:00 in three days. */
-export function createPublicOrder(owner: Owner, cake: any, values = {}): Promise<any> {
+export function createPublicOrder(owner: Owner, cake: MenuItem, values = {}) {
   return owner.send('POST', `/public/${owner.shop.slug}/orders`, {
     customerName: 'Kim Seoyeon',
     phone: '010-5550-0142',

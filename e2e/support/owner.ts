@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { type APIRequestContext, expect } from '@playwright/test';
 
+import type { Shop } from '../../src/api/generated';
+
 export const PASSWORD = 'correct horse battery';
 
 const OPEN_EVERY_DAY = Object.fromEntries(
@@ -14,7 +16,7 @@ export type Language = keyof typeof DEMO_EMAILS;
 
 /** A signed-in owner who prepares and inspects a test's data through the API. */
 export class Owner {
-  shop: any;
+  shop!: Shop;
 
   constructor(
     private readonly request: APIRequestContext,

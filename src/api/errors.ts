@@ -13,7 +13,7 @@ const errorBodySchema = z.object({
 });
 const apiErrorSchema = errorBodySchema.extend({ status: z.number() });
 
-/** The shape of every failed request. `status` is 0 when the API did not answer. */
+/** The shape of every failed request. `status` is 0 when the API did not respond. */
 export type ApiError = z.infer<typeof apiErrorSchema>;
 export type FieldError = ApiError['fieldErrors'][number];
 

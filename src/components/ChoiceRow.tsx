@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '../theme';
+import { ControlLabel } from './ControlLabel';
 import { Icon } from './Icon';
-import { Column } from './Stack';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const ICONS = {
@@ -38,14 +37,7 @@ export function ChoiceRow({
         size={24}
         color={isChecked ? 'accent' : 'secondaryText'}
       />
-      <Column fill>
-        <Text>{label}</Text>
-        {description ? (
-          <Text variant="footnote" color="secondaryText">
-            {description}
-          </Text>
-        ) : null}
-      </Column>
+      <ControlLabel label={label} description={description} />
       {trailing}
     </Touchable>
   );

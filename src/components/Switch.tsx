@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { palette, radii, sizes } from '../theme';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { ControlLabel } from './ControlLabel';
+import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 18;
@@ -48,14 +48,7 @@ export function Switch({ label, value, onChange, disabled }: SwitchProps) {
 export function SwitchRow({ description, ...props }: SwitchProps & { description?: string }) {
   return (
     <Row gap="md">
-      <Column fill>
-        <Text>{props.label}</Text>
-        {description ? (
-          <Text variant="footnote" color="secondaryText">
-            {description}
-          </Text>
-        ) : null}
-      </Column>
+      <ControlLabel label={props.label} description={description} />
       <Switch {...props} />
     </Row>
   );

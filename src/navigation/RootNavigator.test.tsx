@@ -8,7 +8,7 @@ import { RootNavigator } from './RootNavigator';
 const cake = buildMenuItem({ id: 'cake', name: 'Cake', sort: 0, optionGroups: [] });
 const tart = buildMenuItem({ id: 'tart', name: 'Tart', sort: 1, optionGroups: [] });
 
-const press = async (role: string, name: string | RegExp) =>
+const pressElement = async (role: string, name: string | RegExp) =>
   userEvent.press(await screen.findByRole(role, { name }));
 
 async function editCake(device: 'tablet' | 'phone' = 'tablet') {
@@ -21,8 +21,8 @@ test('a phone reaches Settings through More', async () => {
   renderWithProviders(<RootNavigator />, { isNavigator: true, device: 'phone' });
   expect(screen.queryByRole('tab', { name: 'Settings' })).toBeNull();
 
-  await press('tab', 'More');
-  await press('button', /^Settings/);
+  await pressElement('tab', 'More');
+  await pressElement('button', /^Settings/);
 
   expect(await screen.findByText('Shop profile')).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'More' })).toBeSelected();
@@ -37,8 +37,8 @@ test('a detail pane hides the tabs on a phone', async () => {
 test('going back asks before it discards edits', async () => {
   await editCake('phone');
 
-  await press('button', 'Back');
-  await press('button', 'Discard changes');
+  await pressElement('button', 'Back');
+  await pressElement('button', 'Discard changes');
 
   expect(await screen.findByRole('tab', { name: 'Menu' })).toBeOnTheScreen();
 });
@@ -46,8 +46,8 @@ test('going back asks before it discards edits', async () => {
 test('Keep editing cancels a section switch', async () => {
   await editCake();
 
-  await press('tab', 'Settings');
-  await press('button', 'Keep editing');
+  await pressElement('tab', 'Settings');
+  await pressElement('button', 'Keep editing');
 
   await waitFor(() => expect(screen.queryByText('Discard your changes?')).toBeNull());
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Cake roll');
@@ -56,10 +56,10 @@ test('Keep editing cancels a section switch', async () => {
 test('edits discarded for a section switch are gone on return', async () => {
   await editCake();
 
-  await press('tab', 'Settings');
-  await press('button', 'Discard changes');
+  await pressElement('tab', 'Settings');
+  await pressElement('button', 'Discard changes');
   await screen.findByLabelText('Shop name');
-  await press('tab', 'Menu');
+  await pressElement('tab', 'Menu');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Cake');
 });
@@ -67,8 +67,8 @@ test('edits discarded for a section switch are gone on return', async () => {
 test('selecting another record shows its own values once edits are discarded', async () => {
   await editCake();
 
-  await press('button', /^Tart/);
-  await press('button', 'Discard changes');
+  await pressElement('button', /^Tart/);
+  await pressElement('button', 'Discard changes');
 
   await waitFor(() => expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tart'));
 });

@@ -1,7 +1,7 @@
 const FIRST_DELAY_MS = 1_000;
 const MAX_DELAY_MS = 30_000;
 
-/** Exponential backoff with jitter, so that devices do not all return at once after an outage. */
+/** Exponential backoff with jitter, so that devices spread their retries after an outage. */
 function getBackoffDelay(failureCount: number): number {
   const delay = Math.min(FIRST_DELAY_MS * 2 ** failureCount, MAX_DELAY_MS);
   return delay * (0.5 + Math.random() / 2);

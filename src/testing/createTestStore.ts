@@ -11,7 +11,7 @@ import { createFakeSocket } from './fakeSocket';
 /** The cached records (`shop`, `orders`, `menuItems`, …) and the scripted server. */
 export interface TestStoreOptions extends Partial<Changes> {
   services?: ReturnType<typeof createTestServices>;
-  /** Responses by route, such as `{ 'POST /orders': buildOrder() }`. See FakeServer.respond. */
+  /** Responses by route, such as `{ 'POST /orders': buildOrder() }`. See `createFakeServer`. */
   responses?: Record<string, unknown>;
   isSignedIn?: boolean;
   isOnline?: boolean;

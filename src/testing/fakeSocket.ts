@@ -5,11 +5,11 @@ const RESERVED_EVENTS = ['connect', 'connect_error', 'disconnect'];
 
 type Listener = (...args: any[]) => void;
 
-/** A socket that connects at once. `receive` delivers an event as the server would. */
+/** A socket that connects immediately. `receive` delivers an event as the server would. */
 export function createFakeSocket() {
   const listeners: [string, Listener][] = [];
   const anyListeners: Listener[] = [];
-  const notify = (name: string, data?: unknown) =>
+  const emitEvent = (name: string, data?: unknown) =>
     listeners.filter(([event]) => event === name).forEach(([, listener]) => listener(data));
 
   const socket = {
@@ -19,20 +19,20 @@ export function createFakeSocket() {
     connect() {
       if (!socket.connected) {
         socket.connected = true;
-        notify('connect');
+        emitEvent('connect');
       }
     },
     disconnect() {
       if (socket.connected) {
         socket.connected = false;
-        notify('disconnect');
+        emitEvent('disconnect');
       }
     },
     receive(name: string, data: unknown) {
       if (!RESERVED_EVENTS.includes(name)) {
         anyListeners.forEach(listener => listener(name, data));
       }
-      notify(name, data);
+      emitEvent(name, data);
     },
   };
   return socket as typeof socket & RealtimeSocket;

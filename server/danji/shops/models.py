@@ -53,7 +53,7 @@ class Shop(Base):
     payment_deadline_hours: Mapped[int | None]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 
-    # Shown on the order page. A blank value is left out.
+    # Shown on the order page. A blank value is omitted.
     introduction: Mapped[str] = mapped_column(default="")
     notice: Mapped[str] = mapped_column(default="")
     address: Mapped[str] = mapped_column(default="")

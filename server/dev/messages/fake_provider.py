@@ -30,7 +30,7 @@ SEND_MODES = {
 
 
 class FakeMessageProvider:
-    """Answers every send at once, and treats the default templates as approved."""
+    """Completes every send immediately, and treats the default templates as approved."""
 
     def send_message(self, message: OutboundMessage) -> DeliveryResult:
         modes = get_send_modes()

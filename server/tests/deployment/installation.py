@@ -26,7 +26,7 @@ def install_wheel(wheel_path, directory):
     venv.create(directory)
     [site_packages] = directory.glob("lib/*/site-packages")
     # Python does not process the .pth files of a directory added this way, so the link to the
-    # checkout is left out.
+    # checkout is omitted.
     (site_packages / "libraries.pth").write_text(sysconfig.get_path("purelib"))
     python = directory / "bin" / "python"
     options = ["--quiet", "--no-index", "--no-deps", "--ignore-installed"]

@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 import { z } from 'zod';
 
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { pressButton } from '../../testing/userActions';
 import { FormDialog } from './FormDialog';
 import { TextField } from './TextField';
 
@@ -22,9 +23,6 @@ async function renderDialog() {
   );
   return { onClose, field: await screen.findByLabelText('Text') };
 }
-
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 test('closes without a question when nothing was typed', async () => {
   const { onClose } = await renderDialog();

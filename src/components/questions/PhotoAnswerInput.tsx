@@ -24,7 +24,7 @@ interface PhotoAnswerInputProps extends FieldFrameProps {
   onChange(photoIds: string[]): void;
 }
 
-/** Uploads each picked photo at once and reports the media ids. */
+/** Uploads each picked photo immediately and reports the media ids. */
 export function PhotoAnswerInput({
   photoIds,
   maxCount = MAX_PHOTO_COUNT,

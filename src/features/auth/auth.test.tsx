@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { buildErrorResponse, NO_RESPONSE } from '../../testing/fakeServer';
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { pressButton } from '../../testing/userActions';
 
 function renderSignedOut(responses = {}) {
   return renderWithProviders(<RootNavigator />, {
@@ -11,8 +12,6 @@ function renderSignedOut(responses = {}) {
     responses,
   });
 }
-
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 async function submitCredentials(buttonName: string, password = 'long enough') {
   await userEvent.paste(screen.getByLabelText('E-mail'), 'owner@danji.example ');

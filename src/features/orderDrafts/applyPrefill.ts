@@ -12,15 +12,15 @@ export function applyPrefill(
   prefill: OrderPrefill,
   blocks: FormBlocks,
 ): OrderValues {
-  const found = buildPrefilledValues({ ...prefill, lettering: null }, blocks);
+  const prefilled = buildPrefilledValues({ ...prefill, lettering: null }, blocks);
   const filledValues = moveLetteringToAnswer(
     {
       ...values,
-      customerName: values.customerName || found.customerName,
-      phone: values.phone || found.phone,
-      pickupDate: values.pickupDate ?? found.pickupDate,
-      pickupTime: values.pickupTime ?? found.pickupTime,
-      items: values.items.length > 0 ? values.items : found.items,
+      customerName: values.customerName || prefilled.customerName,
+      phone: values.phone || prefilled.phone,
+      pickupDate: values.pickupDate ?? prefilled.pickupDate,
+      pickupTime: values.pickupTime ?? prefilled.pickupTime,
+      items: values.items.length > 0 ? values.items : prefilled.items,
       note: prefill.lettering ?? '',
     },
     prefill.lettering,

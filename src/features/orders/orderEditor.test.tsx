@@ -6,6 +6,7 @@ import { buildCustomer, buildMenuItem, buildOrder, buildOrderItem } from '../../
 import { buildErrorResponse, NO_RESPONSE } from '../../testing/fakeServer';
 import { buildBlocks, buildOrderForm, buildQuestion } from '../../testing/formBuilders';
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { pressButton } from '../../testing/userActions';
 import { OrderEditorScreen } from './screens/OrderEditorScreen';
 
 const Stack = createNativeStackNavigator();
@@ -57,9 +58,6 @@ async function renderEditor(params, { responses = {}, ...options } = {}) {
   await act(async () => navigationRef.navigate('OrderEditor', params));
   return result;
 }
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 const waitUntilClosed = () =>
   waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Previous'));

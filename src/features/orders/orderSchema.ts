@@ -72,7 +72,7 @@ function findTotalIssues(values: OrderValues, total: number): Issue[] {
   return total < 0 && values.adjustment ? [{ path, message: 'negative_total' }] : [];
 }
 
-/** Reports every problem at once and leaves the values as typed; the server normalizes them. */
+/** Reports all errors together and leaves the values as typed; the server normalizes them. */
 export function createOrderSchema(menuItems: MenuItem[], blocks: FormBlocks) {
   return z.custom<OrderValues>().superRefine((values, context) => {
     const { lines, total } = priceOrder(values, menuItems);

@@ -20,7 +20,7 @@ export const describeChoices = (item: OrderItem) =>
 
 const compareQuantity = (first: Quantity, second: Quantity) => second.quantity - first.quantity;
 
-function findOrAdd<Entry extends Quantity>(entries: Entry[], emptyEntry: Entry): Entry {
+function findOrAddEntry<Entry extends Quantity>(entries: Entry[], emptyEntry: Entry): Entry {
   const entry = entries.find(({ name }) => name === emptyEntry.name);
   if (!entry) {
     entries.push(emptyEntry);
@@ -30,13 +30,21 @@ function findOrAdd<Entry extends Quantity>(entries: Entry[], emptyEntry: Entry):
 
 /** Sums quantities by item and by combination of choices, as the server's printed sheet does. */
 export function listItemTotals(orders: Order[]): ItemTotal[] {
-  const zero = { quantity: 0, remainingQuantity: 0 };
+  const zeroQuantities = { quantity: 0, remainingQuantity: 0 };
   const totals: ItemTotal[] = [];
   for (const order of orders) {
     for (const item of order.items) {
       const { nameSnapshot: name, photoUrl } = item;
-      const total = findOrAdd<ItemTotal>(totals, { ...zero, name, photoUrl, variants: [] });
-      const variant = findOrAdd(total.variants, { ...zero, name: describeChoices(item) });
+      const total = findOrAddEntry<ItemTotal>(totals, {
+        ...zeroQuantities,
+        name,
+        photoUrl,
+        variants: [],
+      });
+      const variant = findOrAddEntry(total.variants, {
+        ...zeroQuantities,
+        name: describeChoices(item),
+      });
       for (const entry of [total, variant]) {
         entry.quantity += item.qty;
         entry.remainingQuantity += needsPreparation(order) ? item.qty : 0;

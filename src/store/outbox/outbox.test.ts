@@ -29,7 +29,7 @@ beforeEach(async () => {
   await device.signIn({ orders: [order] });
 });
 
-test('a command made offline shows at once and is pending', async () => {
+test('a command made offline shows immediately and is pending', async () => {
   await device.setOnline(false);
 
   await device.dispatch(changeOrderPaid(order.id, true));

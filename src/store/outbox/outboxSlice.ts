@@ -18,7 +18,7 @@ export const outboxSlice = createSlice({
       const lastSequence = entries.length > 0 ? entries[entries.length - 1].sequence : 0;
       entries.push({ ...payload, sequence: lastSequence + 1, state: 'pending' });
     },
-    /** The server answered 2xx with the body `data`. */
+    /** The server responded with a 2xx status and the body `data`. */
     commandAcknowledged(
       entries,
       { payload: { entry, data } }: PayloadAction<{ entry: OutboxEntry; data: unknown }>,
@@ -28,7 +28,7 @@ export const outboxSlice = createSlice({
         ? settleEntry(entries, { ...entry, state: conflict })
         : entries.filter(({ id }) => id !== entry.id);
     },
-    /** The server answered with an error that a retry cannot change. */
+    /** The server responded with an error that a retry cannot change. */
     commandRefused: (
       entries,
       { payload: { entry, errorCode } }: PayloadAction<{ entry: OutboxEntry; errorCode: string }>,

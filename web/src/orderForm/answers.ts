@@ -13,7 +13,7 @@ function listAnsweredQuestions(
   );
 }
 
-/** Leaves out blank answers and those to questions that the form no longer has. */
+/** Excludes blank answers and those to questions that the form no longer has. */
 export function pickCurrentAnswers(
   page: PublicPage,
   answers: Answers,

@@ -9,7 +9,7 @@ const getPosition = (): Position => history.state ?? { stepIndex: 0, isSheetOpen
 
 /**
  * Keeps one history entry per step and one for the option sheet, so that the browser's back button
- * steps back and a reload returns to the same step. A step after `maxStepIndex` is left at once.
+ * steps back and a reload returns to the same step. Clamps the step to `maxStepIndex`.
  */
 export function useStepHistory(maxStepIndex: number) {
   const [position, setPosition] = useState(getPosition);

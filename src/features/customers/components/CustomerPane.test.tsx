@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { buildCustomer } from '../../../testing/builders';
 import { buildErrorResponse, NO_RESPONSE } from '../../../testing/fakeServer';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { pressButton } from '../../../testing/userActions';
 import { CustomerPane } from './CustomerPane';
 
 const customer = buildCustomer({ orderCount: 3, totalSpent: 120000, noShowCount: 1 });
@@ -15,9 +16,6 @@ function renderPane(options = {}) {
     ...options,
   });
 }
-
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 test('shows the totals from the cache while offline', async () => {
   renderPane({ isOnline: false });

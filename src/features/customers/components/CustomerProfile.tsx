@@ -16,7 +16,7 @@ import { formatPhone } from '../../../domain/phone';
 import { useLanguage } from '../../../i18n';
 import { spacing, type ColorName } from '../../../theme';
 
-function Figure({ label, value, color }: { label: string; value: string; color?: ColorName }) {
+function Statistic({ label, value, color }: { label: string; value: string; color?: ColorName }) {
   return (
     <Column
       accessible
@@ -70,12 +70,12 @@ export function CustomerProfile({ customer, onEdit }: { customer: Customer; onEd
         </Row>
         <Divider />
         <Row wrap>
-          <Figure label={t('customer.orders')} value={String(customer.orderCount)} />
-          <Figure
+          <Statistic label={t('customer.orders')} value={String(customer.orderCount)} />
+          <Statistic
             label={t('customer.totalSpent')}
             value={formatWon(customer.totalSpent, language)}
           />
-          <Figure
+          <Statistic
             label={t('customer.noShows')}
             value={String(noShowCount)}
             color={noShowCount > 0 ? 'danger' : 'text'}

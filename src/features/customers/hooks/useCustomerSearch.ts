@@ -7,7 +7,7 @@ import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { selectCustomers, useAppSelector } from '../../../store';
 import { createContactMatcher } from '../contactMatcher';
 
-/** Lists matching customers, frequent ones first: cached ones at once, then the server's too. */
+/** Lists matching customers, frequent ones first. Server results extend the cached ones. */
 export function useCustomerSearch(text: string): Customer[] {
   const query = normalizeText(text);
   const debouncedQuery = useDebouncedValue(query);

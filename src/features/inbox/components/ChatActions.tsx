@@ -26,8 +26,8 @@ export function ChatActions({ conversation, messages, canReply, onInsertText }: 
   const { hasSidebar } = useLayout();
   const shop = useShop();
   const openOrderEditor = useOpenOrderEditor(conversation);
-  const [openSheet, setOpenSheet] = useState<'photos' | 'savedReplies'>();
-  const closeSheet = () => setOpenSheet(undefined);
+  const [activeSheet, setActiveSheet] = useState<'photos' | 'savedReplies'>();
+  const closeSheet = () => setActiveSheet(undefined);
 
   const photos = listStoredPhotos(messages);
   const formLinkText = t('customerText.formLink', {
@@ -51,7 +51,7 @@ export function ChatActions({ conversation, messages, canReply, onInsertText }: 
       label={t('savedReplies.title')}
       content={hasSidebar ? undefined : false}
       disabled={!canReply}
-      onPress={() => setOpenSheet('savedReplies')}
+      onPress={() => setActiveSheet('savedReplies')}
     />
   );
 
@@ -75,18 +75,18 @@ export function ChatActions({ conversation, messages, canReply, onInsertText }: 
           isTinted
           icon="receipt-outline"
           label={t('actions.createOrder')}
-          onPress={() => (photos.length > 0 ? setOpenSheet('photos') : openOrderEditor())}
+          onPress={() => (photos.length > 0 ? setActiveSheet('photos') : openOrderEditor())}
         />
         {hasSidebar && savedRepliesPill}
       </ScrollView>
       <ChatPhotoPicker
-        isVisible={openSheet === 'photos'}
+        isVisible={activeSheet === 'photos'}
         photos={photos}
         onContinue={selectedPhotos => openOrderEditor({ photos: selectedPhotos })}
         onClose={closeSheet}
       />
       <SavedRepliesSheet
-        isVisible={openSheet === 'savedReplies'}
+        isVisible={activeSheet === 'savedReplies'}
         conversation={conversation}
         onInsert={onInsertText}
         onClose={closeSheet}

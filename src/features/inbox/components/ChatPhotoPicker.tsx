@@ -9,6 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { RemoteImage } from '../../../components/RemoteImage';
 import { Row } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
+import { toggleValue } from '../../../domain/selection';
 import { useSheetResult } from '../../../hooks/useSheetResult';
 import { palette, radii, spacing } from '../../../theme';
 import { MAX_ORDER_PHOTO_COUNT } from '../../orders/orderValues';
@@ -26,10 +27,7 @@ export function ChatPhotoPicker({ isVisible, photos, onContinue, onClose }: Chat
   const { closeWithResult, onHidden } = useSheetResult(onClose, onContinue);
   const count = selectedIds.length;
 
-  const togglePhoto = (photoId: string) =>
-    setSelectedIds(ids =>
-      ids.includes(photoId) ? ids.filter(id => id !== photoId) : [...ids, photoId],
-    );
+  const togglePhoto = (photoId: string) => setSelectedIds(ids => toggleValue(ids, photoId));
 
   return (
     <Sheet

@@ -20,7 +20,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const navigation = useNavigation();
   const { hasSidebar } = useLayout();
   const showActionMenu = useActionMenu();
-  const [openDialog, setOpenDialog] = useState<'rename' | 'merge'>();
+  const [activeDialog, setActiveDialog] = useState<'rename' | 'merge'>();
   const { customer, name } = useChatCustomer(conversation);
   const { customerId, channel } = conversation;
 
@@ -32,7 +32,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   ];
 
   const openCustomer = () => navigation.navigate('Customer', { customerId });
-  const closeDialog = () => setOpenDialog(undefined);
+  const closeDialog = () => setActiveDialog(undefined);
   const showMenu = () =>
     showActionMenu({
       title: name,
@@ -40,12 +40,12 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
         customer && {
           label: t('header.rename'),
           icon: 'create-outline',
-          onPress: () => setOpenDialog('rename'),
+          onPress: () => setActiveDialog('rename'),
         },
         {
           label: t('merge.pick'),
           icon: 'git-merge-outline',
-          onPress: () => setOpenDialog('merge'),
+          onPress: () => setActiveDialog('merge'),
         },
       ],
     });
@@ -102,12 +102,12 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
       {customer && (
         <CustomerFormDialog
           customer={customer}
-          isVisible={openDialog === 'rename'}
+          isVisible={activeDialog === 'rename'}
           onClose={closeDialog}
         />
       )}
       <MergePicker
-        isVisible={openDialog === 'merge'}
+        isVisible={activeDialog === 'merge'}
         conversation={conversation}
         onClose={closeDialog}
       />

@@ -14,7 +14,8 @@ const sua = buildConversation({
 });
 
 const queryRow = name => screen.queryByRole('button', { name: new RegExp(`^${name}`) });
-const search = text => userEvent.paste(screen.getByLabelText('Search name or message'), text);
+const enterSearchText = text =>
+  userEvent.paste(screen.getByLabelText('Search name or message'), text);
 
 test('asks a shop without channels to connect one', () => {
   renderWithProviders(<ConversationList />);
@@ -59,7 +60,7 @@ test.each([
 test('searches cached messages offline and says that the search is partial', async () => {
   renderWithProviders(<ConversationList />, { conversations: [mina, sua], isOnline: false });
 
-  await search('MATCHA');
+  await enterSearchText('MATCHA');
 
   expect(queryRow('Yoon Sua')).toBeOnTheScreen();
   expect(queryRow('mina.bakes')).toBeNull();
@@ -74,7 +75,7 @@ test('adds matches that only the server has', async () => {
     },
   });
 
-  await search('two-tier');
+  await enterSearchText('two-tier');
 
   expect(await screen.findByText('A two-tier cake last spring')).toBeOnTheScreen();
 });

@@ -36,7 +36,7 @@ function matchConversation(
     : undefined;
 }
 
-/** Answers from the cache at once, and adds older conversations and matches from the server. */
+/** Reads the cache immediately, and adds older conversations and matches from the server. */
 export function useConversationList(
   searchText: string,
   filter: ConversationFilter,

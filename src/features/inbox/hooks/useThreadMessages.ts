@@ -7,7 +7,7 @@ import { selectReplyEntries, useAppSelector, useRealtimeEvent } from '../../../s
 import { listThreadMessages, mergeMessages } from '../thread';
 
 /**
- * Returns the cached recent messages at once, extended by the older pages loaded so far.
+ * Returns the cached recent messages immediately, extended by the older pages loaded so far.
  * Loads older pages until a message contains `query`.
  */
 export function useThreadMessages(

@@ -2,7 +2,7 @@ import { api, useUpdateNotificationTemplateMutation } from '../../../api/generat
 import { showErrorToast } from '../../../components/Toast';
 import { useAppDispatch } from '../../../store';
 
-/** Returns a function that switches a template at once, and back if the server refuses. */
+/** Returns a function that switches a template immediately and reverts it on failure. */
 export function useToggleTemplate() {
   const dispatch = useAppDispatch();
   const [updateTemplate] = useUpdateNotificationTemplateMutation();

@@ -4,6 +4,7 @@ import { FieldError, SwitchField } from '../../../components/form/fields';
 import { useFormField } from '../../../components/form/useFormField';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Stack';
+import { toggleValue } from '../../../domain/selection';
 import { selectMenuItems, useAppSelector } from '../../../store';
 
 /** Chooses whether a question is asked once per order or for lines of certain items. */
@@ -13,8 +14,7 @@ export function MenuItemsField() {
   const { value: isPerItem } = useFormField<boolean>('isPerItem');
   const { value: itemIds, onChange } = useFormField<string[]>('menuItemIds');
 
-  const toggleItem = (itemId: string) =>
-    onChange(itemIds.includes(itemId) ? itemIds.filter(id => id !== itemId) : [...itemIds, itemId]);
+  const toggleItem = (itemId: string) => onChange(toggleValue(itemIds, itemId));
 
   return (
     <>

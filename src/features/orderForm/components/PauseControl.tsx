@@ -17,7 +17,7 @@ const schema = z.object({
   pauseNotice: createTextSchema(MAX_NOTICE_LENGTH, { isOptional: true }),
 });
 
-/** Pausing and resuming take effect at once, apart from the draft. */
+/** Pausing and resuming take effect immediately, apart from the draft. */
 export function PauseControl({ form }: { form: OrderForm }) {
   const { t } = useTranslation(['orderForm', 'common']);
   const cacheOrderForm = useCacheOrderForm();

@@ -31,7 +31,7 @@ export function useFormDraft() {
   const [saveFormDraft] = useSaveFormDraftMutation();
   const [discardFormDraft] = useDiscardFormDraftMutation();
   const [publishForm, { isLoading: isPublishing }] = usePublishFormMutation();
-  // Shown until the server answers, so that a dropped row stays where it was dropped.
+  // Shown until the server responds, so that a dropped row stays where it was dropped.
   const [pendingBlocks, setPendingBlocks] = useState<FormBlock[] | null>(null);
 
   const blocks = pendingBlocks ?? form?.draftBlocks ?? form?.blocks ?? [];

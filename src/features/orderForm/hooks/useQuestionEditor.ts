@@ -16,11 +16,14 @@ export type QuestionEditor = ReturnType<typeof useQuestionEditor>;
 /** Opens `QuestionDialog` for a new or an existing question of the draft. */
 export function useQuestionEditor({ blocks, saveBlocks }: FormDraft) {
   const menuItemIds = useAppSelector(selectMenuItems).map(item => item.id);
-  const [subject, setSubject] = useState<{ values: QuestionValues; isNew: boolean }>();
+  const [editedQuestion, setEditedQuestion] = useState<{
+    values: QuestionValues;
+    isNew: boolean;
+  }>();
   const [isVisible, setIsVisible] = useState(false);
 
   const openDialog = (values: QuestionValues, isNew: boolean) => {
-    setSubject({ values, isNew });
+    setEditedQuestion({ values, isNew });
     setIsVisible(true);
   };
 
@@ -30,13 +33,13 @@ export function useQuestionEditor({ blocks, saveBlocks }: FormDraft) {
     editQuestion: (question: Question) =>
       openDialog(toQuestionValues(question, menuItemIds), false),
     /** Undefined until the dialog first opens. */
-    dialogProps: subject && {
+    dialogProps: editedQuestion && {
       isVisible,
-      initialValues: subject.values,
+      initialValues: editedQuestion.values,
       onSave: (question: Question) => saveBlocks(putQuestion(blocks, question)),
-      onDelete: subject.isNew
+      onDelete: editedQuestion.isNew
         ? undefined
-        : () => saveBlocks(removeQuestion(blocks, subject.values.id)),
+        : () => saveBlocks(removeQuestion(blocks, editedQuestion.values.id)),
       onClose: () => setIsVisible(false),
     },
   };

@@ -29,7 +29,7 @@ function renderSearch(options = {}, filters = NO_FILTERS) {
   return { ...testStore, ...hook, waitForState };
 }
 
-test('lists cached orders before the server answers', async () => {
+test('lists cached orders before the server responds', async () => {
   const { result, waitForState } = renderSearch({ responses: {} });
 
   await waitForState('loading');

@@ -4,6 +4,7 @@ import { changeOrderPaid } from '../../../store';
 import { buildOrder, buildShop } from '../../../testing/builders';
 import { buildErrorResponse } from '../../../testing/fakeServer';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { pressButton } from '../../../testing/userActions';
 import { SettingsScreen } from './SettingsScreen';
 
 const shop = buildShop({ name: '버터문', bankInfo: '' });
@@ -11,9 +12,6 @@ const shop = buildShop({ name: '버터문', bankInfo: '' });
 function renderPane(selectedId: string | undefined, options = {}) {
   return renderWithProviders(<SettingsScreen />, { shop, params: { selectedId }, ...options });
 }
-
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 test('saving bank details sends only that field and updates the list', async () => {
   const savedShop = { ...shop, bankInfo: 'KB 123-45', revision: shop.revision + 1 };

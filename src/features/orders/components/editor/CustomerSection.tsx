@@ -25,8 +25,8 @@ const MAX_SUGGESTION_COUNT = 4;
 function useJoinedCustomer(phoneText: string, selected: Customer | undefined) {
   const phone = parseMobilePhone(phoneText);
   const phoneOwner = useCustomerSearch(phone ?? '').find(customer => customer.phone === phone);
-  const fitsPhone = !phone || !selected?.phone || selected.phone === phone;
-  return phoneOwner ?? (fitsPhone ? selected : undefined);
+  const isPhoneCompatible = !phone || !selected?.phone || selected.phone === phone;
+  return phoneOwner ?? (isPhoneCompatible ? selected : undefined);
 }
 
 export function CustomerSection() {
