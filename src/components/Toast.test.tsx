@@ -1,5 +1,6 @@
-import { act, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Modal, View } from 'react-native';
+import FlashMessage from 'react-native-flash-message';
 
 import { renderWithProviders } from '../testing/renderWithProviders';
 import { Sheet } from './dialog/Dialog';
@@ -26,4 +27,12 @@ test('a success appears outside the open sheet, which is about to close', async 
 
   expect(await screen.findByText('Deleted', { includeHiddenElements: true })).toBeOnTheScreen();
   expect(sheet.queryByText('Deleted')).not.toBeOnTheScreen();
+});
+
+test('a toast does not slide in when motion is reduced', async () => {
+  jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(true);
+
+  renderWithProviders(<View />);
+
+  await waitFor(() => expect(screen.UNSAFE_getByType(FlashMessage).props.animated).toBe(false));
 });

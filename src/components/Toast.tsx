@@ -7,6 +7,8 @@ import FlashMessage, {
 } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayout } from '../hooks/useLayout';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { getErrorMessage } from '../i18n';
 import { palette, radii, shadows, spacing, type Tone } from '../theme';
 import { TONE_ICONS } from './Banner';
@@ -56,6 +58,7 @@ export function showErrorToast(error: unknown): void {
 
 function ToastCard({ message: { toast } }: { message: ToastMessage }) {
   const insets = useSafeAreaInsets();
+  const { isPhone } = useLayout();
   const { message, description, tone = 'success', icon, onPress } = toast;
 
   const handlePress = () => {
@@ -66,7 +69,11 @@ function ToastCard({ message: { toast } }: { message: ToastMessage }) {
 
   return (
     <View style={[styles.container, { paddingTop: insets.top + spacing.md }]}>
-      <Touchable role={onPress ? 'button' : 'alert'} onPress={handlePress} style={styles.card}>
+      <Touchable
+        role={onPress ? 'button' : 'alert'}
+        onPress={handlePress}
+        style={[styles.card, isPhone && styles.fullWidth]}
+      >
         <IconCircle icon={icon ?? TONE_ICONS[tone]} size={36} tone={tone} />
         <Column style={styles.texts}>
           <Text variant="bodyStrong">{message}</Text>
@@ -83,19 +90,22 @@ function ToastCard({ message: { toast } }: { message: ToastMessage }) {
 }
 
 export function ToastHost() {
+  const isMotionReduced = useReducedMotion();
   // An opening animation that outlasts FlashMessage would start an auto-hide timer that nothing clears.
   useLayoutEffect(() => hideMessage, []);
-  return <FlashMessage position="top" MessageComponent={ToastCard} />;
+  return <FlashMessage position="top" animated={!isMotionReduced} MessageComponent={ToastCard} />;
 }
 
 /** Shows failures above the top-most modal. At most one may be mounted. */
 export function ModalToastHost() {
+  const isMotionReduced = useReducedMotion();
   useLayoutEffect(() => hideModalToast, []);
   return (
     <FlashMessage
       ref={modalHostRef}
       canRegisterAsDefault={false}
       position="top"
+      animated={!isMotionReduced}
       MessageComponent={ToastCard}
     />
   );
@@ -114,5 +124,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
     ...shadows.floating,
   },
-  texts: { flexShrink: 1, maxWidth: 400 },
+  fullWidth: { width: '100%' },
+  texts: { flexGrow: 1, flexShrink: 1, maxWidth: 400 },
 });

@@ -1,14 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+// The platform answers asynchronously. Keeping its last answer lets a component that animates on
+// mount know the setting in its first render.
+let isMotionReduced = false;
+
+function subscribeToSetting(onChange: () => void) {
+  const updateSetting = (isEnabled: boolean) => {
+    isMotionReduced = isEnabled;
+    onChange();
+  };
+  AccessibilityInfo.isReduceMotionEnabled().then(updateSetting);
+  const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', updateSetting);
+  return () => subscription.remove();
+}
+
 export function useReducedMotion(): boolean {
-  const [isReduced, setIsReduced] = useState(false);
-
-  useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(isEnabled => isEnabled && setIsReduced(true));
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
-    return () => subscription.remove();
-  }, []);
-
-  return isReduced;
+  return useSyncExternalStore(subscribeToSetting, () => isMotionReduced);
 }
