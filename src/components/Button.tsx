@@ -8,7 +8,14 @@ import { Touchable, type TouchableProps } from './Touchable';
 const VARIANTS = {
   primary: { color: 'inverseText', style: { backgroundColor: palette.accentFill } },
   secondary: { color: 'text', style: { backgroundColor: palette.muted } },
-  tinted: { color: 'accentText', style: { backgroundColor: palette.accentTint } },
+  tinted: {
+    color: 'accentText',
+    style: {
+      borderWidth: 1,
+      borderColor: palette.accentBorder,
+      backgroundColor: palette.accentTint,
+    },
+  },
   danger: { color: 'inverseText', style: { backgroundColor: palette.danger } },
   link: { color: 'accentText', style: { paddingHorizontal: 0 } },
   dangerLink: { color: 'danger', style: { paddingHorizontal: 0 } },

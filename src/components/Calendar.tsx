@@ -82,6 +82,7 @@ export function Calendar({
                   isInRange={Boolean(
                     selectedDate && rangeEndDate && date > selectedDate && date < rangeEndDate,
                   )}
+                  hasCaptionLine={getDayState !== undefined}
                   onPress={() => onSelectDate(date)}
                   {...getDayState?.(date)}
                 />

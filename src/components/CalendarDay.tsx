@@ -24,6 +24,8 @@ interface CalendarDayProps extends CalendarDayState {
   isToday: boolean;
   isSelected: boolean;
   isInRange: boolean;
+  /** Reserves the caption's line, so that the numbers of a week align. */
+  hasCaptionLine: boolean;
   onPress(): void;
 }
 
@@ -55,6 +57,7 @@ export function CalendarDay(props: CalendarDayProps) {
       onPress={props.onPress}
       style={[
         styles.day,
+        props.hasCaptionLine ? styles.captioned : styles.centered,
         props.isMuted && styles.muted,
         props.isInRange && styles.inRange,
         props.isToday && styles.today,
@@ -85,14 +88,13 @@ export function CalendarDay(props: CalendarDayProps) {
 const styles = StyleSheet.create({
   day: {
     flexGrow: 1,
-    minHeight: sizes.control,
     alignItems: 'center',
-    paddingTop: 6,
-    paddingBottom: 3,
     borderWidth: 1,
     borderColor: palette.transparent,
     borderRadius: radii.md,
   },
+  captioned: { minHeight: sizes.control, paddingTop: 6, paddingBottom: 3 },
+  centered: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   muted: { backgroundColor: palette.page },
   inRange: { backgroundColor: palette.accentTintStrong },
   today: { borderColor: palette.accent },

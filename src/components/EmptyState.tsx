@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../hooks/useLayout';
 import { spacing, type Tone } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
@@ -15,9 +16,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps) {
+  const { isShort } = useLayout();
   return (
-    <View style={styles.container}>
-      <IconCircle icon={icon} size={104} tone={tone} />
+    <View style={[styles.container, isShort && styles.short]}>
+      <IconCircle icon={icon} size={isShort ? 64 : 104} tone={tone} />
       <View style={styles.texts}>
         <Text variant="section" align="center">
           {title}
@@ -41,5 +43,6 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.xxl,
   },
+  short: { gap: spacing.md, paddingVertical: spacing.sm },
   texts: { maxWidth: 320, gap: spacing.sm },
 });

@@ -1,5 +1,6 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import * as Animatable from 'react-native-animatable';
 
 import { useReducedMotion } from '../hooks/useReducedMotion';
@@ -9,14 +10,24 @@ import { Column } from './Stack';
 
 const PULSE = { from: { opacity: 1 }, to: { opacity: 0.5 } };
 
-interface SkeletonProps {
-  rowCount?: number;
-  /** Omits the padding, for use inside padded content. */
-  isInset?: boolean;
+interface SkeletonBlockProps {
+  width: DimensionValue;
+  /** Defaults to the height of a line of text. */
+  height?: DimensionValue;
 }
 
-/** Placeholder cards for a list or pane that has no cached data yet. */
-export function Skeleton({ rowCount = 4, isInset }: SkeletonProps) {
+export function SkeletonBlock({ width, height = 14 }: SkeletonBlockProps) {
+  return <View style={[styles.block, { width, height }]} />;
+}
+
+interface SkeletonFrameProps {
+  /** Omits the padding, for use inside padded content. */
+  isInset?: boolean;
+  children: ReactNode;
+}
+
+/** Pulses its children and announces them as loading. */
+export function SkeletonFrame({ isInset, children }: SkeletonFrameProps) {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
 
@@ -30,17 +41,30 @@ export function Skeleton({ rowCount = 4, isInset }: SkeletonProps) {
         useNativeDriver
         style={[styles.list, !isInset && styles.padded]}
       >
-        {Array.from({ length: rowCount }, (_, index) => (
-          <Card key={index} style={styles.card}>
-            <View style={styles.thumbnail} />
-            <Column fill gap="sm">
-              <View style={styles.line} />
-              <View style={[styles.line, styles.shortLine]} />
-            </Column>
-          </Card>
-        ))}
+        {children}
       </Animatable.View>
     </View>
+  );
+}
+
+interface SkeletonProps extends Pick<SkeletonFrameProps, 'isInset'> {
+  rowCount?: number;
+}
+
+/** Placeholder cards for a list or pane that has no cached data yet. */
+export function Skeleton({ rowCount = 4, isInset }: SkeletonProps) {
+  return (
+    <SkeletonFrame isInset={isInset}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          <SkeletonBlock width={52} height={52} />
+          <Column fill gap="sm">
+            <SkeletonBlock width="70%" />
+            <SkeletonBlock width="40%" />
+          </Column>
+        </Card>
+      ))}
+    </SkeletonFrame>
   );
 }
 
@@ -48,7 +72,5 @@ const styles = StyleSheet.create({
   list: { gap: spacing.md },
   padded: { padding: spacing.lg },
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  thumbnail: { width: 52, height: 52, borderRadius: radii.sm, backgroundColor: palette.divider },
-  line: { width: '70%', height: 14, borderRadius: radii.sm, backgroundColor: palette.divider },
-  shortLine: { width: '40%' },
+  block: { borderRadius: radii.sm, backgroundColor: palette.divider },
 });

@@ -18,6 +18,7 @@ const PATTERNS = {
   long: { en: 'dddd, MMM D', ko: 'M월 D일 dddd' },
   full: { en: 'MMM D, YYYY', ko: 'YYYY년 M월 D일' },
   month: { en: 'MMMM', ko: 'M월' },
+  shortYearMonth: { en: 'MMM YYYY', ko: 'YYYY년 M월' },
   yearMonth: { en: 'MMMM YYYY', ko: 'YYYY년 M월' },
 } satisfies Record<string, Record<Language, string>>;
 

@@ -13,6 +13,7 @@ import { createTestStore, type TestStoreOptions } from './createTestStore';
 const WINDOW_SIZES = {
   tablet: { width: 1280, height: 800 },
   phone: { width: 390, height: 844 },
+  smallPhone: { width: 360, height: 640 },
 };
 
 const Stack = createNativeStackNavigator();

@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },
-  tall: { minHeight: 104, paddingBottom: spacing.xxl },
+  // A long paste scrolls inside the input, so that the error and the buttons below stay near.
+  tall: { minHeight: 104, maxHeight: 280, paddingBottom: spacing.xxl },
   tallCounter: { position: 'absolute', right: spacing.md, bottom: 6 },
 });

@@ -6,7 +6,7 @@ import { formatSeoulDateTime } from '../../domain/dateFormat';
 import { formatWon } from '../../domain/money';
 import { getSeoulTime } from '../../domain/seoulTime';
 import { useLanguage } from '../../i18n';
-import { spacing } from '../../theme';
+import { spacing, typography } from '../../theme';
 import { Card } from '../Card';
 import { ChannelBadge } from '../ChannelBadge';
 import { RemoteImage } from '../RemoteImage';
@@ -15,6 +15,8 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { describeItems } from './describeItems';
 import { PastNoShowChip, PaymentChip, PendingChip, StatusChip } from './OrderChips';
+
+const PHOTO_SIZE = 52;
 
 interface OrderCardProps {
   order: Order;
@@ -28,6 +30,8 @@ interface OrderCardProps {
   onPress(orderId: string): void;
   /** Renders a separately pressable control below the summary. */
   renderAction?(order: Order): ReactNode;
+  /** Puts that control after the summary instead, on the same row. */
+  isActionInline?: boolean;
 }
 
 export const OrderCard = memo(function OrderCardContent({
@@ -38,6 +42,7 @@ export const OrderCard = memo(function OrderCardContent({
   isWide,
   onPress,
   renderAction,
+  isActionInline,
 }: OrderCardProps) {
   const language = useLanguage();
   const time = getSeoulTime(order.pickupAt);
@@ -53,19 +58,19 @@ export const OrderCard = memo(function OrderCardContent({
   );
 
   return (
-    <Row gap="md">
+    <Row gap="md" align="flex-start">
       {hasTimeColumn && (
         <Text variant="row" style={styles.time}>
           {time}
         </Text>
       )}
-      <Card isSelected={isSelected} style={styles.card}>
+      <Card isSelected={isSelected} style={[styles.card, isActionInline && styles.inlineCard]}>
         <Touchable
           aria-selected={isSelected}
           onPress={() => onPress(order.id)}
-          style={styles.summary}
+          style={[styles.summary, isActionInline && styles.inlineSummary]}
         >
-          <RemoteImage path={order.items[0].photoUrl} size={52} />
+          <RemoteImage path={order.items[0].photoUrl} size={PHOTO_SIZE} />
           <Column fill style={styles.texts}>
             {showDate && (
               <Text variant="label" color="accentText">
@@ -102,9 +107,16 @@ export const OrderCard = memo(function OrderCardContent({
 });
 
 const styles = StyleSheet.create({
-  time: { minWidth: 44, fontVariant: ['tabular-nums'] },
+  // Level with the photo, whatever the height of the action below it.
+  time: {
+    minWidth: 44,
+    marginTop: spacing.md + (PHOTO_SIZE - typography.row.lineHeight) / 2,
+    fontVariant: ['tabular-nums'],
+  },
   card: { flex: 1, gap: 0, padding: 0 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  inlineCard: { flexDirection: 'row', alignItems: 'center' },
+  inlineSummary: { flex: 1 },
   texts: { gap: 2 },
   name: { flexShrink: 1 },
   items: { flex: 1 },
