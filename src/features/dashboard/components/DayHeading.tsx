@@ -1,15 +1,25 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Order } from '../../../api/generated';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { formatSeoulDate } from '../../../domain/dateFormat';
 import { formatWon } from '../../../domain/money';
 import { useLanguage } from '../../../i18n';
+import { spacing } from '../../../theme';
 import type { DaySummary } from '../hooks/useDaySummaries';
+import { DateTitle } from './DateTitle';
 
-/** `orders` are the day's active orders. */
-export function DayHeading({ day, orders }: { day: DaySummary; orders: Order[] }) {
+interface DayHeadingProps {
+  day: DaySummary;
+  /** The day's active orders. */
+  orders: Order[];
+  isWide: boolean;
+  viewPicker: ReactElement;
+}
+
+export function DayHeading({ day, orders, isWide, viewPicker }: DayHeadingProps) {
   const { t } = useTranslation('dashboard');
   const language = useLanguage();
   const { date, dailyCap, state } = day;
@@ -17,19 +27,17 @@ export function DayHeading({ day, orders }: { day: DaySummary; orders: Order[] }
   const unpaidCount = orders.filter(order => order.balanceDue > 0).length;
 
   const facts = [
-    dailyCap === null
+    dailyCap === null || state === 'closed'
       ? t('orderCount', { count: orders.length })
       : t('orderCountOfCap', { orderCount: orders.length, dailyCap }),
     state && t(`dayState.${state}`),
-    formatWon(total, language),
+    orders.length > 0 && formatWon(total, language),
   ];
 
   return (
     <Column>
-      <Text role="heading" variant="section">
-        {formatSeoulDate(date, 'long', language)}
-      </Text>
-      <Text variant="small" color="secondaryText">
+      <DateTitle range={{ from: date, to: date }} isWide={isWide} viewPicker={viewPicker} />
+      <Text variant="small" color="secondaryText" style={styles.facts}>
         {facts.filter(Boolean).join(' · ')}
         {unpaidCount > 0 && (
           <>
@@ -43,3 +51,8 @@ export function DayHeading({ day, orders }: { day: DaySummary; orders: Order[] }
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Moves up into the picker's invisible touch margin, which must still receive the touches.
+  facts: { marginTop: -spacing.xs, pointerEvents: 'none' },
+});

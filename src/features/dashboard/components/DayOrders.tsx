@@ -6,7 +6,7 @@ import { Disclosure } from '../../../components/Disclosure';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { Skeleton } from '../../../components/Skeleton';
-import { Column, Row } from '../../../components/Stack';
+import { Column } from '../../../components/Stack';
 import { isActiveStatus } from '../../../domain/orderStatus';
 import { selectHasOrders, useAppSelector } from '../../../store';
 import { useDayOrders } from '../hooks/useDayOrders';
@@ -68,10 +68,7 @@ export function DayOrders({ day, isWide, viewPicker }: DayOrdersProps) {
         rows={inactiveOrders.length > 0 ? [...pickupRows, ...inactiveRows] : activeOrders}
         header={
           hasOrders ? (
-            <Row wrap justify="space-between">
-              <DayHeading day={day} orders={activeOrders} />
-              {viewPicker}
-            </Row>
+            <DayHeading day={day} orders={activeOrders} isWide={isWide} viewPicker={viewPicker} />
           ) : undefined
         }
         empty={<EmptyDay date={day.date} />}

@@ -23,9 +23,17 @@ export function DayTile({ day, isSelected, isToday, isWide, ...props }: DayTileP
   const describeDay = useDescribeDay();
   const { date, orderCount, state } = day;
 
-  const wideCaption = state
-    ? `${orderCount} · ${t(`dayState.${state}`)}`
-    : t('orderCount', { count: orderCount });
+  const formatCaption = () => {
+    if (orderCount === null) {
+      return '–';
+    }
+    if (!isWide) {
+      return t('shortCount', { orderCount });
+    }
+    return state
+      ? `${orderCount} · ${t(`dayState.${state}`)}`
+      : t('orderCount', { count: orderCount });
+  };
   const textProps = {
     color: isSelected ? 'accentText' : 'inverseText',
     numberOfLines: 1,
@@ -35,7 +43,9 @@ export function DayTile({ day, isSelected, isToday, isWide, ...props }: DayTileP
   return (
     <Touchable
       role="tab"
-      aria-label={`${formatSeoulDate(date, 'long', language)}, ${describeDay(day)}`}
+      aria-label={[formatSeoulDate(date, 'long', language), describeDay(day)]
+        .filter(Boolean)
+        .join(', ')}
       aria-selected={isSelected}
       style={[styles.tile, isToday && styles.today, isSelected && styles.selected]}
       {...props}
@@ -47,7 +57,7 @@ export function DayTile({ day, isSelected, isToday, isWide, ...props }: DayTileP
         {getDayOfMonth(date)}
       </Text>
       <Text variant="captionStrong" {...textProps}>
-        {isWide ? wideCaption : t('shortCount', { orderCount })}
+        {formatCaption()}
       </Text>
     </Touchable>
   );

@@ -7,7 +7,7 @@ import { spacing } from '../../../theme';
 import { useStatusChange } from '../../orders/hooks/useStatusChange';
 
 /** Marks a ready order picked up without opening it. */
-export function HandoverButton({ order }: { order: Order }) {
+export function HandoverButton({ order, isInline }: { order: Order; isInline: boolean }) {
   const { t } = useTranslation('dashboard');
   const changeStatus = useStatusChange(order);
 
@@ -19,11 +19,12 @@ export function HandoverButton({ order }: { order: Order }) {
       label={t('handOver')}
       aria-label={t('handOverTo', { name: order.customerName })}
       onPress={() => changeStatus('pickedUp')}
-      style={styles.button}
+      style={isInline ? styles.inline : styles.below}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+  inline: { marginRight: spacing.md },
+  below: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 });

@@ -24,7 +24,7 @@ export function MonthCalendar({ selectedDate, onSelectDate }: MonthCalendarProps
     const day = days.find(summary => summary.date === date)!;
     const isClosed = day.state === 'closed';
     const state = { description: describeDay(day), isMuted: isClosed };
-    if (day.orderCount === 0) {
+    if (!day.orderCount) {
       return { ...state, caption: isClosed ? t('dayState.closed') : undefined };
     }
     const captionColor = day.state === 'full' ? 'danger' : 'accentText';

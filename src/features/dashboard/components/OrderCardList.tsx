@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList, RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
 import * as Animatable from 'react-native-animatable';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,7 +29,6 @@ const MIN_ROW_HEIGHT = 86;
 const MIN_INITIAL_ROW_COUNT = 3;
 
 const isOrder = (row: Order | ReactElement): row is Order => 'id' in row;
-const renderAction = (order: Order) => order.status === 'ready' && <HandoverButton order={order} />;
 
 export function OrderCardList({ rows, isWide, showDate, header, empty }: OrderCardListProps) {
   const { selectedId, select } = useSelection();
@@ -38,6 +37,12 @@ export function OrderCardList({ rows, isWide, showDate, header, empty }: OrderCa
   const { height } = useWindowDimensions();
   const visibleRowCount = Math.ceil((height - HEADERS_HEIGHT) / MIN_ROW_HEIGHT);
   const [initialIds] = useState(() => new Set(rows.filter(isOrder).map(order => order.id)));
+
+  const renderAction = useCallback(
+    (order: Order) =>
+      order.status === 'ready' && <HandoverButton order={order} isInline={isWide} />,
+    [isWide],
+  );
 
   // An order that arrives while the list is shown fades in.
   const renderOrder = (order: Order) => (
@@ -53,6 +58,7 @@ export function OrderCardList({ rows, isWide, showDate, header, empty }: OrderCa
         showDate={showDate}
         onPress={select}
         renderAction={renderAction}
+        isActionInline={isWide}
       />
     </Animatable.View>
   );
@@ -75,5 +81,5 @@ export function OrderCardList({ rows, isWide, showDate, header, empty }: OrderCa
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 10, padding: spacing.lg },
+  content: { flexGrow: 1, gap: 10, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -20,8 +20,8 @@ const REFETCH_DELAY_MS = 2_000;
 
 export interface DaySummary {
   date: SeoulDate;
-  /** Leaves out cancelled and rejected orders. */
-  orderCount: number;
+  /** Leaves out cancelled and rejected orders. Null until the server counts an uncached date. */
+  orderCount: number | null;
   dailyCap: number | null;
   state: 'closed' | 'full' | null;
 }
@@ -54,9 +54,8 @@ export function useDaySummaries(dates: SeoulDate[]): DaySummary[] {
     // `status` reports the lead time first, so it does not reveal a closed day that is near.
     const isClosed = serverDay ? serverDay.slots.length === 0 : weekdayHours === null;
     const dailyCap = serverDay ? serverDay.dailyCap : shop.dailyCap;
-    const orderCount =
-      serverDay && date < firstCachedDate ? serverDay.orderCount : cachedCounts[index];
-    const isFull = dailyCap !== null && orderCount >= dailyCap;
+    const orderCount = date < firstCachedDate ? serverDay?.orderCount ?? null : cachedCounts[index];
+    const isFull = dailyCap !== null && orderCount !== null && orderCount >= dailyCap;
     return { date, orderCount, dailyCap, state: isClosed ? 'closed' : isFull ? 'full' : null };
   });
 }

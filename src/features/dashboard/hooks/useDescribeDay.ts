@@ -6,7 +6,7 @@ import type { DaySummary } from './useDaySummaries';
 export function useDescribeDay() {
   const { t } = useTranslation('dashboard');
   return ({ orderCount, state }: DaySummary) =>
-    [t('orderCount', { count: orderCount }), state && t(`dayState.${state}`)]
+    [orderCount !== null && t('orderCount', { count: orderCount }), state && t(`dayState.${state}`)]
       .filter(Boolean)
       .join(', ');
 }

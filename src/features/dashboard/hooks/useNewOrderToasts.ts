@@ -22,7 +22,7 @@ export function useNewOrderToasts(): void {
       tone: 'accent',
       icon: 'receipt-outline',
       message: t('newOrderToast', { name: order.customerName }),
-      description: `${formatSeoulDateTime(order.pickupAt, language)} · ${describeItems(order)}`,
+      description: `${formatSeoulDateTime(order.pickupAt, language)}\n${describeItems(order)}`,
       onPress: () =>
         openSection('Dashboard', { date: getSeoulDate(order.pickupAt), selectedId: order.id }),
     });

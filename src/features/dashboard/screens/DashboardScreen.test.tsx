@@ -50,6 +50,15 @@ test('cancelled orders are collapsed until their heading is pressed', async () =
   expect(screen.getByText('Kim Seoyeon')).toBeOnTheScreen();
 });
 
+test('an empty day has no total', async () => {
+  renderDashboard({
+    shop: buildShop({ dailyCap: 12 }),
+    orders: [buildConfirmedOrder({ pickupAt: NEXT_MONTH })],
+  });
+
+  expect(await screen.findByText('0 of 12 orders')).toBeOnTheScreen();
+});
+
 test('a day at its cap is full', async () => {
   renderDashboard({ shop: buildShop({ dailyCap: 1 }), orders: [buildConfirmedOrder()] });
 
@@ -90,6 +99,21 @@ test('requests on any date are one tap away', async () => {
   await pressButton('1 order awaiting confirmation');
 
   expect(screen.getByRole('button', { name: 'Kim Seoyeon' })).toHaveTextContent(/Feb 14/);
+});
+
+test('a small phone shows the number of requests without the newest one', async () => {
+  renderDashboard({ device: 'smallPhone', orders: [buildOrder({ pickupAt: NEXT_MONTH })] });
+
+  expect(await screen.findByText('1 order awaiting confirmation')).toBeOnTheScreen();
+  expect(screen.queryByText(/Kim Seoyeon/)).toBeNull();
+});
+
+test('the prep list has no requests panel', async () => {
+  renderDashboard({ orders: [buildOrder()] });
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Prep list' }));
+
+  expect(screen.queryByText('1 order awaiting confirmation')).toBeNull();
 });
 
 test('a double tap on Confirm confirms only the newest request', async () => {
@@ -138,6 +162,12 @@ test('a date older than the cache offers a retry instead of claiming to be empty
   renderDashboard({ params: { date: OLD_DATE }, responses: { 'GET /orders': NO_RESPONSE } });
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test('a date older than the cache has no count while the server is unreachable', async () => {
+  renderDashboard({ params: { date: OLD_DATE }, responses: { 'GET /pickup-days': NO_RESPONSE } });
+
+  expect(await screen.findByRole('tab', { name: /Oct 9/ })).toHaveTextContent('Fri9–');
 });
 
 test('a partly cached old date warns when the rest cannot be fetched', async () => {

@@ -46,6 +46,26 @@ function DashboardList() {
     navigation.setParams({ date: newDate === today ? undefined : newDate, selectedId: undefined });
   };
 
+  const renderView = () => {
+    if (showsRequests) {
+      return <RequestedOrders isWide={isWide} onClose={() => setShowsRequests(false)} />;
+    }
+    if (view === 'prepList') {
+      return <PrepList date={date} isWide={isWide} viewPicker={viewPicker} />;
+    }
+    return (
+      <>
+        <DayOrders
+          key={date}
+          day={days.find(day => day.date === date)!}
+          isWide={isWide}
+          viewPicker={viewPicker}
+        />
+        <RequestsPanel onShowAll={() => setShowsRequests(true)} />
+      </>
+    );
+  };
+
   return (
     <View
       style={styles.list}
@@ -54,23 +74,7 @@ function DashboardList() {
       <DashboardHeader date={date} days={days} isWide={isWide} onSelectDate={selectDate} />
       <OfflineBanner />
       <BankDetailsBanner />
-      {showsRequests ? (
-        <RequestedOrders isWide={isWide} onClose={() => setShowsRequests(false)} />
-      ) : (
-        <>
-          {view === 'prepList' ? (
-            <PrepList date={date} viewPicker={viewPicker} />
-          ) : (
-            <DayOrders
-              key={date}
-              day={days.find(day => day.date === date)!}
-              isWide={isWide}
-              viewPicker={viewPicker}
-            />
-          )}
-          <RequestsPanel onShowAll={() => setShowsRequests(true)} />
-        </>
-      )}
+      {renderView()}
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { PillGroup } from '../../../components/Pill';
-import { Row } from '../../../components/Stack';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 
 export type DashboardView = 'pickups' | 'prepList';
 
@@ -13,16 +12,14 @@ interface DashboardViewPickerProps {
 export function DashboardViewPicker({ view, onChange }: DashboardViewPickerProps) {
   const { t } = useTranslation('prepList');
   return (
-    <Row>
-      <PillGroup
-        label={t('view')}
-        options={[
-          { value: 'pickups', label: t('pickups') },
-          { value: 'prepList', label: t('title') },
-        ]}
-        value={view}
-        onChange={onChange}
-      />
-    </Row>
+    <SegmentedControl
+      label={t('view')}
+      options={[
+        { value: 'pickups', label: t('pickups') },
+        { value: 'prepList', label: t('title') },
+      ]}
+      value={view}
+      onChange={onChange}
+    />
   );
 }

@@ -7,7 +7,7 @@ import { renderWithProviders } from '../../../testing/renderWithProviders';
 import { PrepList } from './PrepList';
 
 const renderPrepList = (options, date = '2027-01-11') =>
-  renderWithProviders(<PrepList date={date} viewPicker={<View />} />, options);
+  renderWithProviders(<PrepList isWide date={date} viewPicker={<View />} />, options);
 
 const buildCakeOrder = (size: string, qty: number, values = {}) =>
   buildOrder({

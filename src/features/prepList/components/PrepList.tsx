@@ -8,12 +8,13 @@ import { PillGroup } from '../../../components/Pill';
 import { Skeleton } from '../../../components/Skeleton';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { formatDateRange, formatSeoulDate } from '../../../domain/dateFormat';
+import { formatSeoulDate } from '../../../domain/dateFormat';
 import { isActiveStatus } from '../../../domain/orderStatus';
 import { addDays, getSeoulDate, type SeoulDate } from '../../../domain/seoulTime';
 import { useLanguage } from '../../../i18n';
 import { useSelection } from '../../../navigation/useSelection';
 import { spacing } from '../../../theme';
+import { DateTitle } from '../../dashboard/components/DateTitle';
 import { OrderCardList } from '../../dashboard/components/OrderCardList';
 import { useDayOrders } from '../../dashboard/hooks/useDayOrders';
 import { ItemTotalsCard } from './ItemTotalsCard';
@@ -22,8 +23,14 @@ import { PrintButton } from './PrintButton';
 
 const DAY_COUNTS = [1, 3, 7];
 
+interface PrepListProps {
+  date: SeoulDate;
+  isWide: boolean;
+  viewPicker: ReactElement;
+}
+
 /** What to make for the pickups from `date` on: quantities, then every order by pickup time. */
-export function PrepList({ date, viewPicker }: { date: SeoulDate; viewPicker: ReactElement }) {
+export function PrepList({ date, isWide, viewPicker }: PrepListProps) {
   const { t } = useTranslation('prepList');
   const language = useLanguage();
   const { selectedId, select } = useSelection();
@@ -53,15 +60,8 @@ export function PrepList({ date, viewPicker }: { date: SeoulDate; viewPicker: Re
   });
 
   const header = (
-    <Column gap="md">
-      <Row wrap justify="space-between">
-        <Text role="heading" variant="section">
-          {dayCount === 1
-            ? formatSeoulDate(date, 'long', language)
-            : formatDateRange({ from: date, to: lastDate }, language)}
-        </Text>
-        {viewPicker}
-      </Row>
+    <Column gap="sm">
+      <DateTitle range={{ from: date, to: lastDate }} isWide={isWide} viewPicker={viewPicker} />
       <Row>
         <Column fill>
           <PillGroup
@@ -79,7 +79,7 @@ export function PrepList({ date, viewPicker }: { date: SeoulDate; viewPicker: Re
 
   const renderEmpty = () => {
     if (isLoading) {
-      return <Skeleton />;
+      return <Skeleton isInset />;
     }
     return error ? (
       <ErrorState error={error} onRetry={refetch} />
@@ -88,7 +88,7 @@ export function PrepList({ date, viewPicker }: { date: SeoulDate; viewPicker: Re
     );
   };
 
-  return <OrderCardList isWide={false} rows={rows} header={header} empty={renderEmpty()} />;
+  return <OrderCardList isWide={isWide} rows={rows} header={header} empty={renderEmpty()} />;
 }
 
 const styles = StyleSheet.create({
