@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Ratio, SalesReport } from '../../../api/generated';
-import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { formatWon } from '../../../domain/money';
 import { useLayout } from '../../../hooks/useLayout';
 import { useLanguage } from '../../../i18n';
 import { formatPercentage } from '../percentage';
+import { FigureTile } from './FigureTile';
 
 const toRatioValues = ({ count, total }: Ratio) => ({ part: count, total });
 
@@ -45,12 +44,11 @@ export function FigureTiles({ report }: { report: SalesReport }) {
   return (
     <Row wrap gap="md" align="stretch">
       {figures.map(({ label, value, detail }, index) => (
-        <Card
+        <FigureTile
           key={label}
           accessible
           role="group"
           aria-label={`${label}, ${value}, ${detail}`}
-          style={[styles.tile, isPhone && styles.halfWidth]}
         >
           <Text variant="label" color="secondaryText">
             {label}
@@ -66,13 +64,8 @@ export function FigureTiles({ report }: { report: SalesReport }) {
           <Text variant="footnote" color="secondaryText">
             {detail}
           </Text>
-        </Card>
+        </FigureTile>
       ))}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 170, gap: 2 },
-  halfWidth: { flexBasis: '40%' },
-});

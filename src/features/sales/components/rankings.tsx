@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ChannelSales, ItemSales, SalesReport } from '../../../api/generated';
 import { Card } from '../../../components/Card';
 import { ChannelBadge } from '../../../components/ChannelBadge';
 import { IconCircle } from '../../../components/IconCircle';
+import { ProgressBar } from '../../../components/ProgressBar';
 import { RemoteImage } from '../../../components/RemoteImage';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { formatWon } from '../../../domain/money';
 import { useLanguage } from '../../../i18n';
-import { palette, radii } from '../../../theme';
 import { formatPercentage } from '../percentage';
 
 const PICTURE_SIZE = 40;
@@ -43,9 +43,7 @@ function RankingRow({ picture, name, countText, revenue, fraction }: RankingRowP
           <Text variant="smallStrong">{countText}</Text>
         </Row>
         <Row>
-          <View style={styles.track}>
-            <View style={[styles.bar, { width: `${fraction * 100}%` }]} />
-          </View>
+          <ProgressBar fraction={fraction} />
           <Text variant="caption" color="secondaryText" align="right" style={styles.revenue}>
             {formatWon(revenue, language)}
           </Text>
@@ -118,7 +116,5 @@ export function ChannelsCard({
 
 const styles = StyleSheet.create({
   name: { flex: 1 },
-  track: { flex: 1, height: 6, borderRadius: radii.round, backgroundColor: palette.muted },
-  bar: { height: '100%', borderRadius: radii.round, backgroundColor: palette.accent },
   revenue: { minWidth: 80 },
 });

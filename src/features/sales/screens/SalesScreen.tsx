@@ -10,7 +10,6 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { GradientHeader } from '../../../components/GradientHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
-import { Skeleton } from '../../../components/Skeleton';
 import { Column } from '../../../components/Stack';
 import { getMonth } from '../../../domain/seoulTime';
 import { useRefetchOnChange } from '../../../hooks/useRefetchOnChange';
@@ -18,6 +17,7 @@ import { selectSyncRevision, useAppSelector, useToday } from '../../../store';
 import { ExportDialog } from '../components/ExportDialog';
 import { PeriodPicker } from '../components/PeriodPicker';
 import { SalesCards } from '../components/SalesCards';
+import { SalesSkeleton } from '../components/SalesSkeleton';
 import { getPeriodRange, type Period } from '../period';
 
 export function SalesScreen() {
@@ -36,7 +36,7 @@ export function SalesScreen() {
       return error && !isFetching ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (
-        <Skeleton isInset />
+        <SalesSkeleton />
       );
     }
     if (report.orderCount === 0 && report.noShows.total === 0) {
