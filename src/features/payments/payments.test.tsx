@@ -61,6 +61,34 @@ test('keeps a deposit in the review when recording it fails', async () => {
   expect(await getButton('Record 1 payment')).toBeEnabled();
 });
 
+describe('a paste with too many deposits', () => {
+  const MESSAGE = 'Paste up to 200 deposits at a time.';
+
+  async function submitRefusedAlerts() {
+    const fieldErrors = [{ path: 'text', code: 'too_many_deposits', message: '' }];
+    renderWithProviders(<PaymentsScreen />, {
+      responses: { 'POST /deposits/parse': buildErrorResponse(422, 'invalid_fields', fieldErrors) },
+    });
+    await userEvent.paste(screen.getByLabelText('Bank alerts'), 'alerts');
+    await userEvent.press(await getButton('Find orders'));
+    await screen.findByText(MESSAGE);
+  }
+
+  test('stays in the field', async () => {
+    await submitRefusedAlerts();
+
+    expect(screen.getByLabelText('Bank alerts')).toHaveDisplayValue('alerts');
+  });
+
+  test('loses its error once the text changes', async () => {
+    await submitRefusedAlerts();
+
+    await userEvent.paste(screen.getByLabelText('Bank alerts'), 'fewer alerts');
+
+    await waitFor(() => expect(screen.queryByText(MESSAGE)).toBeNull());
+  });
+});
+
 test('cancels an overdue order from the list after a confirmation', async () => {
   const overdueOrder = buildOrder({ paymentDueAt: '2027-01-11T09:00:00+09:00' });
   const { server } = renderWithProviders(<PaymentsScreen />, { orders: [overdueOrder] });

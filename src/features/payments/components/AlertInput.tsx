@@ -25,7 +25,7 @@ export function AlertInput({ state }: { state: DepositReviewState }) {
         hint={isOnline ? undefined : t('match.offline')}
         error={error}
         value={text}
-        onChangeText={state.setText}
+        onChangeText={state.changeText}
       />
       <Row>
         <PasteButton onPaste={pastedText => state.checkAlerts(`${text}\n\n${pastedText}`.trim())} />

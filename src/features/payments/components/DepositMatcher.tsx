@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { DepositReview } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
@@ -40,7 +41,7 @@ function ReviewResults({ review, state }: { review: DepositReview; state: Deposi
 export function DepositMatcher({ state }: { state: DepositReviewState }) {
   const { t } = useTranslation('payments');
   return (
-    <ScrollPane>
+    <ScrollPane contentContainerStyle={styles.content}>
       {state.review ? (
         <ReviewResults review={state.review} state={state} />
       ) : (
@@ -55,3 +56,8 @@ export function DepositMatcher({ state }: { state: DepositReviewState }) {
     </ScrollPane>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as the lists of the other views.
+  content: { maxWidth: '100%' },
+});

@@ -41,9 +41,14 @@ export function OrderChoice({ order, trailing, onPress }: OrderChoiceProps) {
           <Text variant="smallStrong" numberOfLines={1}>
             {`#${order.number} ${order.customerName}`}
           </Text>
-          <Text variant="footnote" color="secondaryText">
-            {`${formatSeoulDateTime(order.pickupAt, language)} · ${describeBalance()}`}
-          </Text>
+          <Row wrap style={styles.facts}>
+            <Text variant="footnote" color="secondaryText">
+              {formatSeoulDateTime(order.pickupAt, language)}
+            </Text>
+            <Text variant="label" color="secondaryText">
+              {describeBalance()}
+            </Text>
+          </Row>
         </Column>
       </Touchable>
       {trailing}
@@ -52,5 +57,6 @@ export function OrderChoice({ order, trailing, onPress }: OrderChoiceProps) {
 }
 
 const styles = StyleSheet.create({
+  facts: { rowGap: 0 },
   order: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { DepositReviewItem, Order } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
@@ -8,6 +9,7 @@ import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Stack';
 import { useSelection } from '../../../navigation/useSelection';
 import { selectOrderById, useAppSelector } from '../../../store';
+import { spacing } from '../../../theme';
 import type { DepositReviewState } from '../hooks/useDepositReview';
 import { DepositHeading } from './DepositHeading';
 import { OrderChoice } from './OrderChoice';
@@ -47,7 +49,7 @@ export function UncertainMatch({ item, state }: UncertainMatchProps) {
   const question = item.isPossibleDuplicate ? 'duplicate' : item.match;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <DepositHeading deposit={item} />
       <Banner
         isInset
@@ -75,3 +77,8 @@ export function UncertainMatch({ item, state }: UncertainMatchProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch targets of the last row's links supply the rest of the padding.
+  card: { paddingBottom: spacing.xs },
+});

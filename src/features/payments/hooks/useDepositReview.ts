@@ -23,6 +23,13 @@ export function useDepositReview() {
   const [parseDeposits, parseState] = useParseDepositsMutation();
   const [recordDeposits, recordState] = useRecordDepositsMutation();
 
+  const changeText = (newText: string) => {
+    setText(newText);
+    if (parseState.isError) {
+      parseState.reset();
+    }
+  };
+
   const checkAlerts = async (alertsText = text) => {
     setText(alertsText);
     setReview((await parseDeposits({ pastedAlerts: { text: alertsText } })).data);
@@ -61,7 +68,7 @@ export function useDepositReview() {
     checkError: parseState.error,
     isChecking: parseState.isLoading,
     isRecording: recordState.isLoading,
-    setText,
+    changeText,
     checkAlerts,
     recordAssignments,
     dismissItem: (item: DepositReviewItem) => removeItems([item]),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GradientHeader } from '../../../components/GradientHeader';
-import { PillGroup } from '../../../components/Pill';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { SplitView } from '../../../navigation/SplitView';
 import { useAppSelector } from '../../../store';
@@ -36,12 +36,12 @@ function PaymentsPane() {
     <>
       <GradientHeader title={t('title')} onBack={() => navigation.goBack()} />
       <View style={styles.views}>
-        <PillGroup<PaymentsView>
+        <SegmentedControl<PaymentsView>
           label={t('title')}
           options={[{ value: 'match', label: t('views.match') }, ...listOptions]}
           value={view}
           onChange={setView}
-          contentStyle={styles.pills}
+          style={styles.picker}
         />
       </View>
       <OfflineBanner />
@@ -66,6 +66,12 @@ export function PaymentsScreen() {
 }
 
 const styles = StyleSheet.create({
-  views: { backgroundColor: palette.card },
-  pills: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  views: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.divider,
+    backgroundColor: palette.card,
+  },
+  picker: { maxWidth: 480 },
 });

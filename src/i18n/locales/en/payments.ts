@@ -2,10 +2,10 @@ export const payments = {
   title: 'Payments',
   summary: 'Match bank deposits to orders',
   views: {
-    match: 'Match deposits',
+    match: 'Match',
     unpaid: 'Unpaid',
-    refundDue: 'Refunds due',
-    cashReceiptDue: 'Cash receipts',
+    refundDue: 'Refunds',
+    cashReceiptDue: 'Receipts',
   },
   match: {
     title: 'Paste your bank alerts',
@@ -89,6 +89,6 @@ export const payments = {
       'Customers see it when they order. Late orders are flagged, never cancelled for you.',
     hours: 'Hours after ordering',
     overdue: 'Overdue',
-    passed: 'Payment was due {{time}}.',
+    passed: 'Payment was due\n{{time}}',
   },
 };

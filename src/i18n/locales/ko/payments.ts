@@ -6,7 +6,7 @@ export const payments: typeof en = {
   views: {
     match: '입금 확인',
     unpaid: '미입금',
-    refundDue: '환불 필요',
+    refundDue: '환불',
     cashReceiptDue: '현금영수증',
   },
   match: {
@@ -37,7 +37,7 @@ export const payments: typeof en = {
     unknownDepositor: '입금자명 없음',
     nothingLeft: '더 기록할 입금이 없어요.',
     editText: '내용 고치기',
-    startOver: '새로 붙여 넣기',
+    startOver: '새로 붙여넣기',
     questions: {
       exact: '입금자명과 금액이 모두 맞아요.',
       ambiguous: '맞는 주문이나 입금이 여러 건이에요. 주문을 골라 주세요.',
@@ -91,6 +91,6 @@ export const payments: typeof en = {
       '주문할 때 손님에게 안내돼요. 기한이 지나면 표시만 하고, 자동으로 취소하지는 않아요.',
     hours: '주문 후 몇 시간까지',
     overdue: '기한 지남',
-    passed: '입금 기한 {{time}} 지남',
+    passed: '입금 기한이 지났어요\n{{time}}',
   },
 };
