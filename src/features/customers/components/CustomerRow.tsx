@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Customer } from '../../../api/generated';
 import { Avatar } from '../../../components/Avatar';
@@ -19,18 +20,25 @@ export function CustomerRow({ customer }: { customer: Customer }) {
     <Row fill gap="md">
       <Avatar name={customer.name} size={36} />
       <Column fill>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {customer.name}
-        </Text>
+        <Row>
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            {customer.name}
+          </Text>
+          {customer.noShowCount > 0 && (
+            <Chip
+              tone="danger"
+              label={t('customer.noShowCount', { count: customer.noShowCount })}
+            />
+          )}
+        </Row>
         <Text variant="footnote" color="secondaryText">
           {details.filter(Boolean).join(' · ')}
         </Text>
       </Column>
-      {customer.noShowCount > 0 && (
-        <Column>
-          <Chip tone="danger" label={t('customer.noShowCount', { count: customer.noShowCount })} />
-        </Column>
-      )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
+});

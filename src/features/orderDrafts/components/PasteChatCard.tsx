@@ -44,7 +44,7 @@ export function PasteChatCard({ prefill, blocks }: { prefill: OrderPrefill; bloc
       <SettingsRow
         icon="sparkles"
         title={t('paste.title')}
-        subtitle={t('paste.summary')}
+        subtitle={prefill.sourceText ? undefined : t('paste.summary')}
         onPress={() => setIsDialogVisible(true)}
       />
       <FormDialog

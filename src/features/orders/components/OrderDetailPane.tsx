@@ -30,6 +30,7 @@ export function OrderDetailPlaceholder() {
   return (
     <EmptyState
       icon="receipt-outline"
+      tone="neutral"
       title={t('placeholder.title')}
       message={t('placeholder.message')}
     />

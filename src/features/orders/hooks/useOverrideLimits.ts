@@ -36,9 +36,10 @@ export function useOverrideLimits() {
       if (limits.length === 0) {
         throw error;
       }
+      const bullet = limits.length > 1 ? '• ' : '';
       const isConfirmed = await confirm({
         title: t('override.title'),
-        message: limits.map(limit => `• ${t(`limits.${limit}`)}`).join('\n'),
+        message: limits.map(limit => bullet + t(`limits.${limit}`)).join('\n'),
         confirmLabel: t('override.confirm'),
         cancelLabel: t('override.cancel'),
       });

@@ -11,21 +11,26 @@ import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { formatOrdinal } from '../../../../domain/dateFormat';
 import { formatPhone } from '../../../../domain/phone';
+import { countCharacters } from '../../../../domain/text';
 import { useLanguage } from '../../../../i18n';
 import { OpenChatButton } from '../../../inbox/components/OpenChatButton';
+
+// A longer name, such as a company's, would take several lines of the heading type.
+const MAX_LARGE_NAME_LENGTH = 16;
 
 export function CustomerHeader({ order, onShowMenu }: { order: Order; onShowMenu(): void }) {
   const { t } = useTranslation(['orderDetail', 'orders', 'common']);
   const navigation = useNavigation();
   const ordinal = formatOrdinal(order.customerOrderNumber, useLanguage());
+  const isLongName = countCharacters(order.customerName) > MAX_LARGE_NAME_LENGTH;
   const facts = [
     order.phone && formatPhone(order.phone),
     order.customerOrderNumber === 1 ? t('firstOrder') : t('orderOrdinal', { ordinal }),
   ];
 
   return (
-    <Row>
-      <Row fill gap="md">
+    <Row align="flex-start">
+      <Row fill gap="md" align="flex-start">
         <Avatar name={order.customerName} channel={order.channel} />
         <Column fill>
           <Touchable
@@ -33,7 +38,7 @@ export function CustomerHeader({ order, onShowMenu }: { order: Order; onShowMenu
             onPress={() => navigation.navigate('Customer', { customerId: order.customerId })}
           >
             <Row gap="xs">
-              <Text role="heading" variant="section" style={styles.name}>
+              <Text role="heading" variant={isLongName ? 'row' : 'section'} style={styles.name}>
                 {order.customerName}
               </Text>
               <Icon name="chevron-forward" size={18} color="secondaryText" />

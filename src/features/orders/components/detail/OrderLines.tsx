@@ -1,17 +1,14 @@
 import { StyleSheet } from 'react-native';
 
 import type { Order, OrderItem } from '../../../../api/generated';
-import { RemoteImage } from '../../../../components/RemoteImage';
-import { Column, Row } from '../../../../components/Stack';
-import { Text } from '../../../../components/Text';
-import { formatPriceDelta, formatWon } from '../../../../domain/money';
+import { Column } from '../../../../components/Stack';
+import { formatPriceDelta } from '../../../../domain/money';
 import { calculateLineTotal } from '../../../../domain/pricing';
 import { useLanguage } from '../../../../i18n';
 import { spacing } from '../../../../theme';
+import { LINE_PHOTO_SIZE, LineSummary } from '../LineSummary';
 import { AmountRow } from './AmountRow';
 import { AnswerList } from './AnswerList';
-
-const PHOTO_SIZE = 44;
 
 function OrderLine({ item }: { item: OrderItem }) {
   const language = useLanguage();
@@ -21,18 +18,12 @@ function OrderLine({ item }: { item: OrderItem }) {
 
   return (
     <Column gap="sm">
-      <Row gap="md">
-        <RemoteImage path={item.photoUrl} size={PHOTO_SIZE} />
-        <Column fill>
-          <Text variant="bodyStrong">{`${item.nameSnapshot} × ${item.qty}`}</Text>
-          {choices.length > 0 && (
-            <Text variant="footnote" color="secondaryText">
-              {choices.join(' · ')}
-            </Text>
-          )}
-        </Column>
-        <Text variant="smallStrong">{formatWon(calculateLineTotal(item), language)}</Text>
-      </Row>
+      <LineSummary
+        photoUrl={item.photoUrl}
+        title={`${item.nameSnapshot} × ${item.qty}`}
+        choices={choices}
+        total={calculateLineTotal(item)}
+      />
       {item.answers.length > 0 && (
         <Column gap="sm" style={styles.answers}>
           <AnswerList answers={item.answers} />
@@ -60,5 +51,5 @@ export function OrderLines({ order: { items, adjustment } }: { order: Order }) {
 }
 
 const styles = StyleSheet.create({
-  answers: { marginLeft: PHOTO_SIZE + spacing.md },
+  answers: { marginLeft: LINE_PHOTO_SIZE + spacing.md },
 });

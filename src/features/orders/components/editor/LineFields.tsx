@@ -4,17 +4,14 @@ import { FieldError } from '../../../../components/form/fields';
 import { FieldMessage } from '../../../../components/form/FieldFrame';
 import { useFormField } from '../../../../components/form/useFormField';
 import { Button } from '../../../../components/Button';
-import { RemoteImage } from '../../../../components/RemoteImage';
 import { Column, Row } from '../../../../components/Stack';
 import { Stepper } from '../../../../components/Stepper';
-import { Text } from '../../../../components/Text';
-import { formatWon } from '../../../../domain/money';
 import { getOptionError, listPickedChoices } from '../../../../domain/optionRules';
 import { calculateLineTotal, MAX_QUANTITY } from '../../../../domain/pricing';
 import { listQuestions } from '../../../../domain/questions';
-import { useLanguage } from '../../../../i18n';
 import type { FormBlocks } from '../../orderValues';
 import type { EditorLine } from '../../pricedLines';
+import { LineSummary } from '../LineSummary';
 import { AnswerFields } from './AnswerFields';
 import { OptionGroupField } from './OptionGroupField';
 
@@ -27,7 +24,6 @@ interface LineFieldsProps {
 
 export function LineFields({ line, index, blocks, onRemove }: LineFieldsProps) {
   const { t } = useTranslation('orders');
-  const language = useLanguage();
   const path = `items.${index}`;
   const quantityField = useFormField<number>(`${path}.qty`);
   const choicesField = useFormField<string[]>(`${path}.choiceIds`);
@@ -42,18 +38,12 @@ export function LineFields({ line, index, blocks, onRemove }: LineFieldsProps) {
       aria-label={t('editor.line', { number: index + 1, name: line.name })}
       gap="md"
     >
-      <Row gap="md">
-        <RemoteImage path={line.photoUrl} size={52} />
-        <Column fill>
-          <Text variant="row">{line.name}</Text>
-          {line.choiceNames.length > 0 && (
-            <Text variant="footnote" color="secondaryText">
-              {line.choiceNames.join(' · ')}
-            </Text>
-          )}
-        </Column>
-        <Text variant="bodyStrong">{formatWon(calculateLineTotal(line), language)}</Text>
-      </Row>
+      <LineSummary
+        photoUrl={line.photoUrl}
+        title={line.name}
+        choices={line.choiceNames}
+        total={calculateLineTotal(line)}
+      />
       {!line.menuItem && line.keepsSnapshot && <FieldMessage hint={t('editor.deletedItem')} />}
       {groups.map(group => (
         <OptionGroupField

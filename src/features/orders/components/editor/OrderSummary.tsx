@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/Banner';
 import { Divider } from '../../../../components/Divider';
 import { SwitchField } from '../../../../components/form/fields';
-import { Column, Row } from '../../../../components/Stack';
+import { Column } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { formatSeoulDate } from '../../../../domain/dateFormat';
 import { formatPriceDelta, formatWon } from '../../../../domain/money';
@@ -14,6 +14,7 @@ import { useLanguage } from '../../../../i18n';
 import { usePricedOrder } from '../../hooks/usePricedOrder';
 import type { OrderValues } from '../../orderValues';
 import { AmountRow } from '../detail/AmountRow';
+import { LineSummary } from '../LineSummary';
 
 /** What the edited total means for the money that has already been received. */
 function BalanceRows({ total, amountPaid }: { total: number; amountPaid: number }) {
@@ -60,19 +61,13 @@ export function OrderSummary() {
       )}
       {lines.length === 0 && <Text color="secondaryText">{t('editor.noItems')}</Text>}
       {lines.map(line => (
-        <Column key={line.key}>
-          <Row align="flex-start">
-            <Column fill>
-              <Text variant="bodyStrong">{`${line.name} × ${line.qty}`}</Text>
-            </Column>
-            <Text variant="bodyStrong">{formatWon(calculateLineTotal(line), language)}</Text>
-          </Row>
-          {line.choiceNames.length > 0 && (
-            <Text variant="footnote" color="secondaryText">
-              {line.choiceNames.join(' · ')}
-            </Text>
-          )}
-        </Column>
+        <LineSummary
+          key={line.key}
+          photoUrl={line.photoUrl}
+          title={`${line.name} × ${line.qty}`}
+          choices={line.choiceNames}
+          total={calculateLineTotal(line)}
+        />
       ))}
       {adjustment?.amount ? (
         <AmountRow

@@ -30,14 +30,14 @@ export const PickupCalendar = memo(function PickupCalendarContent(props: PickupC
     if (!day || date < today) {
       return { isHoliday, isMuted: date < today };
     }
-    const { status, orderCount, dailyCap } = day;
-    const load = dailyCap ? `${orderCount}/${dailyCap}` : t('pickup.load', { orderCount });
+    const { status, orderCount } = day;
+    const loadColor = status === 'open' ? 'accentText' : 'secondaryText';
     const label = (status === 'closed' || status === 'full') && t(`pickup.${status}`);
     return {
       isHoliday,
       isMuted: status !== 'open',
-      caption: label || (orderCount > 0 ? load : undefined),
-      captionColor: status === 'full' ? 'danger' : 'secondaryText',
+      caption: label || (orderCount > 0 ? t('pickup.load', { orderCount }) : undefined),
+      captionColor: status === 'full' ? 'danger' : loadColor,
       description: [label, t('customer.orderCount', { count: orderCount })]
         .filter(Boolean)
         .join(', '),

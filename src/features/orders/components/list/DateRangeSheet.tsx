@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../../../components/Button';
 import { Calendar } from '../../../../components/Calendar';
 import { Sheet } from '../../../../components/dialog/Dialog';
 import { Pill } from '../../../../components/Pill';
-import { Row } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import {
   addMonths,
@@ -16,6 +16,7 @@ import {
   type SeoulDate,
 } from '../../../../domain/seoulTime';
 import { useToday } from '../../../../store';
+import { spacing } from '../../../../theme';
 
 interface DateRangeSheetProps {
   isVisible: boolean;
@@ -64,7 +65,12 @@ export function DateRangeSheet({ range, onApply, ...sheetProps }: DateRangeSheet
       }
       {...sheetProps}
     >
-      <Row wrap>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.presets}
+        contentContainerStyle={styles.presetsContent}
+      >
         {presets.map(preset => (
           <Pill
             key={preset.label}
@@ -73,7 +79,7 @@ export function DateRangeSheet({ range, onApply, ...sheetProps }: DateRangeSheet
             onPress={() => onApply(preset.range)}
           />
         ))}
-      </Row>
+      </ScrollView>
       <Calendar
         month={month}
         onMonthChange={setMonth}
@@ -88,3 +94,9 @@ export function DateRangeSheet({ range, onApply, ...sheetProps }: DateRangeSheet
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Scrolls from edge to edge of the sheet.
+  presets: { flexGrow: 0, marginHorizontal: -spacing.xl },
+  presetsContent: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+});
