@@ -42,9 +42,38 @@ body {
 }
 
 .message {
-  padding: 25mm 6mm;
-  font-size: 12pt;
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
+  gap: 8px;
+  max-width: 368px;
+  min-height: 90vh;
+  margin: auto;
+  padding: 24px;
+  color: #5e6770;
+  font-size: 15px;
   text-align: center;
+  text-wrap: balance;
+}
+
+.message svg {
+  width: 104px;
+  height: 104px;
+  margin-bottom: 12px;
+  padding: 24px;
+  border-radius: 50%;
+  background: #ffefe3;
+  fill: none;
+  stroke: #c44800;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+  stroke-width: 1.5;
+}
+
+.message h1 {
+  color: #1e2329;
+  font-size: 20px;
 }
 
 .toolbar {

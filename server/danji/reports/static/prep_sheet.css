@@ -128,3 +128,9 @@ h2 {
   border-radius: 1.5mm;
   object-fit: contain;
 }
+
+@media screen and (max-width: 480px) {
+  h1 {
+    font-size: 16pt;
+  }
+}
