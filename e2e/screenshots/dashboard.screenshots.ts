@@ -63,7 +63,7 @@ describeVariants(({ language, isPhone, localize, capture }) => {
     await expect(page.getByText(dashboard.texts.dashboard.checklist.title)).toBeVisible();
     await capture(page, 'dashboard-new-shop');
 
-    const cake = await createCake(owner);
+    const cake = await createCake(owner, { name: localize('Lettering cake', '레터링 케이크') });
     await owner.send('POST', `/public/${owner.shop.slug}/orders`, {
       customerName,
       phone: '010-5550-0142',
@@ -142,13 +142,25 @@ describeVariants(({ language, isPhone, localize, capture }) => {
     await capture(page, 'order-refund-due');
     await dashboard.getAction('recordRefund').click();
     await capture(page, 'order-record-refund');
+    await dashboard.getAction('recordRefund', dashboard.dialog).click();
+    await expect(dashboard.dialog).toBeHidden();
+    await dashboard.openMenu();
+    await dashboard.getAction('delete', dashboard.dialog).click();
+    await expect(page.getByText(dashboard.texts.orderDetail.ask.delete.message)).toBeVisible();
+    await capture(page, 'order-delete');
   });
 
   test('handing over', async ({ page, request, openApp }) => {
-    const { owner, orderPath } = await createShopWithOrder(request, language, customerName);
+    const { owner, orderPath, createOrder } = await createShopWithOrder(
+      request,
+      language,
+      customerName,
+    );
     for (const status of ['confirmed', 'ready']) {
       await owner.send('POST', `${orderPath}/status`, { status });
     }
+    const cancelledOrder = await createOrder();
+    await owner.send('POST', `/orders/${cancelledOrder.id}/status`, { status: 'cancelled' });
     const dashboard = new Dashboard(page, language);
     await openApp(owner);
     await dashboard.selectDate(PICKUP_DATE);

@@ -89,6 +89,11 @@ describeVariants(({ language, localize, capture }) => {
     await pressButton(page, 'Save order', '주문 저장');
     await page.getByRole('dialog').waitFor();
     await capture(page, 'order-editor-limits');
+    await pressButton(page, 'Go back', '돌아가기');
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    await pressButton(page, 'Back', '뒤로');
+    await page.getByRole('dialog').waitFor();
+    await capture(page, 'order-editor-discard');
   });
 
   test('orders of a new shop', async ({ page, openApp, request }) => {

@@ -35,6 +35,12 @@ describeVariants(({ language, localize, capture }) => {
     await openPayments(page);
     await capture(page, 'payments-paste');
 
+    const alertsField = page.getByRole('textbox', { name: localize('Bank alerts', '입금 알림') });
+    await alertsField.fill(Array(201).fill(buildBankAlert('한도윤', '32,000')).join('\n'));
+    await pressButton(page, 'Find orders', '주문 찾기');
+    await page.getByText(localize('up to 200 deposits', '200건까지')).waitFor();
+    await capture(page, 'payments-too-many-deposits');
+
     const alerts = [
       buildBankAlert('한도윤', '32,000', '14:20'),
       buildBankAlert('오세빈0101', '32,000', '14:25'),
@@ -42,9 +48,7 @@ describeVariants(({ language, localize, capture }) => {
       buildBankAlert('배정호', '45,000', '14:35'),
       '[Web발신]\n신한 01/11 15:02 110-***-123456 출금 18,000 잔액 1,027,000 우유배달',
     ];
-    await page
-      .getByRole('textbox', { name: localize('Bank alerts', '입금 알림') })
-      .fill(alerts.join('\n'));
+    await alertsField.fill(alerts.join('\n'));
     await pressButton(page, 'Find orders', '주문 찾기');
     await page.getByText('+', { exact: false }).first().waitFor();
     await capture(page, 'payments-matches');
@@ -53,16 +57,23 @@ describeVariants(({ language, localize, capture }) => {
     await page.getByText(localize('Recently matched', '최근 확인한 입금')).scrollIntoViewIfNeeded();
     await capture(page, 'payments-recorded');
 
+    await page
+      .getByText(localize('2 payments recorded', '2건을 기록했어요'))
+      .waitFor({ state: 'hidden' });
+    await pressButton(page, 'Undo', '되돌리기');
+    await capture(page, 'payments-undo');
+    await pressButton(page, 'Cancel', '취소');
+
     await pressButton(page, 'Find another order', '다른 주문 찾기');
     await capture(page, 'payments-order-picker');
     await page.keyboard.press('Escape');
 
     await showView(page, 'Unpaid', '미입금');
     await capture(page, 'payments-unpaid');
-    await showView(page, 'Refunds due', '환불 필요');
+    await showView(page, 'Refunds', '환불');
     await page.getByText(localize('No refunds due', '환불할 주문이 없어요')).waitFor();
     await capture(page, 'payments-no-refunds');
-    await showView(page, 'Cash receipts', '현금영수증');
+    await showView(page, 'Receipts', '현금영수증');
     await context.setOffline(true);
     await capture(page, 'payments-cash-receipts-offline');
   });

@@ -1,3 +1,5 @@
+import { Dashboard } from '../support/dashboard';
+import { getDateAfter } from '../support/orders';
 import { createOwner, signInToDemoShop } from '../support/owner';
 import { describeVariants } from '../support/screenshots';
 import { expect, test } from '../support/test';
@@ -11,8 +13,8 @@ describeVariants(({ device, language, localize, capture }) => {
   test('prep list', async ({ page, context, openApp, request }) => {
     await openApp(await signInToDemoShop(request, language));
     await page.getByRole('radio', { name: localize('Prep list', '제작 목록') }).click();
-    await capture(page, 'prep-list');
     await page.getByRole('radio', { name: localize('7 days', '7일치') }).click();
+    await capture(page, 'prep-list');
 
     for (const [name, english, korean] of DOCUMENTS) {
       await page.getByRole('button', { name: localize('Print', '인쇄') }).click();
@@ -38,6 +40,15 @@ describeVariants(({ device, language, localize, capture }) => {
       await readyButton.first().click({ timeout: 1000 });
     }).toPass();
     await capture(page, 'prep-list-offline');
+  });
+
+  test('empty prep list', async ({ page, openApp, request }) => {
+    const dashboard = new Dashboard(page, language);
+    await openApp(await signInToDemoShop(request, language));
+    await dashboard.selectDate(getDateAfter(27));
+    await page.getByRole('radio', { name: localize('Prep list', '제작 목록') }).click();
+    await expect(page.getByText(dashboard.texts.prepList.empty.title)).toBeVisible();
+    await capture(page, 'prep-list-empty');
   });
 
   test('expired document link', async ({ page }) => {
