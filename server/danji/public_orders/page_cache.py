@@ -1,19 +1,20 @@
 """Keeps serialized order forms in this process. A form holds about 1,000 pickup slots."""
 
+import gzip
 from collections.abc import Collection
 from dataclasses import dataclass, field
 from datetime import datetime
 from functools import lru_cache
 from uuid import UUID
 
-from flask import json
+import orjson
 
 from danji.core.clock import get_now
 from danji.public_orders.schemas import PublicPageSchema
 from danji.public_orders.service import build_public_page
 from danji.shops.models import Shop
 
-# A typical entry takes 90 KB.
+# A typical entry is 90 KB of JSON, and 8 KB after compression.
 MAX_ENTRY_COUNT = 64
 PAGE_SCHEMA = PublicPageSchema()
 
@@ -32,13 +33,13 @@ class PageKey:
     cart_item_ids: frozenset[UUID]
 
 
-def get_page_json(shop: Shop, cart_item_ids: Collection[UUID] = ()) -> str:
+def get_gzipped_page(shop: Shop, cart_item_ids: Collection[UUID] = ()) -> bytes:
     minute = get_now().replace(second=0, microsecond=0)
     key = PageKey(shop, shop.sync_epoch, shop.revision, minute, frozenset(cart_item_ids))
-    return build_page_json(key)
+    return build_gzipped_page(key)
 
 
 @lru_cache(maxsize=MAX_ENTRY_COUNT)
-def build_page_json(key: PageKey) -> str:
+def build_gzipped_page(key: PageKey) -> bytes:
     page = build_public_page(key.shop, key.cart_item_ids)
-    return json.dumps(PAGE_SCHEMA.dump(page), separators=(",", ":"))
+    return gzip.compress(orjson.dumps(PAGE_SCHEMA.dump(page)), compresslevel=1)

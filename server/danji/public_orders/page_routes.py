@@ -1,7 +1,7 @@
 import gzip
-import json
 from typing import Any
 
+import orjson
 from flask import Blueprint, Response, render_template, request, send_from_directory
 
 from danji.core.rate_limits import limiter
@@ -43,7 +43,7 @@ def show_order_form(slug: str) -> Response:
     shop = find_shop_by_slug(slug)
     if shop is None:
         return render_not_found_page("shopNotFound")
-    page = json.loads(page_cache.get_page_json(shop))
+    page = orjson.loads(gzip.decompress(page_cache.get_gzipped_page(shop)))
     texts = PAGE_TEXTS[shop.language]
     photo_urls = [shop.photo_url, *(item["photoUrl"] for item in page["menuItems"])]
     html = render_page(

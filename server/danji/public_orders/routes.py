@@ -1,3 +1,4 @@
+import gzip
 from functools import partial
 from uuid import UUID
 
@@ -42,8 +43,14 @@ def prepare_write() -> Response | None:
 @blueprint.response(200, PublicPageSchema)
 def get_public_page(query: dict[str, list[UUID]], slug: str) -> Response:
     """`menuItemId` narrows the availability to the lead times and seasons of those items."""
-    page = page_cache.get_page_json(service.get_public_shop(slug), query.get("menu_item_ids", []))
-    return Response(page, mimetype="application/json")
+    shop = service.get_public_shop(slug)
+    gzipped_page = page_cache.get_gzipped_page(shop, query.get("menu_item_ids", []))
+    response = Response(mimetype="application/json", headers={"Vary": "Accept-Encoding"})
+    if request.accept_encodings["gzip"]:
+        response.data, response.content_encoding = gzipped_page, "gzip"
+    else:
+        response.data = gzip.decompress(gzipped_page)
+    return response
 
 
 @blueprint.post("/public/<slug>/orders")

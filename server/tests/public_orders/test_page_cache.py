@@ -1,3 +1,5 @@
+import gzip
+
 import pytest
 
 from danji.shops.service import update_shop
@@ -22,6 +24,15 @@ def test_repeated_view_only_looks_up_the_shop(shop, client, record_statements):
         client.get(path)
 
     assert len(statements) == 1
+
+
+def test_form_is_gzipped_for_a_client_that_accepts_it(shop, client):
+    path = f"/public/{shop.slug}"
+
+    response = client.get(path, headers={"Accept-Encoding": "gzip"})
+
+    assert response.content_encoding == "gzip"
+    assert gzip.decompress(response.data) == client.get(path).data
 
 
 def test_order_that_fills_a_day_shows_immediately(shop, create_order, get_page):
