@@ -56,7 +56,7 @@ from danji.public_orders import routes as public_order_routes
 from danji.reports import document_routes
 from danji.reports import routes as report_routes
 from danji.shops import routes as shop_routes
-from danji.shops import schedule_routes
+from danji.shops import schedule_routes, upload_routes
 from danji.shops.sockets import register_socket_handlers
 from danji.sync import routes as sync_routes
 
@@ -75,7 +75,7 @@ API_BLUEPRINTS = [
     shop_routes.setup_blueprint,
     shop_routes.blueprint,
     schedule_routes.blueprint,
-    media_routes.blueprint,
+    upload_routes.blueprint,
     channel_routes.blueprint,
     customer_routes.blueprint,
     order_routes.blueprint,
@@ -98,7 +98,7 @@ API_BLUEPRINTS = [
 # Pages, files and webhooks, which the app's API client does not call.
 PAGE_BLUEPRINTS = [
     reset_page.blueprint,
-    media_routes.file_blueprint,
+    media_routes.blueprint,
     page_routes.blueprint,
     document_routes.blueprint,
     oauth_routes.blueprint,

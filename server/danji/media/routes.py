@@ -1,38 +1,18 @@
 from uuid import UUID
 
-from flask import Blueprint, Response, request
-from werkzeug.datastructures import FileStorage
+from flask import Blueprint, Response
 
-from danji.core.rate_limits import limiter
-from danji.media import service, storage
-from danji.media.models import MediaFile
-from danji.media.schemas import ImageUploadSchema, MediaFileSchema
-from danji.shops.blueprint import OwnerBlueprint, get_current_shop, get_current_shop_key
+from danji.media import storage
 
-blueprint = OwnerBlueprint("media", __name__)
-file_blueprint = Blueprint("media_files", __name__)
+blueprint = Blueprint("media_files", __name__)
 
 
-@blueprint.before_request
-def allow_image_upload() -> None:
-    """Raise the request size limit from that of a JSON body to that of a photo."""
-    request.max_content_length = service.MAX_UPLOAD_BYTES
-
-
-@blueprint.post("/media")
-@limiter.limit("600 per hour", key_func=get_current_shop_key)
-@blueprint.arguments(ImageUploadSchema, location="files")
-@blueprint.response(201, MediaFileSchema)
-def upload_image(files: dict[str, FileStorage]) -> MediaFile:
-    return service.store_image(get_current_shop().id, files["file"].stream)
-
-
-@file_blueprint.get("/media/<uuid:shop_id>/<uuid:media_id>.jpg")
+@blueprint.get("/media/<uuid:shop_id>/<uuid:media_id>.jpg")
 def get_image(shop_id: UUID, media_id: UUID) -> Response:
     return build_image_response(storage.read_image(shop_id, media_id))
 
 
-@file_blueprint.get("/media/<uuid:shop_id>/<uuid:media_id>-thumbnail.jpg")
+@blueprint.get("/media/<uuid:shop_id>/<uuid:media_id>-thumbnail.jpg")
 def get_thumbnail(shop_id: UUID, media_id: UUID) -> Response:
     return build_image_response(storage.read_image(shop_id, media_id, is_thumbnail=True))
 

@@ -36,3 +36,10 @@ def are_shop_images(shop_id: UUID, media_ids: Collection[UUID]) -> bool:
         return True
     query = select(func.count()).where(MediaFile.shop_id == shop_id, MediaFile.id.in_(media_ids))
     return db.session.scalar(query) == len(media_ids)
+
+
+def require_shop_photo(shop_id: UUID, photo_id: UUID | None) -> None:
+    if photo_id and not are_shop_images(shop_id, [photo_id]):
+        raise InvalidFieldsError(
+            FieldError("photoId", "unknown_photo", f"image {photo_id} does not exist")
+        )

@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 
 from danji.core.database import db
 from danji.core.errors import ConflictError, FieldError, InvalidFieldsError
-from danji.media.service import are_shop_images
+from danji.media.service import require_shop_photo
 from danji.menu.models import MenuItem, OptionChoice, OptionGroup
 from danji.menu.schemas import MAX_ITEM_COUNT, ChoiceInput, GroupInput
 from danji.shops.models import Shop
@@ -52,11 +52,7 @@ def reorder_menu_items(shop: Shop, menu_item_ids: list[UUID]) -> list[MenuItem]:
 
 
 def save_item(shop: Shop, item: MenuItem, values: dict[str, Any]) -> MenuItem:
-    photo_id = values.get("photo_id")
-    if photo_id and not are_shop_images(shop.id, [photo_id]):
-        raise InvalidFieldsError(
-            FieldError("photoId", "unknown_photo", f"image {photo_id} does not exist")
-        )
+    require_shop_photo(shop.id, values.get("photo_id"))
     for name, value in values.items():
         if name == "option_groups":
             item.option_groups = merge_groups(item.option_groups, value)

@@ -9,6 +9,7 @@ from danji.core.database import db, get_transaction_state
 from danji.core.errors import ConflictError, FieldError, InvalidFieldsError, NotFoundError
 from danji.core.models import ShopRecord, SyncedRecord, Tombstone
 from danji.core.realtime import emit_after_commit
+from danji.media.service import require_shop_photo
 from danji.shops.models import Shop
 
 RecordT = TypeVar("RecordT", bound=ShopRecord)
@@ -80,6 +81,7 @@ def create_shop(owner_id: UUID, values: dict[str, Any]) -> Shop:
 
 def update_shop(shop: Shop, changes: dict[str, Any]) -> Shop:
     shop = lock_shop(shop.id)
+    require_shop_photo(shop.id, changes.get("photo_id"))
     for name, value in changes.items():
         setattr(shop, name, value)
     shop.settings_revision = shop.revision
