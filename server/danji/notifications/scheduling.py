@@ -18,6 +18,9 @@ from danji.notifications.transitions import mark_queued, mark_skipped
 from danji.shops.models import Shop
 
 FALLBACK_PICKUP_OFFSET = timedelta(hours=2)
+# A change that arrives later than this was queued offline. Its message waits as long again, since
+# the next queued change can make it obsolete, as "picked up" does for "ready".
+OUTBOX_REPLAY_WINDOW = timedelta(seconds=30)
 
 TRIGGER_BY_ORDER_STATUS = {
     "requested": Trigger.ORDER_RECEIVED,
@@ -28,7 +31,9 @@ TRIGGER_BY_ORDER_STATUS = {
 }
 
 
-def schedule_notifications(shop: Shop, order: NotifiedOrder, *, send_message: bool) -> None:
+def schedule_notifications(
+    shop: Shop, order: NotifiedOrder, *, changed_at: datetime, send_message: bool
+) -> None:
     """Schedule the messages of the status that `order` has just entered.
 
     send_message=False suppresses the immediate message. Reminders are still scheduled.
@@ -42,7 +47,10 @@ def schedule_notifications(shop: Shop, order: NotifiedOrder, *, send_message: bo
         update_reminders(shop, order)
 
     if trigger and send_message:
-        queue_or_skip_log(add_log(order, trigger))
+        log = add_log(order, trigger)
+        if get_now() - changed_at > OUTBOX_REPLAY_WINDOW:
+            log.due_at += OUTBOX_REPLAY_WINDOW
+        queue_or_skip_log(log)
         enqueue_after_commit(send_shop_notifications, str(shop.id))
     elif trigger:
         mark_skipped(add_log(order, trigger), ErrorCode.SUPPRESSED_BY_OWNER)

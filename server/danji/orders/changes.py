@@ -54,7 +54,7 @@ def record_change(
     if not is_new:
         refresh_customer_totals(shop, order.customer_id)
     if event_type in (OrderEventType.CREATED, OrderEventType.STATUS_CHANGED):
-        schedule_notifications(shop, order, send_message=send_message)
+        schedule_notifications(shop, order, changed_at=occurred_at, send_message=send_message)
     else:
         update_reminders(shop, order)
     publish_order(order, "order:created" if is_new else "order:updated")

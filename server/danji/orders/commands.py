@@ -41,12 +41,30 @@ def apply_status_command(shop: Shop, order_id: UUID, command: StatusCommand) -> 
 
 def apply_paid_command(shop: Shop, order_id: UUID, command: PaidCommand) -> CommandResult:
     order = lock_order(shop, order_id)
-    change_paid = mark_paid if command.paid else mark_unpaid
     return apply_unless_superseded(
         order,
         command,
         is_value_set=order.paid == command.paid,
         apply_change=lambda: change_paid(shop, order, command),
+    )
+
+
+def change_paid(shop: Shop, order: Order, command: PaidCommand) -> None:
+    if command.paid:
+        mark_paid(shop, order, command, seen_total=find_seen_total(order, command))
+    else:
+        mark_unpaid(shop, order, command)
+
+
+def find_seen_total(order: Order, command: Command) -> int | None:
+    """Return the total that the device showed, if the order has changed since."""
+    if command.base_revision is None or command.base_revision >= order.revision:
+        return None
+    return db.session.scalar(
+        select(OrderEvent.total)
+        .where(OrderEvent.order_id == order.id, OrderEvent.revision <= command.base_revision)
+        .order_by(OrderEvent.sequence.desc())
+        .limit(1)
     )
 
 

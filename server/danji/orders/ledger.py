@@ -46,15 +46,18 @@ def delete_payment(shop: Shop, payment: OrderPayment) -> Order:
     return order
 
 
-def mark_paid(shop: Shop, order: Order, origin: ChangeOrigin = DIRECT_ORIGIN) -> None:
-    """Record the part of the total that is still missing."""
+def mark_paid(
+    shop: Shop, order: Order, origin: ChangeOrigin = DIRECT_ORIGIN, *, seen_total: int | None = None
+) -> None:
+    """Record the missing part of `seen_total`, which defaults to the order's current total."""
     if order.status is OrderStatus.REJECTED:
         raise ConflictError("cannot mark a rejected order paid", code="order_rejected")
-    if order.paid:
+    amount = (order.total if seen_total is None else seen_total) - order.amount_paid
+    if order.paid or (amount <= 0 and order.total > 0):
         return
     # Set here because no payment can cover a total of 0.
     order.paid_at = origin.occurred_at
-    record_payment(shop, order, order.total - order.amount_paid, origin)
+    record_payment(shop, order, amount, origin)
 
 
 def mark_unpaid(shop: Shop, order: Order, origin: ChangeOrigin = DIRECT_ORIGIN) -> None:

@@ -2,8 +2,10 @@ from datetime import timedelta
 
 import pytest
 
+from danji.notifications.enums import NotificationStatus, Trigger
 from danji.orders.status import OrderStatus
 from tests.fixtures.app import NOW
+from tests.fixtures.notifications import get_log
 from tests.fixtures.orders import SATURDAY_2PM, get_conflict_code
 
 
@@ -121,3 +123,47 @@ def test_no_show_on_another_order_of_the_customer_is_no_conflict(
     owner_client.post(f"/orders/{missed_order.id}/status", json={"status": "noShow"})
 
     assert send_command("tablet", 5, status="confirmed").json["conflict"] is None
+
+
+@pytest.mark.parametrize(
+    ("adjustment", "expected_balance"), [(13000, (13000, 0)), (-2000, (0, 2000))]
+)
+def test_paid_command_records_the_total_that_the_owner_saw(
+    send_command, owner_client, order, adjustment, expected_balance
+):
+    changes = {"adjustment": {"label": "Design", "amount": adjustment}}
+    owner_client.patch(f"/orders/{order.id}", json=changes)
+
+    send_command("tablet", 60, paid=True)
+
+    assert order.amount_paid == 32000
+    assert (order.balance_due, order.refund_due) == expected_balance
+
+
+def test_paid_command_adds_nothing_to_a_payment_that_covered_its_total(
+    send_command, owner_client, order
+):
+    send_command("phone", 5, paid=True)
+    changes = {"adjustment": {"label": "Design", "amount": 13000}}
+    owner_client.patch(f"/orders/{order.id}", json=changes)
+
+    send_command("tablet", 60, paid=True)
+
+    assert order.amount_paid == 32000
+
+
+@pytest.mark.parametrize(
+    ("later_statuses", "expected_status"),
+    [([], NotificationStatus.SENT), (["pickedUp"], NotificationStatus.SKIPPED)],
+)
+def test_message_of_a_late_command_waits_for_the_commands_behind_it(
+    send_command, order, clock, run_polls, later_statuses, expected_status
+):
+    for minute, status in enumerate(["confirmed", "ready", *later_statuses]):
+        send_command("tablet", minute, status=status)
+        run_polls()
+
+    clock.advance(seconds=30)
+    run_polls()
+
+    assert get_log(order, Trigger.READY).status is expected_status
