@@ -1,10 +1,15 @@
 const MOBILE_PATTERN = /^01(0\d{8}|[16789]\d{7,8})$/;
+const STORED_MOBILE_PATTERN = /^\+8210\d{8}$/;
 const NUMBER_GROUPS_PATTERN = /^(02|050\d|0\d\d|)(\d{3,4})(\d{4})$/;
 // Contacts apps wrap a copied number in Unicode direction marks (U+200B to U+202E, U+2066 to U+2069).
 const SEPARATOR_PATTERN = /[\s().\-\u200B-\u202E\u2066-\u2069\u2212]/g;
 
 /** Removes separators and replaces the country code: "+82 10-5550-0142" → "01055500142". */
 export function toNationalDigits(text: string): string {
+  // A search converts every cached phone, and nearly all have this form.
+  if (STORED_MOBILE_PATTERN.test(text)) {
+    return `0${text.slice('+82'.length)}`;
+  }
   return text
     .normalize('NFKC')
     .replace(SEPARATOR_PATTERN, '')

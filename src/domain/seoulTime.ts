@@ -17,10 +17,15 @@ export const DAYS_PER_WEEK = 7;
 export const SUNDAY = 0;
 export const MONDAY = 1;
 
+const SEOUL_OFFSET = '+09:00';
 const SEOUL_OFFSET_MS = 9 * 3_600_000;
 const DAY_MS = 86_400_000;
 
 function toSeoulWallClock(instant: Instant): string {
+  // The API's timestamps have this offset, so a list of cached orders needs no Date objects.
+  if (typeof instant === 'string' && instant.endsWith(SEOUL_OFFSET)) {
+    return instant;
+  }
   return new Date(new Date(instant).getTime() + SEOUL_OFFSET_MS).toISOString();
 }
 
@@ -39,7 +44,7 @@ export function getSeoulTime(instant: Instant): string {
 
 /** Combines a date and an "HH:mm" time into the ISO 8601 timestamp that the API expects. */
 export function toSeoulTimestamp(date: SeoulDate, time: string): string {
-  return `${date}T${time}:00+09:00`;
+  return `${date}T${time}:00${SEOUL_OFFSET}`;
 }
 
 export function addDays(date: SeoulDate, dayCount: number): SeoulDate {

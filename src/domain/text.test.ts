@@ -15,3 +15,7 @@ test('the initial of a name that starts with an emoji is the whole emoji', () =>
 test('search ignores case', () => {
   expect(containsText('Kim Seoyeon', 'seo')).toBe(true);
 });
+
+test('search finds a composed query in decomposed text', () => {
+  expect(containsText('김서연'.normalize('NFD'), '서연')).toBe(true);
+});

@@ -1,6 +1,9 @@
+const ASCII_OR_HANGUL_PATTERN = /^[ -~가-힣]*$/;
+
 /** Trims and composes to NFC, as the server does. macOS and iOS can paste decomposed Hangul. */
 export function normalizeText(text: string): string {
-  return text.normalize('NFC').trim();
+  // A search normalizes every cached name, and `normalize` is a platform call on Hermes.
+  return (ASCII_OR_HANGUL_PATTERN.test(text) ? text : text.normalize('NFC')).trim();
 }
 
 /** Counts code points after normalization, which is the unit of the server's length limits. */
@@ -16,7 +19,10 @@ export function getInitial(name: string): string {
 /** Returns a test of whether a text contains `query`, ignoring case and Unicode composition. */
 export function createTextMatcher(query: string): (text: string) => boolean {
   const normalizedQuery = normalizeText(query).toLowerCase();
-  return text => normalizeText(text).toLowerCase().includes(normalizedQuery);
+  const isCaseless = normalizedQuery === normalizedQuery.toUpperCase();
+  return isCaseless
+    ? text => normalizeText(text).includes(normalizedQuery)
+    : text => normalizeText(text).toLowerCase().includes(normalizedQuery);
 }
 
 export function containsText(text: string, query: string): boolean {

@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { initReactI18next } from 'react-i18next';
 
 import type { ApiError } from '../api/errors';
 import type { Language } from '../domain/language';
@@ -32,8 +33,14 @@ export function resolveLanguage(locale: string): Language {
   return /^ko\b/i.test(locale.replace('_', '-')) ? 'ko' : 'en';
 }
 
+function subscribeToLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+/** Every list row calls this, and `useTranslation` copies the i18n instance on each mount. */
 export function useLanguage(): Language {
-  return resolveLanguage(useTranslation().i18n.language);
+  return resolveLanguage(useSyncExternalStore(subscribeToLanguage, () => i18n.language));
 }
 
 export function isErrorCode(code: unknown): code is ErrorCode {

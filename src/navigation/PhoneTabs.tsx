@@ -29,7 +29,7 @@ export function PhoneTabs({ state, descriptors, insets }: BottomTabBarProps) {
             variant="tab"
             isSelected={name === selectedName}
             badgeCount={badges[name]}
-            onPress={() => name !== currentName && openSection(name)}
+            onPress={name === currentName ? undefined : openSection}
           />
         ))}
     </Animated.View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,10 +15,10 @@ interface SectionButtonProps {
   variant: 'sidebar' | 'rail' | 'tab';
   isSelected: boolean;
   badgeCount?: number;
-  onPress(): void;
+  onPress?(name: SectionName): void;
 }
 
-export function SectionButton({
+export const SectionButton = memo(function SectionButtonContent({
   name,
   variant,
   isSelected,
@@ -34,7 +35,7 @@ export function SectionButton({
       role="tab"
       aria-label={badgeCount > 0 ? t('sectionWithBadge', { section: label, badgeCount }) : label}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onPress?.(name)}
       style={[styles.button, styles[variant], isSelected && variant !== 'tab' && styles.selected]}
     >
       <View>
@@ -58,7 +59,7 @@ export function SectionButton({
       {isRow && <Badge count={badgeCount} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,6 +1,6 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { createContext, useLayoutEffect, useState, type ReactNode } from 'react';
+import { createContext, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,15 +25,24 @@ export function SectionFrame({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isCovered, setIsCovered] = useState(false);
-  const hasTabBar = isPhone && !isCovered && !isKeyboardVisible;
+  const hidesTabBar = isPhone && (isCovered || isKeyboardVisible);
+  const hasTabBar = isPhone && !hidesTabBar;
+  const contentInsets = useMemo(
+    () => (hasTabBar ? { ...insets, bottom: 0 } : insets),
+    [hasTabBar, insets],
+  );
 
+  // Each call of `setOptions` renders the whole navigator.
   useLayoutEffect(() => {
-    navigation.setOptions({ tabBarStyle: hasTabBar ? undefined : styles.hidden });
-  }, [navigation, hasTabBar]);
+    if (hidesTabBar) {
+      navigation.setOptions({ tabBarStyle: styles.hidden });
+      return () => navigation.setOptions({ tabBarStyle: undefined });
+    }
+  }, [navigation, hidesTabBar]);
 
   return (
     <SetCoveredContext value={setIsCovered}>
-      <SafeAreaInsetsContext value={hasTabBar ? { ...insets, bottom: 0 } : insets}>
+      <SafeAreaInsetsContext value={contentInsets}>
         <PaneBackContext value={isPhone && isUnderMore(route.name) ? openMore : undefined}>
           {isFocused && isPhone && !isCovered && <StatusBar barStyle="light-content" />}
           <View style={styles.content}>{children}</View>

@@ -26,11 +26,16 @@ const renderFrame = ({ children }: { children: ReactNode }) => (
   <SectionFrame>{children}</SectionFrame>
 );
 
+/** A component of its own, so that the state of these hooks does not render the navigator. */
+function AlertListeners() {
+  useOwnerAlerts();
+  useNewOrderToasts();
+  return null;
+}
+
 /** The sidebar and the tabs list the sections in this order; the first one opens at launch. */
 export function SectionNavigator() {
   const { isPhone } = useLayout();
-  useOwnerAlerts();
-  useNewOrderToasts();
 
   return (
     <>
@@ -49,6 +54,7 @@ export function SectionNavigator() {
         <Tab.Screen name="Settings" component={SettingsScreen} />
         <Tab.Screen name="More" component={MoreScreen} />
       </Tab.Navigator>
+      <AlertListeners />
       <ConflictAlerts />
     </>
   );

@@ -52,7 +52,7 @@ export function Sidebar({ state, insets }: BottomTabBarProps) {
               variant={hasSidebar ? 'sidebar' : 'rail'}
               isSelected={name === currentName}
               badgeCount={badges[name]}
-              onPress={() => name !== currentName && openSection(name)}
+              onPress={name === currentName ? undefined : openSection}
             />
           ))}
       </ScrollView>

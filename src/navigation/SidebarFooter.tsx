@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../components/Avatar';
@@ -8,7 +9,11 @@ import { selectShop, useAppSelector } from '../store';
 import { spacing } from '../theme';
 
 /** The signed-in shop. `isCompact` fits it into the icon rail. */
-export function SidebarFooter({ isCompact }: { isCompact: boolean }) {
+export const SidebarFooter = memo(function SidebarFooterContent({
+  isCompact,
+}: {
+  isCompact: boolean;
+}) {
   const shop = useAppSelector(selectShop);
   if (!shop) {
     return null;
@@ -31,7 +36,7 @@ export function SidebarFooter({ isCompact }: { isCompact: boolean }) {
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: { gap: 10, padding: spacing.xl },

@@ -1,4 +1,4 @@
-import { useCallback, useContext, useLayoutEffect, type ReactNode } from 'react';
+import { useCallback, useContext, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,6 +31,7 @@ export function SplitView({
 }: SplitViewProps) {
   const { isSplit, hasSidebar } = useLayout();
   const insets = useSafeAreaInsets();
+  const detailInsets = useMemo(() => ({ ...insets, top: 0 }), [insets]);
   const setCovered = useContext(SetCoveredContext);
   const { selectedId, select } = useSelection();
   const closeDetail = useCallback(() => select(undefined), [select]);
@@ -61,7 +62,7 @@ export function SplitView({
             isSplit && [styles.divided, widePane === 'list' ? narrowPane : styles.wide],
           ]}
         >
-          <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
+          <SafeAreaInsetsContext value={detailInsets}>
             <PaneBackContext value={isCovered ? closeDetail : undefined}>
               <View key={selectedId} style={styles.content}>
                 {selectedId === undefined ? placeholder : renderDetail(selectedId)}

@@ -4,7 +4,7 @@ import {
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 
 import type { SelectionParams } from './routes';
 import { confirmLeave } from './unsavedChanges';
@@ -22,13 +22,19 @@ export function useSelection() {
     [navigation],
   );
 
+  // `select` keeps its identity, so that a selection does not render every memoized row.
+  const selectedIdRef = useRef(selectedId);
+  useLayoutEffect(() => {
+    selectedIdRef.current = selectedId;
+  }, [selectedId]);
+
   const select = useCallback(
     async (id: string | undefined) => {
-      if (id !== selectedId && (await confirmLeave())) {
+      if (id !== selectedIdRef.current && (await confirmLeave())) {
         replaceSelection(id);
       }
     },
-    [selectedId, replaceSelection],
+    [replaceSelection],
   );
 
   return { selectedId, select, replaceSelection };

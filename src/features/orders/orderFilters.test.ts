@@ -1,4 +1,4 @@
-import { buildOrder } from '../../testing/builders';
+import { buildCustomer, buildOrder } from '../../testing/builders';
 import { filterOrders, sortOrders } from './orderFilters';
 
 const listNumbers = orders => orders.map(order => order.number);
@@ -20,6 +20,17 @@ test.each([
   ];
 
   expect(listNumbers(filterOrders(orders, { q }))).toEqual([1]);
+});
+
+test.each([
+  ['current name', '김서연'],
+  ['current phone', '7777-1234'],
+  ['previous name', 'kim_s'],
+])("finds an order by its customer's %s", (_field, q) => {
+  const customer = buildCustomer({ name: '김서연', phone: '+821077771234' });
+  const order = buildOrder({ customerId: customer.id, customerName: '@kim_s', phone: null });
+
+  expect(filterOrders([order, buildOrder()], { q }, [customer])).toEqual([order]);
 });
 
 test('the unpaid filter leaves out paid and cancelled orders', () => {

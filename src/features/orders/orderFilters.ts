@@ -1,5 +1,5 @@
 /** Search and ordering of cached orders. server/danji/orders/search.py applies the same filters. */
-import type { Order } from '../../api/generated';
+import type { Customer, Order } from '../../api/generated';
 import type { OrderStatus } from '../../domain/orderStatus';
 import { isCashReceiptDue } from '../../domain/paymentState';
 import {
@@ -24,20 +24,29 @@ export function hasFilters(filters: OrderFilters): boolean {
   return Object.values(filters).some(Boolean);
 }
 
-function createOrderMatcher(query: string): (order: Order) => boolean {
+/** Matches the name and phone that an order was placed under, and its customer's current ones. */
+function createOrderMatcher(query: string, customers: Customer[]): (order: Order) => boolean {
   const matchesContact = createContactMatcher(query);
   const matchesText = createTextMatcher(query);
   const orderNumber = query.normalize('NFKC').replace(/^#/, '');
+  const customerIds = new Set(
+    customers.filter(({ name, phone }) => matchesContact(name, phone)).map(({ id }) => id),
+  );
   return order =>
+    customerIds.has(order.customerId) ||
     matchesContact(order.customerName, order.phone) ||
     matchesText(order.depositorName) ||
     String(order.number) === orderNumber;
 }
 
-export function filterOrders(orders: Order[], filters: OrderFilters): Order[] {
+export function filterOrders(
+  orders: Order[],
+  filters: OrderFilters,
+  customers: Customer[] = [],
+): Order[] {
   const { status, unpaid, refundDue, cashReceiptDue, customerId, from, to } = filters;
   const query = normalizeText(filters.q ?? '');
-  const matchesQuery = createOrderMatcher(query);
+  const matchesQuery = query ? createOrderMatcher(query, customers) : null;
   return orders.filter(
     order =>
       (!status || order.status === status) &&
@@ -47,7 +56,7 @@ export function filterOrders(orders: Order[], filters: OrderFilters): Order[] {
       (!customerId || order.customerId === customerId) &&
       (!from || getSeoulDate(order.pickupAt) >= from) &&
       (!to || getSeoulDate(order.pickupAt) <= to) &&
-      (!query || matchesQuery(order)),
+      (!matchesQuery || matchesQuery(order)),
   );
 }
 

@@ -99,8 +99,7 @@ export function createCollection<Name extends CollectionName>(
   return {
     name,
     reducer,
-    /** Passes a valid record through; a loose object schema would copy every field at launch. */
-    storedRecordSchema: z.custom<SyncedRecord>(record => z.validate(fieldsSchema, record)),
+    isValidRecord: (record: unknown): record is SyncedRecord => z.validate(fieldsSchema, record),
     selectById,
     /** Returns every record, in no particular order. Memoized. */
     selectAll: createSelector(

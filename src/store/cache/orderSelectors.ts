@@ -12,9 +12,13 @@ import { orders, REQUESTED_INDEX_KEY } from './orders';
 // These selectors return the server's copy with pending commands applied. An order keeps its
 // identity until it changes, so that a memoized row renders only for its own order.
 
-const applyEntries = weakMapMemoize((order: Order, entries: OrderEntry[] | undefined) =>
-  entries ? entries.reduce(applyOrderEntry, order) : order,
+const applyPendingEntries = weakMapMemoize((order: Order, entries: OrderEntry[]) =>
+  entries.reduce(applyOrderEntry, order),
 );
+
+function applyEntries(order: Order, entries: OrderEntry[] | undefined): Order {
+  return entries ? applyPendingEntries(order, entries) : order;
+}
 
 function applyEntriesToAll(
   cachedOrders: Order[],

@@ -1,3 +1,5 @@
+import { freeze } from '@reduxjs/toolkit';
+
 const BUCKET_COUNT = 256;
 
 export interface SyncedRecord {
@@ -48,15 +50,18 @@ export function deleteRecord(table: Table, id: string, getIndexKeys: IndexKeysGe
 
 /** Inserts `record`, or replaces the cached copy if that has a lower revision. */
 export function putRecord(table: Table, record: SyncedRecord, getIndexKeys: IndexKeysGetter): void {
-  const cachedRevision = getRecord(table, record.id)?.revision ?? -1;
-  if (record.revision <= cachedRevision || table.deletedIds[record.id]) {
+  const bucketKey = getBucketKey(record.id);
+  const cachedRecord: SyncedRecord | undefined = table.buckets[bucketKey]?.[record.id];
+  if (record.revision <= (cachedRecord?.revision ?? -1) || table.deletedIds[record.id]) {
     return;
   }
-  deleteRecord(table, record.id, getIndexKeys);
+  if (cachedRecord) {
+    deleteRecord(table, record.id, getIndexKeys);
+  }
 
-  const bucketKey = getBucketKey(record.id);
   table.buckets[bucketKey] ??= {};
-  table.buckets[bucketKey][record.id] = record;
+  // Immer does not traverse a frozen object, which spares it every nested value at launch.
+  table.buckets[bucketKey][record.id] = freeze(record);
   for (const key of getIndexKeys(record)) {
     table.index[key] ??= [];
     table.index[key].push(record.id);

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { OrderForm, Shop } from '../../api/generated';
 import type { KeyValueStorage } from '../../services';
 import { collections } from '../cache/collections';
+import type { SyncedRecord } from '../cache/table';
 import { outboxEntrySchema, type OutboxEntry } from '../outbox/commands';
 import {
   ACCOUNT_PREFIX,
@@ -14,6 +15,7 @@ import {
   getOutboxPrefix,
   OUTBOX_VERSION,
   parseValue,
+  readData,
   type StoredAccount,
   type StoredCache,
 } from './storedFormat';
@@ -27,14 +29,28 @@ async function listKeys(storage: KeyValueStorage, prefix: string): Promise<strin
   return (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
 }
 
+/** Validates the records in place; parsing with a schema would copy every one at launch. */
+function parseBucket(
+  text: string | null,
+  isValidRecord: (record: unknown) => record is SyncedRecord,
+) {
+  const bucket = readData(text, CACHE_VERSION);
+  const records = typeof bucket === 'object' && bucket !== null ? Object.values(bucket) : null;
+  if (!records?.every(isValidRecord)) {
+    throw new Error('stored bucket is not an object of valid records');
+  }
+  return records;
+}
+
 async function readCache(storage: KeyValueStorage, prefix: string): Promise<StoredCache> {
   const values = await storage.getMany(await listKeys(storage, prefix));
   const records: StoredCache['records'] = {};
-  for (const { name, storedRecordSchema } of collections) {
-    const bucketSchema = z.record(z.string(), storedRecordSchema);
-    records[name] = Object.keys(values)
-      .filter(key => key.startsWith(`${prefix}${name}/`))
-      .flatMap(key => Object.values(parseValue(values[key], CACHE_VERSION, bucketSchema)));
+  const keys = Object.keys(values);
+  for (const { name, isValidRecord } of collections) {
+    const collectionPrefix = `${prefix}${name}/`;
+    records[name] = keys
+      .filter(key => key.startsWith(collectionPrefix))
+      .flatMap(key => parseBucket(values[key], isValidRecord));
   }
   const readValue = <Data>(key: string, schema: z.ZodType<Data>) =>
     parseValue(values[prefix + key], CACHE_VERSION, schema);

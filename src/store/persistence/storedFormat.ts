@@ -17,8 +17,6 @@ export const getAccountPrefix = (accountId: string) => `${ACCOUNT_PREFIX}${accou
 export const getCachePrefix = (accountId: string) => `${getAccountPrefix(accountId)}cache/`;
 export const getOutboxPrefix = (accountId: string) => `${getAccountPrefix(accountId)}outbox/`;
 
-const valueSchema = z.object({ version: z.int(), data: z.unknown() });
-
 export const checkpointSchema = z.object({
   cursor: z.string(),
   revision: z.int(),
@@ -47,11 +45,16 @@ export function serializeValue(version: number, data: unknown): string {
   return text.length <= MAX_VALUE_LENGTH ? text : JSON.stringify({ version, data: null });
 }
 
-/** Throws unless `text` holds data of `version` that matches `schema`. */
-export function parseValue<Data>(text: string | null, version: number, schema: z.ZodType<Data>) {
-  const value = valueSchema.parse(JSON.parse(text ?? ''));
+/** Returns the unvalidated data of `text`. Throws unless it has `version`. */
+export function readData(text: string | null, version: number): unknown {
+  const value = JSON.parse(text ?? '');
   if (value.version !== version) {
     throw new Error(`stored value has version ${value.version}, expected ${version}`);
   }
-  return schema.parse(value.data);
+  return value.data;
+}
+
+/** Throws unless `text` holds data of `version` that matches `schema`. */
+export function parseValue<Data>(text: string | null, version: number, schema: z.ZodType<Data>) {
+  return schema.parse(readData(text, version));
 }

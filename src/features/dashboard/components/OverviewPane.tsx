@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../components/Chip';
@@ -19,7 +20,7 @@ const LIST_APPEARANCES: Record<PaymentListName, { icon: IconName; tone: Tone }> 
 };
 
 /** Fills the Dashboard's detail pane while no order is selected. */
-export function OverviewPane() {
+export const OverviewPane = memo(function OverviewPaneContent() {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
   const lists = useAppSelector(selectPaymentListCounts).filter(list => list.orderCount > 0);
@@ -44,4 +45,4 @@ export function OverviewPane() {
       </ScrollPane>
     </>
   );
-}
+});

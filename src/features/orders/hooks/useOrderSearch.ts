@@ -6,6 +6,7 @@ import { addDays, toSeoulTimestamp } from '../../../domain/seoulTime';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import {
   getFirstCachedDate,
+  selectCustomers,
   selectIsOnline,
   selectOrders,
   useAppSelector,
@@ -24,9 +25,8 @@ interface Page {
 }
 
 /** Fetches, one page at a time, the matches before `firstCachedDate`. The cache stores them. */
-function useOlderOrders(filters: OrderFilters, firstCachedDate: string) {
+function useOlderOrders(filters: OrderFilters, firstCachedDate: string, isSettled: boolean) {
   const isOnline = useAppSelector(selectIsOnline);
-  const isSettled = useDebouncedValue(filters) === filters;
   const [storedPage, setPage] = useState<Page>();
   const page = storedPage?.filters === filters ? storedPage : undefined;
 
@@ -65,23 +65,30 @@ function useOlderOrders(filters: OrderFilters, firstCachedDate: string) {
 /**
  * Lists the orders that match `filters`, which must keep its identity between renders. The cache
  * answers at once for the last 30 days and everything ahead; the server pages in the rest.
+ * `isSettled` is false while the filters are still changing, as between keystrokes.
  */
 export function useOrderSearch(filters: OrderFilters) {
   const today = useToday();
   const cachedOrders = useAppSelector(selectOrders);
-  const { loadedPickupAt, ...olderOrders } = useOlderOrders(filters, getFirstCachedDate(today));
+  const customers = useAppSelector(selectCustomers);
+  const isSettled = useDebouncedValue(filters) === filters;
+  const { loadedPickupAt, ...olderOrders } = useOlderOrders(
+    filters,
+    getFirstCachedDate(today),
+    isSettled,
+  );
   // Orders that earlier searches cached stay hidden until paging reaches them, so rows never jump.
   const hasPagesLeft = olderOrders.state === 'idle' || olderOrders.state === 'loading';
   const oldestShownMs = hasPagesLeft ? Date.parse(loadedPickupAt) : 0;
 
   const orders = useMemo(
     () =>
-      sortOrders(filterOrders(cachedOrders, filters), today).filter(
+      sortOrders(filterOrders(cachedOrders, filters, customers), today).filter(
         order => Date.parse(order.pickupAt) >= oldestShownMs,
       ),
-    [cachedOrders, filters, today, oldestShownMs],
+    [cachedOrders, customers, filters, today, oldestShownMs],
   );
-  return { filters, orders, olderOrders };
+  return { filters, isSettled, orders, olderOrders };
 }
 
 export type OrderSearch = ReturnType<typeof useOrderSearch>;

@@ -6,7 +6,7 @@ import { Sheet } from '../../../components/dialog/Dialog';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/SearchField';
 import { useSheetResult } from '../../../hooks/useSheetResult';
-import { selectOrders, useAppSelector, useToday } from '../../../store';
+import { selectCustomers, selectOrders, useAppSelector, useToday } from '../../../store';
 import { filterOrders, sortOrders } from '../../orders/orderFilters';
 import { DepositHeading } from './DepositHeading';
 import { OrderChoice } from './OrderChoice';
@@ -16,7 +16,12 @@ const MAX_RESULT_COUNT = 20;
 function OrderSearch({ onPick }: { onPick(order: Order): void }) {
   const { t } = useTranslation(['payments', 'orders']);
   const [query, setQuery] = useState('');
-  const matches = filterOrders(useAppSelector(selectOrders), { q: query, unpaid: !query });
+  const filters = { q: query, unpaid: !query };
+  const matches = filterOrders(
+    useAppSelector(selectOrders),
+    filters,
+    useAppSelector(selectCustomers),
+  );
   const orders = sortOrders(matches, useToday()).slice(0, MAX_RESULT_COUNT);
 
   return (

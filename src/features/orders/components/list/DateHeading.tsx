@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,7 +18,11 @@ interface DateHeadingProps {
   isFirstPastDate: boolean;
 }
 
-export function DateHeading({ date, today, isFirstPastDate }: DateHeadingProps) {
+export const DateHeading = memo(function DateHeadingContent({
+  date,
+  today,
+  isFirstPastDate,
+}: DateHeadingProps) {
   const { t } = useTranslation(['orders', 'common']);
   const language = useLanguage();
   const relativeDayKey = RELATIVE_DAY_KEYS[countDaysBetween(today, date) + 1];
@@ -42,7 +47,7 @@ export function DateHeading({ date, today, isFirstPastDate }: DateHeadingProps) 
       </Row>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { paddingTop: spacing.sm },

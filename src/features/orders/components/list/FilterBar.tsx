@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -11,12 +11,17 @@ import { palette, spacing } from '../../../../theme';
 import type { OrderFilters } from '../../orderFilters';
 import { DateRangeSheet } from './DateRangeSheet';
 
-interface FilterBarProps {
-  filters: OrderFilters;
+interface FilterBarProps extends Pick<OrderFilters, 'from' | 'to' | 'status' | 'unpaid'> {
   onChange(changes: OrderFilters): void;
 }
 
-export function FilterBar({ filters: { from, to, status, unpaid }, onChange }: FilterBarProps) {
+export const FilterBar = memo(function FilterBarContent({
+  from,
+  to,
+  status,
+  unpaid,
+  onChange,
+}: FilterBarProps) {
   const { t } = useTranslation(['orders', 'orderDetail']);
   const language = useLanguage();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -68,7 +73,7 @@ export function FilterBar({ filters: { from, to, status, unpaid }, onChange }: F
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1, borderBottomColor: palette.divider, backgroundColor: palette.card },

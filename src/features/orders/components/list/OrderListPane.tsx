@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/Button';
@@ -25,13 +25,43 @@ function HeaderLink(props: { icon: IconName; label: string; onPress(): void }) {
   );
 }
 
+const HeaderActions = memo(function HeaderActionsContent() {
+  const { t } = useTranslation(['orders', 'payments', 'sales']);
+  const navigation = useNavigation();
+  return (
+    <>
+      <HeaderLink
+        icon="wallet-outline"
+        label={t('payments:title')}
+        onPress={() => navigation.navigate('Payments')}
+      />
+      <HeaderLink
+        icon="bar-chart-outline"
+        label={t('sales:title')}
+        onPress={() => navigation.navigate('Sales')}
+      />
+      <Button
+        isCompact
+        variant="onGradient"
+        icon="add"
+        label={t('newOrder')}
+        onPress={() => navigation.navigate('OrderEditor')}
+      />
+    </>
+  );
+});
+
 export function OrderListPane() {
-  const { t } = useTranslation(['orders', 'common', 'payments', 'sales']);
+  const { t } = useTranslation(['orders', 'common']);
   const navigation = useNavigation();
   const { selectedId, select } = useSelection();
   const [filters, setFilters] = useState<OrderFilters>({});
   const search = useOrderSearch(filters);
-  const changeFilters = (changes: OrderFilters) => setFilters({ ...filters, ...changes });
+  const changeFilters = useCallback(
+    (changes: OrderFilters) => setFilters(current => ({ ...current, ...changes })),
+    [],
+  );
+  const { q = '', ...pillFilters } = filters;
   const openEditor = () => navigation.navigate('OrderEditor');
 
   const emptyState = hasFilters(filters) ? (
@@ -52,37 +82,14 @@ export function OrderListPane() {
 
   return (
     <>
-      <GradientHeader
-        title={t('common:sections.Orders')}
-        actions={
-          <>
-            <HeaderLink
-              icon="wallet-outline"
-              label={t('payments:title')}
-              onPress={() => navigation.navigate('Payments')}
-            />
-            <HeaderLink
-              icon="bar-chart-outline"
-              label={t('sales:title')}
-              onPress={() => navigation.navigate('Sales')}
-            />
-            <Button
-              isCompact
-              variant="onGradient"
-              icon="add"
-              label={t('newOrder')}
-              onPress={openEditor}
-            />
-          </>
-        }
-      >
+      <GradientHeader title={t('common:sections.Orders')} actions={<HeaderActions />}>
         <SearchField
           placeholder={t('list.search')}
-          value={filters.q ?? ''}
-          onChangeText={q => changeFilters({ q })}
+          value={q}
+          onChangeText={text => changeFilters({ q: text })}
         />
       </GradientHeader>
-      <FilterBar filters={filters} onChange={changeFilters} />
+      <FilterBar {...pillFilters} onChange={changeFilters} />
       <OfflineBanner />
       <OrderResults
         search={search}

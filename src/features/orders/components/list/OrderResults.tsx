@@ -1,7 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  RefreshControl,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Order } from '../../../../api/generated';
@@ -17,6 +23,10 @@ import type { OrderSearch } from '../../hooks/useOrderSearch';
 import { DateHeading } from './DateHeading';
 
 type ListRow = Order | { id: SeoulDate; isFirstPastDate: boolean };
+
+// Lower bounds in points, by which the rows of one screen are estimated.
+const MIN_HEADER_HEIGHT = 170;
+const MIN_ROW_HEIGHTS = { order: 86, heading: 38 };
 
 const getRowKey = (row: ListRow) => row.id;
 const getRowType = (row: ListRow) => ('number' in row ? 'order' : 'heading');
@@ -34,6 +44,14 @@ function insertDateHeadings(orders: Order[], today: SeoulDate): ListRow[] {
     rows.push(order);
   }
   return rows;
+}
+
+function takeVisibleRows(rows: ListRow[], windowHeight: number): ListRow[] {
+  let rowCount = 0;
+  for (let top = MIN_HEADER_HEIGHT; top < windowHeight && rowCount < rows.length; rowCount++) {
+    top += MIN_ROW_HEIGHTS[getRowType(rows[rowCount])];
+  }
+  return rows.slice(0, rowCount);
 }
 
 function OlderOrdersFooter({ state, retry }: OrderSearch['olderOrders']) {
@@ -70,7 +88,7 @@ interface OrderResultsProps {
 
 /** A virtualized list of orders under date headings. */
 export function OrderResults({
-  search: { filters, orders, olderOrders },
+  search: { filters, isSettled, orders, olderOrders },
   selectedId,
   onSelect,
   header,
@@ -82,7 +100,10 @@ export function OrderResults({
   const insets = useSafeAreaInsets();
   const hasFirstSync = useAppSelector(selectHasFirstSync);
   const refreshProps = usePullToRefresh();
-  const rows = useMemo(() => insertDateHeadings(orders, today), [orders, today]);
+  const { height } = useWindowDimensions();
+  const allRows = useMemo(() => insertDateHeadings(orders, today), [orders, today]);
+  // FlashList would render its off-screen rows again on every keystroke.
+  const rows = isSettled ? allRows : takeVisibleRows(allRows, height);
   const listRef = useRef<FlashListRef<ListRow>>(null);
 
   useEffect(() => {
@@ -97,21 +118,24 @@ export function OrderResults({
   };
   const hasFooter = rows.length > 0 || olderOrders.state === 'offline';
 
-  const renderRow = ({ item: row }: { item: ListRow }) => (
-    <View style={styles.row}>
-      {'number' in row ? (
-        <OrderCard
-          order={row}
-          showNumber
-          isSelected={row.id === selectedId}
-          isWide={hasSidebar}
-          onPress={onSelect}
-          renderAction={renderAction}
-        />
-      ) : (
-        <DateHeading date={row.id} today={today} isFirstPastDate={row.isFirstPastDate} />
-      )}
-    </View>
+  const renderRow = useCallback(
+    ({ item: row }: { item: ListRow }) => (
+      <View style={styles.row}>
+        {'number' in row ? (
+          <OrderCard
+            order={row}
+            showNumber
+            isSelected={row.id === selectedId}
+            isWide={hasSidebar}
+            onPress={onSelect}
+            renderAction={renderAction}
+          />
+        ) : (
+          <DateHeading date={row.id} today={today} isFirstPastDate={row.isFirstPastDate} />
+        )}
+      </View>
+    ),
+    [selectedId, hasSidebar, onSelect, renderAction, today],
   );
 
   return (
@@ -120,7 +144,6 @@ export function OrderResults({
       data={rows}
       // It would hide a new first row above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      extraData={selectedId}
       keyExtractor={getRowKey}
       getItemType={getRowType}
       renderItem={renderRow}
