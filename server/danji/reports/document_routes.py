@@ -63,7 +63,7 @@ def get_document(token: str) -> Response | str | tuple[str, int]:
 
 
 def send_order_export(shop: Shop, document: DocumentRequest) -> Response:
-    # Imported on first use because openpyxl takes 8 MiB and exports are rare.
+    # Imported on first use because XlsxWriter takes 3 MiB and exports are rare.
     from danji.reports.export import build_order_export
 
     content = build_order_export(shop, document, document.language)

@@ -4,13 +4,10 @@ import re
 from collections.abc import Sequence
 from datetime import datetime
 from io import BytesIO
-from typing import Any
+from typing import Any, NamedTuple
 
-from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.styles import Font
-from openpyxl.utils import get_column_letter
 from sqlalchemy import select
+from xlsxwriter import Workbook
 
 from danji.core.clock import SEOUL
 from danji.core.database import db
@@ -33,6 +30,14 @@ ORDER_COLUMN_WIDTHS = (10, 18, 12, 16, 16, 16, 40, 12, 12, 12, 14, 20, 40, 30, 1
 ITEM_COLUMN_WIDTHS = (10, 18, 12, 24, 30, 10, 12, 12, 50)
 XML_ILLEGAL_CHARACTERS = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 FORMULA_PREFIXES = ("=", "+", "-", "@")
+
+
+class CellFormats(NamedTuple):
+    header: Any
+    timestamp: Any
+    number: Any
+    # A value that looks like a formula or a number stays text when the owner edits the cell.
+    quoted_text: Any
 
 
 def build_order_export(shop: Shop, dates: DateRange, language: Language) -> bytes:
@@ -91,40 +96,45 @@ def describe_answers(answers: list[Answer]) -> str:
 
 
 def write_workbook(texts: DocumentTexts, order_rows: list[Row], item_rows: list[Row]) -> bytes:
-    workbook = Workbook(write_only=True)
-    add_sheet(workbook, texts.order_sheet, texts.order_columns, ORDER_COLUMN_WIDTHS, order_rows)
-    add_sheet(workbook, texts.item_sheet, texts.item_columns, ITEM_COLUMN_WIDTHS, item_rows)
     output = BytesIO()
-    workbook.save(output)
+    with Workbook(output, {"in_memory": True}) as workbook:
+        formats = CellFormats(
+            header=workbook.add_format({"bold": True}),
+            timestamp=workbook.add_format({"num_format": "yyyy-mm-dd hh:mm"}),
+            number=workbook.add_format({"num_format": "#,##0"}),
+            quoted_text=workbook.add_format({"quote_prefix": True}),
+        )
+        order_sheet = workbook.add_worksheet(texts.order_sheet)
+        write_sheet(order_sheet, formats, texts.order_columns, ORDER_COLUMN_WIDTHS, order_rows)
+        item_sheet = workbook.add_worksheet(texts.item_sheet)
+        write_sheet(item_sheet, formats, texts.item_columns, ITEM_COLUMN_WIDTHS, item_rows)
     return output.getvalue()
 
 
-def add_sheet(
-    workbook: Workbook, title: str, headers: list[str], widths: Sequence[int], rows: list[Row]
+def write_sheet(
+    sheet: Any, formats: CellFormats, headers: list[str], widths: Sequence[int], rows: list[Row]
 ) -> None:
-    sheet = workbook.create_sheet(title)
-    sheet.freeze_panes = "A2"
-    sheet.auto_filter.ref = f"A1:{get_column_letter(len(headers))}{len(rows) + 1}"
-    header_cells = [build_cell(sheet, header) for header in headers]
-    for column_number, (cell, width) in enumerate(zip(header_cells, widths, strict=True), start=1):
-        cell.font = Font(bold=True)
-        sheet.column_dimensions[get_column_letter(column_number)].width = width
-    sheet.append(header_cells)
-    for row in rows:
-        sheet.append([build_cell(sheet, value) for value in row])
+    sheet.freeze_panes(1, 0)
+    sheet.autofilter(0, 0, len(rows), len(headers) - 1)
+    for column_index, (header, width) in enumerate(zip(headers, widths, strict=True)):
+        sheet.set_column(column_index, column_index, width)
+        sheet.write_string(0, column_index, header, formats.header)
+    for row_index, row in enumerate(rows, start=1):
+        for column_index, value in enumerate(row):
+            write_cell(sheet, formats, row_index, column_index, value)
 
 
-def build_cell(sheet: Any, value: str | int | datetime) -> Cell:
+def write_cell(
+    sheet: Any, formats: CellFormats, row_index: int, column_index: int, value: str | int | datetime
+) -> None:
     if isinstance(value, datetime):
         # Excel has no time zones.
-        cell = WriteOnlyCell(sheet, value.astimezone(SEOUL).replace(tzinfo=None))
-        cell.number_format = "yyyy-mm-dd hh:mm"
+        local_time = value.astimezone(SEOUL).replace(tzinfo=None)
+        sheet.write_datetime(row_index, column_index, local_time, formats.timestamp)
     elif isinstance(value, int):
-        cell = WriteOnlyCell(sheet, value)
-        cell.number_format = "#,##0"
-    else:
-        cell = WriteOnlyCell(sheet, XML_ILLEGAL_CHARACTERS.sub("", value))
-        # openpyxl would store "=…" as a formula. The quote prefix keeps it text after an edit too.
-        cell.data_type = "s"
-        cell.quotePrefix = value.startswith(FORMULA_PREFIXES) or value.isdigit()
-    return cell
+        sheet.write_number(row_index, column_index, value, formats.number)
+    elif text := XML_ILLEGAL_CHARACTERS.sub("", value):
+        is_quoted = text.startswith(FORMULA_PREFIXES) or text.isdigit()
+        sheet.write_string(
+            row_index, column_index, text, formats.quoted_text if is_quoted else None
+        )

@@ -42,6 +42,15 @@ def test_customer_text_is_never_a_formula(shop, create_order, export_rows, name)
     assert (cell.value, cell.data_type, cell.quotePrefix) == (name, "s", True)
 
 
+@pytest.mark.parametrize("name", ["<r><t>Kim</t></r>", "a & <b>", "https://danji.example"])
+def test_markup_in_customer_text_stays_text(shop, create_order, export_rows, name):
+    create_order(shop, customer_name=name)
+
+    cell = export_rows()[0]["Name"]
+
+    assert (cell.value, cell.hyperlink) == (name, None)
+
+
 def test_character_that_xml_forbids_is_dropped(shop, create_order, export_rows):
     create_order(shop, customer_name="Kim\uffff")
 
