@@ -7,7 +7,6 @@ from flask import Blueprint, Response, render_template, request, send_from_direc
 from danji.core.rate_limits import limiter
 from danji.core.settings import get_settings
 from danji.public_orders import assets, page_cache, service
-from danji.public_orders.calendar_file import build_calendar_file
 from danji.public_orders.limits import READ_LIMIT
 from danji.public_orders.page_texts import PAGE_TEXTS
 from danji.public_orders.schemas import PublicOrderSchema
@@ -79,6 +78,9 @@ def show_order(link_token: str) -> Response:
 @blueprint.get("/o/<link_token>/pickup.ics")
 @limiter.limit(READ_LIMIT)
 def get_calendar_file(link_token: str) -> Response:
+    # Imported on first use because icalendar takes 3 MiB and few customers download the file.
+    from danji.public_orders.calendar_file import build_calendar_file
+
     content = build_calendar_file(service.get_linked_order(link_token))
     return Response(content, mimetype="text/calendar", headers=PRIVATE_HEADERS)
 
