@@ -15,6 +15,8 @@ export const TONE_ICONS: Record<Tone, IconName> = {
 };
 
 interface BannerProps {
+  /** Makes a taller note, with the action below the message. */
+  title?: string;
   message: string;
   tone?: Tone;
   icon?: IconName;
@@ -23,25 +25,50 @@ interface BannerProps {
   isInset?: boolean;
 }
 
-export function Banner({ message, tone = 'neutral', icon, action, isInset }: BannerProps) {
+export function Banner({ title, message, tone = 'neutral', icon, action, isInset }: BannerProps) {
   const { fill, text: color } = tonePalette[tone];
-  return (
-    <View style={[styles.banner, isInset && styles.inset, { backgroundColor: fill }]}>
-      <Icon name={icon ?? TONE_ICONS[tone]} size={18} style={{ color }} />
+  const content = (
+    <>
       <Text
         role={tone === 'danger' ? 'alert' : undefined}
         aria-live="polite"
         variant="small"
-        style={[styles.message, { color }]}
+        style={[title ? styles.noteMessage : styles.message, { color }]}
       >
         {message}
       </Text>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="smallStrong" style={{ color }}>
+        <Touchable
+          onPress={action.onPress}
+          style={[styles.action, Boolean(title) && styles.noteAction]}
+        >
+          <Text variant="smallStrong" style={[{ color }, Boolean(title) && styles.noteLink]}>
             {action.label}
           </Text>
         </Touchable>
+      )}
+    </>
+  );
+
+  return (
+    <View
+      style={[
+        styles.banner,
+        isInset && styles.inset,
+        Boolean(title) && styles.note,
+        { backgroundColor: fill },
+      ]}
+    >
+      <Icon name={icon ?? TONE_ICONS[tone]} size={18} style={{ color }} />
+      {title ? (
+        <View style={styles.noteTexts}>
+          <Text variant="smallStrong" style={{ color }}>
+            {title}
+          </Text>
+          {content}
+        </View>
+      ) : (
+        content
       )}
     </View>
   );
@@ -56,6 +83,11 @@ const styles = StyleSheet.create({
   },
   inset: { paddingHorizontal: spacing.md, paddingVertical: 2, borderRadius: radii.md },
   message: { flex: 1, paddingVertical: spacing.sm },
+  note: { alignItems: 'flex-start', paddingTop: spacing.md },
+  noteTexts: { flex: 1, alignItems: 'flex-start' },
+  noteMessage: { paddingTop: 2, paddingBottom: spacing.md },
+  noteAction: { marginTop: -spacing.md },
+  noteLink: { textDecorationLine: 'underline' },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

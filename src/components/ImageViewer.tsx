@@ -45,7 +45,7 @@ export function ImageViewer({ path, onClose }: ImageViewerProps) {
 }
 
 const styles = StyleSheet.create({
-  zoomArea: { flexGrow: 1 },
+  zoomArea: { flexGrow: 1, backgroundColor: palette.backdrop },
   image: { flex: 1, backgroundColor: palette.transparent },
   closeButton: { position: 'absolute', right: spacing.lg },
 });

@@ -5,7 +5,7 @@ import { spacing, type Tone } from '../theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,6 +16,8 @@ interface SettingsRowProps {
   tone?: Tone;
   title: string;
   subtitle?: string;
+  /** A chip after the title, which leaves the subtitle its full width. */
+  badge?: ReactNode;
   /** Read-only content before the chevron, such as a chip. */
   status?: ReactNode;
   /** A separately pressable control, such as a switch. Replaces the chevron. */
@@ -30,6 +32,7 @@ export function SettingsRow({
   tone,
   title,
   subtitle,
+  badge,
   status,
   control,
   isSelected,
@@ -39,9 +42,12 @@ export function SettingsRow({
     <>
       {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
       <Column fill>
-        <Text variant="row" color={tone === 'danger' ? 'danger' : 'text'}>
-          {title}
-        </Text>
+        <Row wrap style={styles.heading}>
+          <Text variant="row" color={tone === 'danger' ? 'danger' : 'text'} style={styles.title}>
+            {title}
+          </Text>
+          {badge}
+        </Row>
         {subtitle ? (
           <Text variant="footnote" color="secondaryText" numberOfLines={2}>
             {subtitle}
@@ -69,6 +75,8 @@ export function SettingsRow({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
+  heading: { rowGap: 0 },
+  title: { flexShrink: 1 },
   withControl: { paddingRight: spacing.md },
   content: {
     flex: 1,

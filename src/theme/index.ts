@@ -23,6 +23,7 @@ export const palette = {
   success: '#17702E',
   warning: '#92400E',
   online: '#1FA345',
+  searchMatch: '#FDE68A',
   gradientTile: 'rgba(0, 0, 0, 0.18)',
   backdrop: '#000000',
   transparent: 'transparent',
@@ -44,7 +45,7 @@ export const tonePalette = {
 export type Tone = keyof typeof tonePalette;
 
 export const channelPalette = {
-  kakao: { fill: '#FEE500', glyph: '#191919' },
+  kakao: { fill: '#FEE500', glyph: '#191919', chat: '#BACEE0' },
   instagram: { fill: '#D6249F', glyph: '#FFFFFF' },
   naver: { fill: '#03A94D', glyph: '#FFFFFF' },
 } as const;

@@ -13,6 +13,8 @@ export interface MenuAction {
   label: string;
   icon: IconName;
   isDestructive?: boolean;
+  /** Marks the current value in a menu of choices. */
+  isSelected?: boolean;
   onPress(): void;
 }
 
@@ -37,6 +39,7 @@ function ActionMenu({ title, actions, onSettle }: ActionMenuProps) {
             action && (
               <Touchable
                 key={action.label}
+                aria-selected={action.isSelected}
                 onPress={() => closeWithResult(action)}
                 style={styles.action}
               >
@@ -51,6 +54,7 @@ function ActionMenu({ title, actions, onSettle }: ActionMenuProps) {
                 >
                   {action.label}
                 </Text>
+                {action.isSelected && <Icon name="checkmark" color="accentText" />}
               </Touchable>
             ),
         )}
