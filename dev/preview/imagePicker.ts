@@ -1,5 +1,8 @@
 import type { ImagePicker } from '../../src/services';
 
+/** Set this localStorage key to "denied" to refuse the camera. */
+const PERMISSION_KEY = 'cameraPermission';
+
 function chooseFile(): Promise<File | undefined> {
   return new Promise(resolve => {
     const input = Object.assign(document.createElement('input'), {
@@ -14,7 +17,10 @@ function chooseFile(): Promise<File | undefined> {
 
 /** Opens the browser's file chooser for both the library and the camera. */
 export const imagePicker: ImagePicker = {
-  async pickImage() {
+  async pickImage(source) {
+    if (source === 'camera' && localStorage.getItem(PERMISSION_KEY) === 'denied') {
+      return { status: 'denied' };
+    }
     const file = await chooseFile();
     return file
       ? {

@@ -13,6 +13,7 @@ describeVariants(({ isPhone, language, localize, capture }) => {
   test('inbox of the demo shop', async ({ page, request, openApp }) => {
     const inbox = new InboxPage(page, language);
     const { texts, commonTexts } = inbox;
+    const closeChat = () => (isPhone ? inbox.getButton(commonTexts.back).click() : undefined);
     await openApp(await signInToDemoShop(request, language));
     await inbox.tab.click();
     await expect(inbox.getRow('mina.bakes')).toBeVisible();
@@ -21,6 +22,9 @@ describeVariants(({ isPhone, language, localize, capture }) => {
     const searchField = page.getByRole('searchbox', { name: texts.list.search });
     await searchField.fill(localize('cake', '케이크'));
     await capture(page, 'inbox-search');
+    await inbox.getRow(localize('Seo Arin', '서아린')).click();
+    await capture(page, 'inbox-search-match');
+    await closeChat();
     await searchField.fill('tiramisu');
     await expect(page.getByText(commonTexts.noResults)).toBeVisible();
     await capture(page, 'inbox-no-results');
@@ -49,14 +53,10 @@ describeVariants(({ isPhone, language, localize, capture }) => {
     await expect(inbox.input).not.toBeEmpty();
     await capture(page, 'inbox-free-dates');
 
-    if (isPhone) {
-      await inbox.getButton(commonTexts.back).click();
-    }
+    await closeChat();
     await inbox.getRow('haru_table').click();
     await capture(page, 'inbox-window-closing');
-    if (isPhone) {
-      await inbox.getButton(commonTexts.back).click();
-    }
+    await closeChat();
     await inbox.getRow('sweet.dami').click();
     await capture(page, 'inbox-window-closed');
   });
@@ -82,6 +82,12 @@ describeVariants(({ isPhone, language, localize, capture }) => {
     await instagram.injectMessage(longName, '', { unsupported: 'on' });
     await instagram.injectMessage(longName, question);
     await inbox.getRow(longName).click();
+    await page.evaluate(() => localStorage.setItem('cameraPermission', 'denied'));
+    await inbox.getButton(texts.composer.attachPhoto).click();
+    await page.getByRole('button', { name: commonTexts.photo.camera }).click();
+    await expect(page.getByText(commonTexts.photo.permission.title)).toBeVisible();
+    await capture(page, 'inbox-camera-denied');
+    await inbox.getButton(commonTexts.cancel).click();
     await inbox.choosePhoto(PHOTO_PATH);
     await capture(page, 'inbox-photo-preview');
     await inbox.getButton(commonTexts.close).click();

@@ -11,6 +11,8 @@ export interface InputProps extends FieldFrameProps, Omit<TextInputProps, 'style
   ref?: Ref<TextInput>;
   /** Shows a counter while the input is focused or over the limit. */
   characterLimit?: number;
+  /** The counter's value, when the stored text differs from the displayed `value`. */
+  characterCount?: number;
   /** Starts a multiline input one line high. It grows with its text. */
   isCompact?: boolean;
   leading?: ReactNode;
@@ -25,6 +27,7 @@ export function Input({
   error,
   style,
   characterLimit,
+  characterCount: storedCharacterCount,
   isCompact,
   leading,
   trailing,
@@ -34,7 +37,7 @@ export function Input({
   ...props
 }: InputProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const characterCount = countCharacters(props.value ?? '');
+  const characterCount = storedCharacterCount ?? countCharacters(props.value ?? '');
   const isOverLimit = characterLimit !== undefined && characterCount > characterLimit;
   const isTall = props.multiline && !isCompact;
   const showsCounter = characterLimit !== undefined && (isFocused || isOverLimit);

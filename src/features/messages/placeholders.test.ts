@@ -1,4 +1,4 @@
-import { findUnknownPlaceholders, insertPlaceholder, renderBody } from './placeholders';
+import { findUnknownPlaceholders, renderBody } from './placeholders';
 
 test('names each unknown placeholder once', () => {
   expect(findUnknownPlaceholders('{total} {고객명} {Total} {고객명}')).toEqual([
@@ -15,17 +15,4 @@ test('does not expand a placeholder or a replacement pattern inside a value', ()
 
 test('leaves an unknown placeholder as it was typed', () => {
   expect(renderBody('{constructor}', {})).toBe('{constructor}');
-});
-
-test('replaces the selected text with the placeholder', () => {
-  expect(insertPlaceholder('Hi you!', { start: 3, end: 6 }, 'total')).toEqual({
-    body: 'Hi {total}!',
-    caretIndex: 10,
-  });
-});
-
-test('does not split the placeholder that contains the caret', () => {
-  expect(insertPlaceholder('{shopName}!', { start: 4, end: 4 }, 'total').body).toBe(
-    '{shopName}{total}!',
-  );
 });

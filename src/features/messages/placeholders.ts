@@ -1,5 +1,7 @@
 /** The template rules of server/danji/notifications/placeholders.py, for the editor. */
 
+import { PLACEHOLDER_PATTERN } from '../../domain/placeholders';
+
 export const MAX_BODY_LENGTH = 1000;
 export const MAX_OFFSET_HOURS = 168;
 
@@ -11,8 +13,6 @@ export const PLACEHOLDER_NAMES = [
   'bankInfo',
   'orderLink',
 ] as const;
-
-const PLACEHOLDER_PATTERN = /\{([^{}\n]*)\}/g;
 
 function isPlaceholderName(name: string): boolean {
   return PLACEHOLDER_NAMES.some(knownName => knownName === name);
@@ -28,21 +28,4 @@ export function renderBody(body: string, values: Record<string, string>): string
   return body.replace(PLACEHOLDER_PATTERN, (placeholder, name: string) =>
     isPlaceholderName(name) ? values[name] : placeholder,
   );
-}
-
-export interface TextSelection {
-  start: number;
-  end: number;
-}
-
-/** Replaces the selection. A caret inside another placeholder inserts after that placeholder. */
-export function insertPlaceholder(body: string, selection: TextSelection, name: string) {
-  const moveOutside = (index: number) => {
-    const enclosing = [...body.matchAll(PLACEHOLDER_PATTERN)].find(
-      match => match.index < index && index < match.index + match[0].length,
-    );
-    return enclosing ? enclosing.index + enclosing[0].length : index;
-  };
-  const prefix = `${body.slice(0, moveOutside(selection.start))}{${name}}`;
-  return { body: prefix + body.slice(moveOutside(selection.end)), caretIndex: prefix.length };
 }

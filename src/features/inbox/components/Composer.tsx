@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Stack';
 import { MAX_FONT_SCALE, Text } from '../../../components/Text';
 import { normalizeText } from '../../../domain/text';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import {
   changeReplyDraft,
   queueCommand,
@@ -23,6 +24,11 @@ import { ChatActions } from './ChatActions';
 import { PhotoReplyButton } from './PhotoReplyButton';
 import { ReplyWindowNotice } from './ReplyWindowNotice';
 
+/** Includes the input's vertical padding and border. */
+function getInputHeight(lineCount: number): number {
+  return lineCount * typography.body.lineHeight + 2 * (spacing.md + 1);
+}
+
 interface ComposerProps {
   conversation: Conversation;
   messages: ThreadMessage[];
@@ -32,6 +38,7 @@ export function Composer({ conversation, messages }: ComposerProps) {
   const { t } = useTranslation(['inbox', 'common']);
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
+  const maxLineCount = useIsKeyboardVisible() ? 5 : 7;
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const { id: conversationId } = conversation;
@@ -81,6 +88,7 @@ export function Composer({ conversation, messages }: ComposerProps) {
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[
             styles.input,
+            { maxHeight: getInputHeight(maxLineCount) },
             isFocused && styles.focused,
             excessCount > 0 && styles.invalid,
             !canReply && styles.readOnly,
@@ -111,7 +119,6 @@ const styles = StyleSheet.create({
     ...typography.body,
     flex: 1,
     minHeight: sizes.control,
-    maxHeight: 132,
     paddingHorizontal: 14,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,

@@ -9,7 +9,6 @@ import { ChannelBadge } from '../../../components/ChannelBadge';
 import { GradientHeader } from '../../../components/GradientHeader';
 import { PillGroup, type PillOption } from '../../../components/Pill';
 import { SearchField } from '../../../components/SearchField';
-import { Skeleton } from '../../../components/Skeleton';
 import { Column } from '../../../components/Stack';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSelection } from '../../../navigation/useSelection';
@@ -20,6 +19,7 @@ import { CHANNELS } from '../../channels/connectionState';
 import { OfflineBanner } from '../../sync/components/OfflineBanner';
 import { useConversationList, type ConversationFilter } from '../hooks/useConversationList';
 import type { MessageSearch } from '../thread';
+import { ConversationListSkeleton } from './ConversationListSkeleton';
 import { ConversationRow } from './ConversationRow';
 import { EmptyInbox } from './EmptyInbox';
 
@@ -61,6 +61,7 @@ export function ConversationList({ onOpen }: ConversationListProps) {
     })),
   ];
 
+  const hasFilters = list.hasConversations || !hasFirstSync || filter !== 'all';
   const emptyState = hasFirstSync ? (
     <EmptyInbox
       hasConversations={list.hasConversations}
@@ -72,7 +73,7 @@ export function ConversationList({ onOpen }: ConversationListProps) {
       }}
     />
   ) : (
-    <Skeleton />
+    <ConversationListSkeleton />
   );
 
   return (
@@ -87,13 +88,15 @@ export function ConversationList({ onOpen }: ConversationListProps) {
       <OfflineBanner />
       {!(isSplit && selectedId) && <ReconnectBanner />}
       {list.isSearchPartial && <Banner message={t('list.partialSearch')} />}
-      <PillGroup
-        label={t('list.filter')}
-        options={filterOptions}
-        value={filter}
-        onChange={setFilter}
-        contentStyle={styles.filters}
-      />
+      {hasFilters && (
+        <PillGroup
+          label={t('list.filter')}
+          options={filterOptions}
+          value={filter}
+          onChange={setFilter}
+          contentStyle={styles.filters}
+        />
+      )}
       <FlashList
         data={list.matches}
         keyExtractor={match => match.conversation.id}
@@ -107,7 +110,7 @@ export function ConversationList({ onOpen }: ConversationListProps) {
           />
         )}
         ListEmptyComponent={list.isLoading ? null : emptyState}
-        ListEmptyComponentStyle={styles.empty}
+        ListEmptyComponentStyle={hasFirstSync && styles.empty}
         ListFooterComponent={
           list.isLoading ? (
             <ActivityIndicator

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { selectUnreadMessageCount } from '../../../store';
-import { buildCustomer, buildOrder } from '../../../testing/builders';
+import { buildCustomer, buildOrder, buildShop } from '../../../testing/builders';
 import { buildErrorResponse, NO_RESPONSE } from '../../../testing/fakeServer';
 import { buildConversation, buildMessage, buildMessages } from '../../../testing/inboxBuilders';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
@@ -104,6 +104,14 @@ test('makes a link of an address but not of the particle after it', () => {
   renderThread({ recentMessages: [buildMessage({ text: 'https://pin.test/a1처럼 해 주세요' })] });
 
   expect(screen.getByRole('link')).toHaveTextContent('https://pin.test/a1');
+});
+
+test('shows the order form link without its chat token', () => {
+  const text = `Here is our order form:\n${buildShop().formUrl}?chat=chat-token`;
+  renderThread({ recentMessages: [buildMessage({ direction: 'out', text })] });
+
+  expect(screen.getByRole('link', { name: /^Order form link/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/chat-token/)).toBeNull();
 });
 
 describe('a failed reply', () => {

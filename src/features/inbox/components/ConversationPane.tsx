@@ -7,7 +7,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { Column } from '../../../components/Stack';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { useLayout } from '../../../hooks/useLayout';
-import { selectConversationById, useAppSelector } from '../../../store';
+import { selectConversationById, useAppSelector, useShop } from '../../../store';
 import { palette } from '../../../theme';
 import { ReconnectBanner } from '../../channels/components/ReconnectBanner';
 import { DraftCard } from '../../orderDrafts/components/DraftCard';
@@ -15,6 +15,7 @@ import { OfflineBanner } from '../../sync/components/OfflineBanner';
 import { useChatOrders } from '../hooks/useChatOrders';
 import { useMarkAsRead } from '../hooks/useMarkAsRead';
 import { useThreadMessages } from '../hooks/useThreadMessages';
+import { getFormLink } from '../savedReplyText';
 import type { MessageSearch } from '../thread';
 import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
@@ -52,6 +53,7 @@ interface ConversationThreadProps {
 
 function ConversationThread({ conversation, search }: ConversationThreadProps) {
   const { isSplit } = useLayout();
+  const shop = useShop();
   // The keyboard leaves too little height for the pinned rows.
   const isKeyboardVisible = useIsKeyboardVisible();
   const thread = useThreadMessages(conversation, search?.query);
@@ -70,6 +72,7 @@ function ConversationThread({ conversation, search }: ConversationThreadProps) {
       <MessageList
         thread={thread}
         orders={linkedOrders}
+        formLink={getFormLink(shop, conversation)}
         search={search}
         footer={
           <DraftCard

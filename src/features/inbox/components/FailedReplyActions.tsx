@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { spacing } from '../../../theme';
 import { useFailedReplyActions } from '../hooks/useFailedReplyActions';
 import type { ThreadMessage } from '../thread';
 
@@ -34,6 +35,6 @@ export function FailedReplyActions({ message }: { message: ThreadMessage }) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignSelf: 'stretch' },
+  row: { alignSelf: 'stretch', marginTop: -spacing.xs, marginRight: -spacing.sm },
   reason: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 
-import { palette, tonePalette } from '../../../theme';
+import { palette } from '../../../theme';
 import { splitAtMatches } from '../excerpt';
 
 /** Marks each occurrence of `query`. Must be inside a `Text`, whose font it inherits. */
@@ -17,5 +17,5 @@ export function HighlightedText({ text, query }: { text: string; query: string }
 }
 
 const styles = StyleSheet.create({
-  match: { color: palette.text, backgroundColor: tonePalette.warning.fill, fontWeight: '600' },
+  match: { color: palette.text, backgroundColor: palette.searchMatch, fontWeight: '600' },
 });

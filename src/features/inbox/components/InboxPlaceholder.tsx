@@ -7,6 +7,7 @@ import { ScrollPane } from '../../../components/ScrollPane';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Text } from '../../../components/Text';
 import { openSection } from '../../../navigation/openSection';
+import { useSelection } from '../../../navigation/useSelection';
 import { selectConversations, useAppSelector } from '../../../store';
 import { ConnectionChip } from '../../channels/components/ConnectionChip';
 import { CHANNELS, getConnectionState, type Channel } from '../../channels/connectionState';
@@ -25,7 +26,7 @@ function ChannelShortcut({ channel }: { channel: Channel }) {
       }
       title={t(`common:channel.${channel}`)}
       subtitle={t(`${channel}.description`)}
-      status={<ConnectionChip state={state} />}
+      badge={<ConnectionChip state={state} />}
       onPress={() => openSection('Settings', { selectedId: channel })}
     />
   );
@@ -34,14 +35,26 @@ function ChannelShortcut({ channel }: { channel: Channel }) {
 /** Fills the detail pane while nothing is selected. An empty inbox lists the channels instead. */
 export function InboxPlaceholder() {
   const { t } = useTranslation('inbox');
-  const hasConversations = useAppSelector(state => selectConversations(state).length > 0);
+  const { select } = useSelection();
+  const conversations = useAppSelector(selectConversations);
+  const [oldestUnread] = conversations
+    .filter(({ unread }) => unread > 0)
+    .sort((first, second) => Date.parse(first.lastMessageAt) - Date.parse(second.lastMessageAt));
 
-  if (hasConversations) {
+  if (conversations.length > 0) {
     return (
       <EmptyState
         icon="chatbubble-ellipses-outline"
         title={t('list.nothingSelected')}
         message={t('list.nothingSelectedHint')}
+        action={
+          oldestUnread && {
+            label: t('list.openOldestUnread'),
+            variant: 'tinted',
+            icon: 'mail-unread-outline',
+            onPress: () => select(oldestUnread.id),
+          }
+        }
       />
     );
   }

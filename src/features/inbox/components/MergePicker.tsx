@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSearchCustomersQuery, type Conversation } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { Sheet } from '../../../components/dialog/Dialog';
+import { Icon } from '../../../components/Icon';
 import { SearchField } from '../../../components/SearchField';
 import { Skeleton } from '../../../components/Skeleton';
 import { Touchable } from '../../../components/Touchable';
@@ -52,6 +53,7 @@ export function MergePicker({ isVisible, conversation, onClose }: MergePickerPro
           style={styles.row}
         >
           <CustomerRow customer={customer} />
+          <Icon name="chevron-forward" size={18} color="secondaryText" />
         </Touchable>
       ))}
     </Sheet>

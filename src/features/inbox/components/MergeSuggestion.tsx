@@ -49,14 +49,14 @@ export function MergeSuggestion({ conversation, linkedOrders }: MergeSuggestionP
       .catch(showErrorToast);
 
   return (
-    <Row gap="md" style={styles.bar}>
+    <Row style={styles.bar}>
       <Icon name="people-outline" size={20} color="accentText" />
       <Column fill>
         <Text variant="smallStrong" numberOfLines={2}>
           {t('merge.suggestion', { name: customer.name })}
         </Text>
         <Text variant="footnote" color="secondaryText">
-          {[t(`merge.reason.${reason}`), phone].filter(Boolean).join(' · ')}
+          {[phone, t(`merge.reason.${reason}`)].filter(Boolean).join(' · ')}
         </Text>
       </Column>
       <Button variant="link" label={t('merge.accept')} onPress={() => mergeCustomer(customer)} />

@@ -8,9 +8,10 @@ import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { getSeoulTime } from '../../../domain/seoulTime';
-import { palette, radii, shadows, spacing } from '../../../theme';
+import { palette, radii, shadows, spacing, tonePalette } from '../../../theme';
 import type { ThreadMessage } from '../thread';
 import { FailedReplyActions } from './FailedReplyActions';
+import { FormLinkTile } from './FormLinkTile';
 import { LinkedText } from './LinkedText';
 
 const IMAGE_SIZE = 160;
@@ -18,6 +19,8 @@ const IMAGE_SIZE = 160;
 interface MessageBubbleProps {
   message: ThreadMessage;
   isLastOfGroup: boolean;
+  /** The conversation's order form link. */
+  formLink: string;
   /** The search query to highlight. */
   query: string;
   onOpenImage(url: string): void;
@@ -26,11 +29,14 @@ interface MessageBubbleProps {
 export const MessageBubble = memo(function MessageBubbleContent({
   message,
   isLastOfGroup,
+  formLink,
   query,
   onOpenImage,
 }: MessageBubbleProps) {
   const { t } = useTranslation(['inbox', 'common']);
-  const { text, imageUrl, deliveryStatus } = message;
+  const { imageUrl, deliveryStatus } = message;
+  const endsWithFormLink = message.text.endsWith(`\n${formLink}`);
+  const text = endsWithFormLink ? message.text.slice(0, -formLink.length).trimEnd() : message.text;
   const isOutbound = message.direction === 'out';
   const isFailed = deliveryStatus === 'failed';
   const isFilled = isOutbound && !isFailed;
@@ -60,6 +66,7 @@ export const MessageBubble = memo(function MessageBubbleContent({
       {text !== '' && (
         <View style={[shape, isFilled && styles.filled, isFailed && styles.failed]}>
           <LinkedText text={text} query={query} color={isFilled ? 'inverseText' : 'text'} />
+          {endsWithFormLink && <FormLinkTile url={formLink} />}
         </View>
       )}
       {message.hasUnsupportedContent && <Notice icon="attach" text={t('message.unsupported')} />}
@@ -94,6 +101,7 @@ const styles = StyleSheet.create({
   insideGroup: { marginBottom: spacing.xs },
   lastOfGroup: { marginBottom: spacing.md },
   bubble: {
+    gap: spacing.sm,
     maxWidth: '80%',
     paddingHorizontal: 14,
     paddingVertical: 10,
@@ -104,7 +112,7 @@ const styles = StyleSheet.create({
   inboundCorner: { borderBottomLeftRadius: spacing.xs },
   outboundCorner: { borderBottomRightRadius: spacing.xs },
   filled: { backgroundColor: palette.accentFill },
-  failed: { borderWidth: 1, borderColor: palette.danger },
+  failed: { borderWidth: 1, borderColor: palette.danger, backgroundColor: tonePalette.danger.fill },
   imageFrame: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
   image: { borderRadius: radii.md },
   notice: {

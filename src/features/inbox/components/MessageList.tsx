@@ -26,13 +26,14 @@ interface MessageListProps {
   thread: Thread;
   /** Orders that came from this conversation. */
   orders: Order[];
+  formLink: string;
   search?: MessageSearch;
   /** Shown below the latest message. */
   footer?: ReactElement;
 }
 
 /** Inverted, so that offset 0 is the latest message and it stays in view above the keyboard. */
-export function MessageList({ thread, orders, search, footer }: MessageListProps) {
+export function MessageList({ thread, orders, formLink, search, footer }: MessageListProps) {
   const { t } = useTranslation(['inbox', 'common']);
   const formatDay = useFormatDay(useToday());
   const listRef = useRef<FlatList<ThreadItem>>(null);
@@ -80,6 +81,7 @@ export function MessageList({ thread, orders, search, footer }: MessageListProps
           <MessageBubble
             message={item.message}
             isLastOfGroup={item.isLastOfGroup}
+            formLink={formLink}
             query={search?.query ?? ''}
             onOpenImage={setViewedImageUrl}
           />

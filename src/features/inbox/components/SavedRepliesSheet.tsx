@@ -1,20 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { View } from 'react-native';
 
 import type { Conversation, SavedReply } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/dialog/Dialog';
 import type { IconName } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
-import { SettingsRow } from '../../../components/SettingsRow';
 import { useSheetResult } from '../../../hooks/useSheetResult';
 import { selectSavedReplies, useAppSelector, useShop } from '../../../store';
-import { palette } from '../../../theme';
 import { useFillSavedReply } from '../hooks/useFillSavedReply';
-import { fillPlaceholders } from '../savedReplyText';
 import { SavedReplyEditor } from './SavedReplyEditor';
+import { SavedReplyRow } from './SavedReplyRow';
 
 const BUILT_IN_REPLIES = [
   { name: 'freeDates', icon: 'calendar-outline' },
@@ -55,9 +52,9 @@ export function SavedRepliesSheet({
   };
 
   const getRowProps = (body: string) => ({
-    subtitle: fillPlaceholders(body, name => `[${t(`placeholders.${name}`)}]`).replace(/\n/g, ' '),
-    status: body === loadingBody && <ActivityIndicator color={palette.accent} />,
-    onPress: () => insertReply(body),
+    body,
+    isLoading: body === loadingBody,
+    onInsert: insertReply,
   });
 
   return (
@@ -80,30 +77,25 @@ export function SavedRepliesSheet({
       }
     >
       {error && <Banner isInset tone="danger" message={error} />}
-      {BUILT_IN_REPLIES.map(({ name, icon }) => (
-        <SettingsRow
-          key={name}
-          icon={icon}
-          title={t(`savedReplies.${name}`)}
-          {...getRowProps(t(`customerText.${name}`, { lng: language }))}
-        />
-      ))}
-      {savedReplies.map(reply => (
-        <SettingsRow
-          key={reply.id}
-          icon="flash-outline"
-          title={reply.title}
-          control={
-            <IconButton
-              icon="create-outline"
-              color="secondaryText"
-              label={t('savedReplies.editNamed', { title: reply.title })}
-              onPress={() => setEditedReply(reply)}
-            />
-          }
-          {...getRowProps(reply.body)}
-        />
-      ))}
+      <View>
+        {BUILT_IN_REPLIES.map(({ name, icon }) => (
+          <SavedReplyRow
+            key={name}
+            icon={icon}
+            title={t(`savedReplies.${name}`)}
+            {...getRowProps(t(`customerText.${name}`, { lng: language }))}
+          />
+        ))}
+        {savedReplies.map(reply => (
+          <SavedReplyRow
+            key={reply.id}
+            icon="flash-outline"
+            title={reply.title}
+            onEdit={() => setEditedReply(reply)}
+            {...getRowProps(reply.body)}
+          />
+        ))}
+      </View>
       <SavedReplyEditor
         isVisible={editedReply !== undefined}
         reply={editedReply === 'new' ? undefined : editedReply}

@@ -10,11 +10,10 @@ import {
 } from '../../../api/generated';
 import { useConfirm } from '../../../components/dialog/useConfirm';
 import { FormDialog } from '../../../components/form/FormDialog';
+import { PlaceholderField } from '../../../components/form/PlaceholderField';
 import { TextField } from '../../../components/form/TextField';
 import { createTextSchema } from '../../../components/form/validation';
 import { IconButton } from '../../../components/IconButton';
-import { Pill } from '../../../components/Pill';
-import { Row } from '../../../components/Stack';
 import { showErrorToast } from '../../../components/Toast';
 import { PLACEHOLDERS } from '../savedReplyText';
 
@@ -75,33 +74,14 @@ export function SavedReplyEditor({ isVisible, reply, onClose }: SavedReplyEditor
         )
       }
     >
-      {({ values, setFieldValue }) => (
-        <>
-          <TextField
-            name="title"
-            label={t('savedReplies.name')}
-            characterLimit={MAX_TITLE_LENGTH}
-          />
-          <TextField
-            name="body"
-            multiline
-            label={t('savedReplies.body')}
-            hint={t('savedReplies.placeholderHint')}
-            characterLimit={MAX_BODY_LENGTH}
-          />
-          <Row wrap>
-            {PLACEHOLDERS.map(name => (
-              <Pill
-                key={name}
-                isTinted
-                icon="add"
-                label={t(`placeholders.${name}`)}
-                onPress={() => setFieldValue('body', `${values.body}{${name}}`)}
-              />
-            ))}
-          </Row>
-        </>
-      )}
+      <TextField name="title" label={t('savedReplies.name')} characterLimit={MAX_TITLE_LENGTH} />
+      <PlaceholderField
+        name="body"
+        label={t('savedReplies.body')}
+        characterLimit={MAX_BODY_LENGTH}
+        insertLabel={t('savedReplies.placeholderHint')}
+        placeholders={PLACEHOLDERS.map(name => ({ name, label: t(`placeholders.${name}`) }))}
+      />
     </FormDialog>
   );
 }

@@ -6,6 +6,7 @@ import type { NotificationLog } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -28,9 +29,12 @@ export function LogCard({ log }: { log: NotificationLog }) {
   return (
     <Card style={styles.card}>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-        <Row gap="md">
-          <IconCircle icon={TRIGGER_ICONS[log.trigger]} />
-          <Column fill>
+        <Row>
+          <IconCircle
+            icon={TRIGGER_ICONS[log.trigger]}
+            tone={status === 'failed' ? 'danger' : undefined}
+          />
+          <Column fill style={styles.titles}>
             <Text variant="row" numberOfLines={1}>
               {log.customerName}
             </Text>
@@ -44,6 +48,7 @@ export function LogCard({ log }: { log: NotificationLog }) {
               {time}
             </Text>
           </Column>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="secondaryText" />
         </Row>
       </Touchable>
       <LogReason log={log} />
@@ -53,7 +58,7 @@ export function LogCard({ log }: { log: NotificationLog }) {
         </Text>
       ) : null}
       {isExpanded && (
-        <Row justify="space-between">
+        <Row justify="space-between" style={styles.footer}>
           <Text variant="small" color="secondaryText">
             {log.phone && formatPhone(log.phone)}
           </Text>
@@ -69,6 +74,8 @@ export function LogCard({ log }: { log: NotificationLog }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  card: { gap: spacing.sm, padding: spacing.md },
+  titles: { marginLeft: spacing.xs },
+  footer: { marginVertical: -spacing.sm },
   text: { padding: spacing.md, borderRadius: radii.sm, backgroundColor: palette.page },
 });

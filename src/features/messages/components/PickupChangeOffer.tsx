@@ -48,6 +48,7 @@ export function PickupChangeOffer({ order, previousPickupAt }: PickupChangeOffer
     <Banner
       isInset
       tone="warning"
+      title={t('order.pickupMovedTitle')}
       message={t('order.pickupMoved', {
         pickupAt: formatSeoulDateTime(previousPickupAt, language),
       })}

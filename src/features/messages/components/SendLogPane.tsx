@@ -41,6 +41,7 @@ export function SendLogPane() {
       actions: [undefined, ...TRIGGERS].map(trigger => ({
         label: trigger ? t(`trigger.${trigger}`) : t('log.allTriggers'),
         icon: trigger ? TRIGGER_ICONS[trigger] : 'list-outline',
+        isSelected: trigger === filter.trigger,
         onPress: () => setFilter({ ...filter, trigger }),
       })),
     });
@@ -52,6 +53,7 @@ export function SendLogPane() {
     return filter.status || filter.trigger ? (
       <EmptyState
         icon="funnel-outline"
+        tone="neutral"
         title={t('log.noMatch')}
         action={{ label: t('log.clearFilters'), variant: 'tinted', onPress: () => setFilter({}) }}
       />
@@ -74,13 +76,18 @@ export function SendLogPane() {
           />
         }
       />
-      <PillGroup
-        label={t('log.statusFilter')}
-        options={STATUS_FILTERS.map(value => ({ value, label: t(`log.filter.${value ?? 'all'}`) }))}
-        value={filter.status}
-        onChange={status => setFilter({ ...filter, status })}
-        contentStyle={styles.filters}
-      />
+      <View style={styles.filterBar}>
+        <PillGroup
+          label={t('log.statusFilter')}
+          options={STATUS_FILTERS.map(value => ({
+            value,
+            label: t(`log.filter.${value ?? 'all'}`),
+          }))}
+          value={filter.status}
+          onChange={status => setFilter({ ...filter, status })}
+          contentStyle={styles.filters}
+        />
+      </View>
       {logs && error ? (
         <Banner
           message={getErrorMessage(error)}
@@ -104,7 +111,10 @@ export function SendLogPane() {
           ListFooterComponent={
             isFetchingNextPage ? <ActivityIndicator color={palette.accent} /> : null
           }
-          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+          contentContainerStyle={{
+            paddingTop: spacing.md,
+            paddingBottom: insets.bottom + spacing.lg,
+          }}
         />
       ) : (
         renderWithoutLogs()
@@ -114,6 +124,11 @@ export function SendLogPane() {
 }
 
 const styles = StyleSheet.create({
+  filterBar: {
+    borderBottomWidth: 1,
+    borderBottomColor: palette.divider,
+    backgroundColor: palette.card,
+  },
   filters: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   item: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -12,6 +12,7 @@ import { Card } from '../../../components/Card';
 import { StepperField } from '../../../components/form/fields';
 import { Form } from '../../../components/form/Form';
 import { FormActionBar } from '../../../components/form/FormActions';
+import { PlaceholderField } from '../../../components/form/PlaceholderField';
 import { createTextSchema } from '../../../components/form/validation';
 import { PaneHeader } from '../../../components/PaneHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
@@ -19,13 +20,14 @@ import { Column, Row } from '../../../components/Stack';
 import { showToast } from '../../../components/Toast';
 import { countCharacters } from '../../../domain/text';
 import { i18n } from '../../../i18n';
+import { spacing } from '../../../theme';
 import {
   findUnknownPlaceholders,
   MAX_BODY_LENGTH,
   MAX_OFFSET_HOURS,
+  PLACEHOLDER_NAMES,
   renderBody,
 } from '../placeholders';
-import { BodyField } from './BodyField';
 import { MessagePreview } from './MessagePreview';
 import { ReviewChip } from './ReviewChip';
 import { TemplateNotices } from './TemplateNotices';
@@ -49,6 +51,7 @@ export function TemplateEditor({ template, sampleValues }: TemplateEditorProps) 
   const { t } = useTranslation(['messages', 'common']);
   const [updateTemplate] = useUpdateNotificationTemplateMutation();
   const { id, trigger, body, offsetHours, reviewStatus } = template;
+  const placeholders = PLACEHOLDER_NAMES.map(name => ({ name, label: t(`placeholder.${name}`) }));
 
   const handleSubmit = async (changes: z.output<typeof templateSchema>) => {
     const saved = await updateTemplate({
@@ -72,7 +75,11 @@ export function TemplateEditor({ template, sampleValues }: TemplateEditorProps) 
             <PaneHeader
               title={t(`trigger.${trigger}`)}
               subtitle={t(`timing.${trigger}`, { hours: values.offsetHours })}
-              actions={<ReviewChip status={reviewStatus} />}
+              actions={
+                <Row style={styles.status}>
+                  <ReviewChip status={reviewStatus} />
+                </Row>
+              }
             />
             <ScrollPane>
               <TemplateNotices template={template} />
@@ -89,7 +96,14 @@ export function TemplateEditor({ template, sampleValues }: TemplateEditorProps) 
               )}
               <Row wrap gap="md" align="flex-start">
                 <Card style={styles.column}>
-                  <BodyField />
+                  <PlaceholderField
+                    name="body"
+                    label={t('editor.body')}
+                    hint={t('editor.bodyHint')}
+                    characterLimit={MAX_BODY_LENGTH}
+                    insertLabel={t('editor.insert')}
+                    placeholders={placeholders}
+                  />
                 </Card>
                 <Column gap="md" style={styles.column}>
                   <Card title={t('editor.preview')}>
@@ -125,6 +139,7 @@ export function TemplateEditor({ template, sampleValues }: TemplateEditorProps) 
 }
 
 const styles = StyleSheet.create({
+  status: { paddingRight: spacing.sm },
   // The editor and its preview sit side by side wherever both fit.
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
 });

@@ -21,13 +21,20 @@ export function TemplateNotices({ template }: { template: NotificationTemplate }
         />
       )}
       {reviewStatus === 'inReview' && (
-        <Banner isInset tone="warning" icon="hourglass" message={t('editor.inReview')} />
+        <Banner
+          isInset
+          tone="warning"
+          icon="hourglass"
+          title={t('editor.inReviewTitle')}
+          message={t('editor.inReview')}
+        />
       )}
       {reviewStatus === 'rejected' && (
         <Banner
           isInset
           tone="danger"
-          message={[t('editor.rejected'), reviewComment].filter(Boolean).join('\n')}
+          title={t('editor.rejectedTitle')}
+          message={[reviewComment, t('editor.rejected')].filter(Boolean).join('\n')}
         />
       )}
     </>

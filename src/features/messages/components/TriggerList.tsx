@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
-import { ErrorState } from '../../../components/ErrorState';
 import { GradientHeader } from '../../../components/GradientHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
+import { SectionHeading } from '../../../components/SectionHeading';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Skeleton } from '../../../components/Skeleton';
 import { Switch } from '../../../components/Switch';
-import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
+import { getErrorMessage } from '../../../i18n';
 import { useSelection } from '../../../navigation/useSelection';
-import { spacing } from '../../../theme';
 import { useTemplates } from '../hooks/useTemplates';
 import { useToggleTemplate } from '../hooks/useToggleTemplate';
 import { TRIGGER_ICONS } from '../triggers';
@@ -20,7 +18,7 @@ import { ReviewChip } from './ReviewChip';
 export const SEND_LOG_ID = 'log';
 
 export function TriggerList() {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation(['messages', 'common']);
   const { isSplit } = useLayout();
   const { selectedId = SEND_LOG_ID, select } = useSelection();
   const { data: templates, error, refetch } = useTemplates();
@@ -43,9 +41,7 @@ export function TriggerList() {
             isSelected={isSplit && selectedId === SEND_LOG_ID}
             onPress={() => select(SEND_LOG_ID)}
           />
-          <Text role="heading" variant="label" color="secondaryText" style={styles.heading}>
-            {t('triggersHeading')}
-          </Text>
+          <SectionHeading title={t('triggersHeading')} description={t('triggersHint')} />
           {templates?.items.map(({ id, trigger, enabled, offsetHours, reviewStatus }) => (
             <SettingsRow
               key={id}
@@ -53,7 +49,7 @@ export function TriggerList() {
               tone={enabled ? undefined : 'neutral'}
               title={t(`trigger.${trigger}`)}
               subtitle={t(`timing.${trigger}`, { hours: offsetHours })}
-              status={reviewStatus !== 'approved' && <ReviewChip status={reviewStatus} />}
+              badge={reviewStatus !== 'approved' && <ReviewChip status={reviewStatus} />}
               control={
                 <Switch
                   label={t(`trigger.${trigger}`)}
@@ -65,13 +61,16 @@ export function TriggerList() {
               onPress={() => select(trigger)}
             />
           ))}
-          {!templates && error ? <ErrorState error={error} onRetry={refetch} /> : null}
+          {!templates && error ? (
+            <Banner
+              isInset
+              icon="cloud-offline-outline"
+              message={getErrorMessage(error)}
+              action={{ label: t('common:retry'), onPress: refetch }}
+            />
+          ) : null}
         </ScrollPane>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { marginTop: spacing.sm, marginLeft: spacing.xs },
-});

@@ -75,6 +75,22 @@ describe('template editor', () => {
     expect(screen.getByText('58,000 won Kim Seoyeon')).toBeOnTheScreen();
   });
 
+  test('shows placeholders in Korean and saves their names', async () => {
+    const { server } = renderWithProviders(<MessagesScreen />, {
+      language: 'ko',
+      params: { selectedId: 'confirmed' },
+      responses: { [LIST_TEMPLATES]: buildTemplateList(), [UPDATE_TEMPLATE]: buildTemplate() },
+    });
+    await screen.findByDisplayValue('Hi {손님 이름}');
+
+    await userEvent.press(screen.getByRole('button', { name: '주문 금액' }));
+    await userEvent.press(screen.getByRole('button', { name: '저장' }));
+
+    expect(server.listRequests(UPDATE_TEMPLATE)[0].body).toMatchObject({
+      body: 'Hi {customerName}{total}',
+    });
+  });
+
   test('names an unknown placeholder and does not save', async () => {
     const { bodyInput, server } = await renderEditor();
 

@@ -20,16 +20,24 @@ import { priceOrder } from '../../orders/pricedLines';
 import { buildDraftPrefill } from '../draftPrefill';
 import { useConversationDraft } from '../hooks/useConversationDraft';
 
-function summarizeDraft(draft: OrderDraft, menuItems: MenuItem[], language: Language): string {
+/** Returns the pickup and the items as separate lines, or the customer if the draft has neither. */
+function summarizeDraft(draft: OrderDraft, menuItems: MenuItem[], language: Language): string[] {
   const { lines, total } = priceOrder(buildPrefilledValues(draft, []), menuItems);
-  const orderParts = [
+  const joinParts = (parts: unknown[]) => parts.filter(Boolean).join(' · ');
+  const pickup = joinParts([
     draft.pickupDate && formatSeoulDate(draft.pickupDate, 'short', language),
     draft.pickupTime,
+  ]);
+  const items = joinParts([
     ...lines.map(line => [line.name, ...line.choiceNames].join(', ')),
     total > 0 && formatWon(total, language),
-  ].filter(Boolean);
-  const otherParts = [draft.customerName, draft.phone && formatPhone(draft.phone), draft.lettering];
-  return (orderParts.length > 0 ? orderParts : otherParts.filter(Boolean)).join(' · ');
+  ]);
+  const customer = joinParts([
+    draft.customerName,
+    draft.phone && formatPhone(draft.phone),
+    draft.lettering,
+  ]);
+  return pickup || items ? [pickup, items].filter(Boolean) : [customer];
 }
 
 interface DraftCardProps {
@@ -42,7 +50,7 @@ interface DraftCardProps {
 export function DraftCard({ conversation, messages, orders }: DraftCardProps) {
   const { t } = useTranslation('drafts');
   const language = useLanguage();
-  const { isSplit } = useLayout();
+  const { hasSidebar } = useLayout();
   const menuItems = useAppSelector(selectMenuItems);
   const openOrderEditor = useOpenOrderEditor(conversation);
   const result = useConversationDraft(messages, orders);
@@ -52,11 +60,11 @@ export function DraftCard({ conversation, messages, orders }: DraftCardProps) {
 
   return (
     <Row gap="md" style={styles.card}>
-      {isSplit && <Icon name="sparkles" size={24} color="accentText" />}
+      {hasSidebar && <Icon name="sparkles" size={24} color="accentText" />}
       <Column fill>
         <Text variant="smallStrong">{t('found')}</Text>
-        <Text variant="footnote" color="secondaryText" numberOfLines={2}>
-          {summarizeDraft(result.draft, menuItems, language)}
+        <Text variant="footnote" color="secondaryText" numberOfLines={3}>
+          {summarizeDraft(result.draft, menuItems, language).join(hasSidebar ? ' · ' : '\n')}
         </Text>
       </Column>
       <Button

@@ -1,6 +1,7 @@
 export const messages = {
   title: 'Messages',
   triggersHeading: 'Automatic messages',
+  triggersHint: 'Tap one to edit its text.',
   providerMissing:
     "Sending isn't set up yet, so customers get no messages. Ask whoever runs Danji for your shop.",
   trigger: {
@@ -43,9 +44,10 @@ export const messages = {
       'Once filled in, this is over 1,000 characters. It would go by text message, or fail if too long for that.',
     bubbleHeader: 'KakaoTalk notification',
     approvedBody: 'What customers get meanwhile',
-    inReview:
-      'KakaoTalk is reviewing your text, which takes up to 2 business days. Until then, customers get the previous one.',
-    rejected: 'KakaoTalk rejected this text. Customers still get the previous one.',
+    inReviewTitle: 'KakaoTalk is reviewing your text',
+    inReview: 'This takes up to 2 business days. Until then, customers get the previous one.',
+    rejectedTitle: 'KakaoTalk rejected this text',
+    rejected: 'Customers still get the previous one.',
     submitted: 'Saved and sent for review',
     disabled: 'This message is turned off.',
     enable: 'Turn on',
@@ -83,6 +85,7 @@ export const messages = {
     title: 'Automatic messages',
     none: 'No messages for this order.',
     unavailable: "Messages can't be loaded right now.",
+    pickupMovedTitle: 'The pickup time has changed',
     pickupMoved: 'The reminder went out with the old pickup time, {{pickupAt}}.',
     tellInChat: 'Tell in chat',
     tellCustomer: 'Tell customer',

@@ -3,6 +3,7 @@ import type { messages as en } from '../en/messages';
 export const messages: typeof en = {
   title: '자동 알림',
   triggersHeading: '손님에게 보내는 알림톡',
+  triggersHint: '누르면 문구를 바꿀 수 있어요.',
   providerMissing:
     '발송 설정이 아직 안 되어 손님에게 알림이 가지 않아요. 단지 운영팀에 문의해 주세요.',
   trigger: {
@@ -28,7 +29,7 @@ export const messages: typeof en = {
     pickupAt: '픽업 일시',
     total: '주문 금액',
     bankInfo: '입금 계좌',
-    orderLink: '주문 확인 링크',
+    orderLink: '주문 링크',
   },
   editor: {
     body: '알림 문구',
@@ -39,15 +40,16 @@ export const messages: typeof en = {
       paymentReminder: '확정 몇 시간 뒤',
       pickupReminder: '픽업 몇 시간 전',
     },
-    offsetHint: '이미 예약된 알림도 함께 바뀌어요.',
+    offsetHint: '예약된 알림도 바뀌어요.',
     preview: '예시 주문으로 미리보기',
     previewTooLong:
       '내용을 채우면 1,000자가 넘어요. 문자로 대신 보내고, 문자로도 너무 길면 실패해요.',
     bubbleHeader: '알림톡 도착',
     approvedBody: '지금 손님이 받는 문구',
-    inReview:
-      '카카오에서 검수 중이에요. 영업일 기준 최대 2일이 걸리고, 그동안은 이전 문구로 보내요.',
-    rejected: '카카오 검수에서 반려됐어요. 손님에게는 이전 문구로 보내고 있어요.',
+    inReviewTitle: '카카오에서 검수 중이에요',
+    inReview: '영업일 기준 최대 2일이 걸리고, 그동안은 이전 문구로 보내요.',
+    rejectedTitle: '카카오 검수에서 반려됐어요',
+    rejected: '손님에게는 이전 문구로 보내고 있어요.',
     submitted: '저장하고 검수를 요청했어요',
     disabled: '이 알림은 꺼져 있어요.',
     enable: '켜기',
@@ -65,11 +67,11 @@ export const messages: typeof en = {
     title: '발송 내역',
     description: '보낸 알림, 예정된 알림, 실패한 알림',
     statusFilter: '발송 상태',
-    filter: { all: '최근', queued: '예정', sent: '완료', failed: '실패', skipped: '보내지 않음' },
+    filter: { all: '최근', queued: '예정', sent: '완료', failed: '실패', skipped: '안 보냄' },
     triggerFilter: '알림 종류',
     allTriggers: '모든 종류',
     empty: '아직 보낸 알림이 없어요',
-    emptyHint: '첫 주문이 들어오면 손님에게 자동으로 알림을 보내요.',
+    emptyHint: '첫 주문부터 손님에게 자동으로 보내요.',
     noMatch: '조건에 맞는 알림이 없어요',
     clearFilters: '필터 지우기',
     openOrder: '주문 보기',
@@ -79,7 +81,8 @@ export const messages: typeof en = {
     title: '자동 알림',
     none: '이 주문에 보낸 알림이 없어요.',
     unavailable: '지금은 알림 내역을 불러올 수 없어요.',
-    pickupMoved: '픽업 안내가 변경 전 시간으로 나갔어요: {{pickupAt}}',
+    pickupMovedTitle: '픽업 안내 후에 시간이 바뀌었어요',
+    pickupMoved: '안내한 시간: {{pickupAt}}',
     tellInChat: '채팅으로 알리기',
     tellCustomer: '손님에게 알리기',
     pickupMovedText:
