@@ -14,6 +14,8 @@ const PANES = [
 describeVariants(({ isPhone, language, localize, capture }) => {
   test('settings', async ({ page, openApp, request }) => {
     const settingsName = localize('Settings', '설정');
+    const pressButton = (english: string, korean: string) =>
+      page.getByRole('button', { name: localize(english, korean), exact: true }).click();
     await openApp(await signInToDemoShop(request, language));
     if (isPhone) {
       await page.getByRole('tab', { name: localize('More', '더보기') }).click();
@@ -26,11 +28,19 @@ describeVariants(({ isPhone, language, localize, capture }) => {
       await page.getByRole('button', { name: localize(english, korean) }).click();
       await capture(page, `settings-${name}`);
       if (isPhone) {
-        await page.getByRole('button', { name: localize('Back', '뒤로'), exact: true }).click();
+        await pressButton('Back', '뒤로');
       }
     }
 
     await page.getByRole('button', { name: localize('Sign out', '로그아웃') }).click();
     await capture(page, 'sign-out');
+    await pressButton('Cancel', '취소');
+
+    await page.getByRole('button', { name: localize('Shop profile', '가게 정보') }).click();
+    await page.getByLabel(localize('Shop phone', '가게 전화번호')).fill('02-12');
+    await pressButton('Save', '저장');
+    await capture(page, 'settings-profile-invalid');
+    await pressButton('Discard', '되돌리기');
+    await capture(page, 'settings-discard-warning');
   });
 });

@@ -14,7 +14,7 @@ export function AlertSettingsLink() {
       icon="notifications-outline"
       title={t('title')}
       subtitle={t('description')}
-      status={isPermitted === false && <Chip tone="warning" label={t('permission.status')} />}
+      badge={isPermitted === false && <Chip tone="warning" label={t('permission.status')} />}
     />
   );
 }

@@ -7,15 +7,12 @@ import {
   useUpdateAlertSettingsMutation,
 } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { ErrorState } from '../../../components/ErrorState';
 import { PaneHeader } from '../../../components/PaneHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Skeleton } from '../../../components/Skeleton';
 import { Switch } from '../../../components/Switch';
-import { Text } from '../../../components/Text';
 import { showErrorToast } from '../../../components/Toast';
 import { useServices } from '../../../services';
 import { useAppDispatch } from '../../../store';
@@ -31,6 +28,7 @@ export function AlertSettingsPane() {
   const isPermitted = usePushPermission();
   const { data: settings, error, refetch } = useGetAlertSettingsQuery();
   const [updateAlertSettings] = useUpdateAlertSettingsMutation();
+  const stepsKey = Platform.OS === 'ios' ? 'permission.iosSteps' : 'permission.androidSteps';
 
   const handleToggle = async (kind: AlertKind, isEnabled: boolean) => {
     const patch = dispatch(
@@ -50,23 +48,14 @@ export function AlertSettingsPane() {
       <PaneHeader title={t('title')} />
       <ScrollPane>
         {isPermitted === false && (
-          <Card title={t('permission.title')}>
-            <Banner
-              isInset
-              tone="warning"
-              icon="notifications-off"
-              message={t('permission.effect')}
-            />
-            <Text variant="small" color="secondaryText">
-              {t(Platform.OS === 'ios' ? 'permission.iosSteps' : 'permission.androidSteps')}
-            </Text>
-            <Button
-              variant="tinted"
-              icon="settings-outline"
-              label={t('permission.openSettings')}
-              onPress={() => push.openSettings()}
-            />
-          </Card>
+          <Banner
+            isInset
+            tone="warning"
+            icon="notifications-off"
+            title={t('permission.title')}
+            message={`${t('permission.effect')} ${t(stepsKey)}`}
+            action={{ label: t('permission.openSettings'), onPress: () => push.openSettings() }}
+          />
         )}
         {settings &&
           ALERT_KINDS.map(kind => (

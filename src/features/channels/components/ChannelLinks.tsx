@@ -44,7 +44,7 @@ function ChannelLink({ channel, isConfigured }: { channel: Channel; isConfigured
       }
       title={t(`common:channel.${channel}`)}
       subtitle={getSubtitle()}
-      status={state !== 'disconnected' && <ConnectionChip state={state} />}
+      badge={state !== 'disconnected' && <ConnectionChip state={state} />}
     />
   );
 }

@@ -19,7 +19,7 @@ export function ChannelPane({ channel }: { channel: Channel }) {
 
   return (
     <>
-      <PaneHeader title={t('paneTitle')} isHiddenInSplit />
+      <PaneHeader title={t('paneTitle')} />
       <ScrollPane isRefreshing={refreshing} onRefresh={onRefresh}>
         <ConnectionCard channel={channel} connection={connection} />
         {status !== 'connected' && (

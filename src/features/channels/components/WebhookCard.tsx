@@ -74,7 +74,7 @@ export function WebhookCard({ channel, connection }: WebhookCardProps) {
         <>
           <View style={styles.url}>
             {data ? (
-              <Text selectable variant="small">
+              <Text variant="small" numberOfLines={1}>
                 {data.url}
               </Text>
             ) : (

@@ -5,8 +5,8 @@ import { Card } from '../../../components/Card';
 import { OptionalStepperField } from '../../../components/form/OptionalStepperField';
 import { TextField } from '../../../components/form/TextField';
 import { createTextSchema } from '../../../components/form/validation';
-import { Text } from '../../../components/Text';
 import { useShop } from '../../../store';
+import { BankDetailsPreview } from './BankDetailsPreview';
 import { ShopForm } from './ShopForm';
 
 const MAX_BANK_INFO_LENGTH = 200;
@@ -27,8 +27,7 @@ export function BankDetailsPane() {
       initialValues={{ bankInfo, paymentDeadlineHours }}
       schema={schema}
     >
-      <Card>
-        <Text color="secondaryText">{t('bank.description')}</Text>
+      <Card title={t('bank.section')} description={t('bank.description')}>
         <TextField
           multiline
           name="bankInfo"
@@ -48,6 +47,7 @@ export function BankDetailsPane() {
           max={MAX_DEADLINE_HOURS}
         />
       </Card>
+      <BankDetailsPreview />
     </ShopForm>
   );
 }

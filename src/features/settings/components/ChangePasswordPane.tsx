@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useChangePasswordMutation } from '../../../api/generated';
+import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Form } from '../../../components/form/Form';
 import { FormActionBar } from '../../../components/form/FormActions';
 import { PasswordField } from '../../../components/form/TextField';
 import { PaneHeader } from '../../../components/PaneHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
-import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
 import { useSelection } from '../../../navigation/useSelection';
 import { currentPasswordSchema, newPasswordSchema } from '../../auth/credentialSchemas';
@@ -35,7 +35,6 @@ export function ChangePasswordPane() {
       <PaneHeader title={t('password.title')} />
       <ScrollPane>
         <Card>
-          <Text color="secondaryText">{t('password.description')}</Text>
           <PasswordField
             name="currentPassword"
             label={t('password.current')}
@@ -49,6 +48,7 @@ export function ChangePasswordPane() {
             submitsOnReturn
           />
         </Card>
+        <Banner isInset icon="phone-portrait-outline" message={t('password.description')} />
       </ScrollPane>
       <FormActionBar />
     </Form>

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useDeleteAccountMutation } from '../../../api/generated';
-import { ActionBar } from '../../../components/ActionBar';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Form } from '../../../components/form/Form';
@@ -64,7 +63,7 @@ export function DeleteAccountPane() {
               ))}
             </Card>
             <ExportAllOrdersCard />
-            <Card>
+            <Card title={t('deleteAccount.confirmTitle')}>
               <TextField
                 name="confirmation"
                 label={t('deleteAccount.field')}
@@ -73,16 +72,13 @@ export function DeleteAccountPane() {
                 autoCorrect={false}
               />
               <FormError />
+              <SubmitButton
+                variant="danger"
+                label={t('deleteAccount.submit')}
+                disabled={!matchesShopName(values.confirmation)}
+              />
             </Card>
           </ScrollPane>
-          <ActionBar>
-            <SubmitButton
-              fill
-              variant="danger"
-              label={t('deleteAccount.submit')}
-              disabled={!matchesShopName(values.confirmation)}
-            />
-          </ActionBar>
         </>
       )}
     </Form>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { Card } from '../../../components/Card';
@@ -12,7 +13,7 @@ import {
   slugSchema,
 } from '../../../components/shop/shopSchemas';
 import { SlugField } from '../../../components/shop/SlugField';
-import { Column, Row } from '../../../components/Stack';
+import { Column } from '../../../components/Stack';
 import { formatPhone } from '../../../domain/phone';
 import { useLayout } from '../../../hooks/useLayout';
 import { useShop } from '../../../store';
@@ -53,9 +54,11 @@ export function ShopProfilePane() {
       schema={schema}
     >
       <Card>
-        <Row gap="lg" align="flex-start">
-          <PhotoField label={t('profile.photo')} size={hasSidebar ? 156 : 104} />
-          <Column fill gap="md">
+        <Column gap="lg" style={hasSidebar && styles.besidePhoto}>
+          <Column align="center">
+            <PhotoField label={t('profile.photo')} size={hasSidebar ? 156 : 112} />
+          </Column>
+          <Column fill={hasSidebar} gap="md">
             <TextField
               name="name"
               label={t('shopSetup:name')}
@@ -63,7 +66,7 @@ export function ShopProfilePane() {
             />
             <PhoneField name="phone" label={t('shopSetup:phone')} placeholder="02-123-4567" />
           </Column>
-        </Row>
+        </Column>
         <TextField
           name="address"
           label={t('profile.address')}
@@ -91,3 +94,7 @@ export function ShopProfilePane() {
     </ShopForm>
   );
 }
+
+const styles = StyleSheet.create({
+  besidePhoto: { flexDirection: 'row' },
+});

@@ -1,6 +1,6 @@
 export const alerts = {
   title: 'Staff notifications',
-  description: 'New orders, messages and problems',
+  description: 'Orders, messages and problems',
   newOrder: {
     label: 'New order',
     description: 'A customer submits your order form',

@@ -48,7 +48,7 @@ export const channels = {
     reconnect: 'Reconnect',
   },
   instagram: {
-    description: "Direct messages to your shop's account",
+    description: "DMs to your shop's account",
     steps: [
       "In Instagram's settings, make sure that your shop has a professional account and allows connected tools to access messages.",
       'Tap the button below and sign in on the Meta page that opens.',
@@ -64,7 +64,7 @@ export const channels = {
     customerData: "Customers' photos stay on Instagram, so they can't be attached to orders.",
   },
   naver: {
-    description: 'Chats from Naver Place and Smart Store',
+    description: 'Place and Smart Store chats',
     steps: [
       'In the TalkTalk Partner Center, open Developer tools (개발자도구) and apply for the chatbot API (챗봇API 설정).',
       'Once Naver approves it, generate the Authorization key under Send API (보내기 API).',

@@ -14,9 +14,17 @@ export const settings = {
   bank: {
     title: 'Bank details',
     summary: 'Where customers send payment',
+    section: 'Account for transfers',
     description: 'Customers see this after ordering, and in payment messages.',
     field: 'Bank, account number and holder',
     placeholder: 'Kookmin Bank 123456-78-901234 (Kim Danji)',
+    preview: 'What customers see',
+    previewHint: 'The amount is an example.',
+    // Shown to customers, so read in the shop's language.
+    customerText: {
+      title: 'Pay by bank transfer',
+      deadline: 'Please pay within {{hours}} h of ordering, and before pickup.',
+    },
   },
   seller: {
     title: 'Seller details',
@@ -61,6 +69,7 @@ export const settings = {
       menu: 'Your menu, photos and order form link',
       messages: 'Automatic messages, including those not sent yet',
     },
+    confirmTitle: 'Confirm the deletion',
     field: 'Shop name',
     hint: 'Type “{{name}}” to confirm.',
     mismatch: "This doesn't match your shop's name.",

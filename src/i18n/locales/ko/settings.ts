@@ -16,9 +16,16 @@ export const settings: typeof en = {
   bank: {
     title: '입금 계좌',
     summary: '손님이 입금할 계좌',
+    section: '입금받을 계좌',
     description: '주문 완료 화면과 자동 알림에 표시돼요.',
     field: '은행, 계좌번호, 예금주',
     placeholder: '국민은행 123456-78-901234 (김단지)',
+    preview: '손님에게는 이렇게 보여요',
+    previewHint: '금액은 예시예요.',
+    customerText: {
+      title: '입금하실 금액',
+      deadline: '주문 후 {{hours}}시간 안에, 픽업 전까지 입금해 주세요.',
+    },
   },
   seller: {
     title: '판매자 정보',
@@ -46,7 +53,7 @@ export const settings: typeof en = {
   },
   password: {
     title: '비밀번호 변경',
-    description: '다른 기기에서는 로그아웃되고, 이 기기는 로그인이 유지돼요.',
+    description: '변경하면 다른 기기에서는 로그아웃돼요.',
     current: '현재 비밀번호',
     new: '새 비밀번호',
     changed: '비밀번호를 변경했어요',
@@ -61,8 +68,9 @@ export const settings: typeof en = {
       menu: '메뉴, 사진, 주문서 링크',
       messages: '발송 예정을 포함한 모든 자동 알림',
     },
+    confirmTitle: '마지막으로 확인할게요',
     field: '가게 이름',
-    hint: '확인을 위해 가게 이름 “{{name}}” 그대로 입력해 주세요.',
+    hint: '“{{name}}” 그대로 입력해 주세요.',
     mismatch: '가게 이름과 달라요.',
     submit: '계정 영구 삭제',
     deleted: '계정을 삭제했어요',
