@@ -171,13 +171,13 @@ def find_date_limits(
     day_rules = rules.get_day_rules(day)
     is_past_cutoff = rules.cutoff_time is not None and now.time() >= rules.cutoff_time
     checks = {
+        PickupLimit.CLOSED: day_rules.hours is None,
         PickupLimit.LEAD_TIME: days_ahead < rules.lead_days,
         PickupLimit.ITEM_LEAD_TIME: rules.lead_days <= days_ahead < rules.item_lead_days,
         PickupLimit.CUTOFF: (
             is_past_cutoff and days_ahead == max(rules.lead_days, rules.item_lead_days)
         ),
         PickupLimit.TOO_FAR_AHEAD: days_ahead > BOOKING_WINDOW_DAYS,
-        PickupLimit.CLOSED: day_rules.hours is None,
         PickupLimit.SEASON: not rules.season_start <= day <= rules.season_end,
         PickupLimit.DAILY_CAP: is_cap_reached(sum(day_load.values()), day_rules.daily_cap),
     }

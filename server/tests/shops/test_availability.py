@@ -64,6 +64,12 @@ def test_today_is_too_soon_after_its_last_slot():
     assert get_day(replace(RULES, lead_days=0), now=now).status is DayStatus.TOO_SOON
 
 
+def test_closed_date_inside_the_lead_time_is_closed():
+    rules = build_saturday_rules(DayRules(hours=None))
+
+    assert get_day(rules, now=SATURDAY_2PM - timedelta(days=1)).status is DayStatus.CLOSED
+
+
 def test_weekday_index_0_is_sunday():
     rules = replace(RULES, weekdays=[DayRules(hours=None)] + [OPEN_DAY] * 6)
 
