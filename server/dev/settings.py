@@ -13,3 +13,4 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("development-secret-key-not-for-production")
     public_url: str = "http://localhost:8000"
     media_storage_url: str = str(Path(__file__).parent.parent / "var" / "media")
+    support_email: str | None = "support@danji.example"

@@ -1227,6 +1227,7 @@ export type PasswordResetRequest = {
 export type Account = {
   id: string;
   email: string;
+  supportEmail: string | null;
 };
 export type PasswordChange = {
   currentPassword: string;

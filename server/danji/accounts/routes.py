@@ -20,6 +20,7 @@ from danji.accounts.tasks import send_reset_link
 from danji.core.api import ApiBlueprint
 from danji.core.database import db
 from danji.core.rate_limits import limiter
+from danji.core.settings import get_settings
 from danji.core.text import normalize_text
 
 public_blueprint = ApiBlueprint("auth", __name__)
@@ -78,8 +79,9 @@ def sign_out() -> None:
 
 @blueprint.get("/account")
 @blueprint.response(200, AccountSchema)
-def get_account() -> Account:
-    return db.session.get_one(Account, get_token_claims().account_id)
+def get_account() -> dict[str, object]:
+    account = db.session.get_one(Account, get_token_claims().account_id)
+    return {"id": account.id, "email": account.email, "support_email": get_settings().support_email}
 
 
 @blueprint.post("/account/password")

@@ -77,3 +77,4 @@ class SessionSchema(ResponseSchema):
 class AccountSchema(ResponseSchema):
     id = fields.UUID()
     email = fields.String()
+    support_email = fields.String(allow_none=True)

@@ -29,6 +29,8 @@ class Settings(BaseSettings):
     mail_username: str | None = None
     mail_password: SecretStr | None = None
     mail_default_sender: str = "Danji <no-reply@localhost>"
+    # The operator's address, which the app offers wherever an owner must ask for something.
+    support_email: str | None = Field(default=None, pattern=r"^[^@\s]+@[^@\s]+$")
 
 
 def get_settings() -> Settings:

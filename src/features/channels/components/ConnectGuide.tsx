@@ -4,6 +4,7 @@ import { useGetChannelConfigurationQuery } from '../../../api/generated';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { Skeleton } from '../../../components/Skeleton';
+import { useContactSupport } from '../../../hooks/useContactSupport';
 import type { Channel } from '../connectionState';
 import { InstagramSignInCard } from './InstagramSignInCard';
 import { KeyFormCard } from './KeyFormCard';
@@ -11,6 +12,7 @@ import { KeyFormCard } from './KeyFormCard';
 export function ConnectGuide({ channel, isExpired }: { channel: Channel; isExpired: boolean }) {
   const { t } = useTranslation('channels');
   const { data, error, refetch } = useGetChannelConfigurationQuery();
+  const contactSupport = useContactSupport();
 
   if (!data) {
     return error ? (
@@ -26,6 +28,7 @@ export function ConnectGuide({ channel, isExpired }: { channel: Channel; isExpir
         tone="neutral"
         title={t('notConfigured.title')}
         message={t('notConfigured.message')}
+        action={contactSupport}
       />
     );
   }

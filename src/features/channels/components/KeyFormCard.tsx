@@ -13,6 +13,7 @@ import { FormError, SubmitButton } from '../../../components/form/FormActions';
 import { TextField } from '../../../components/form/TextField';
 import { createTextSchema } from '../../../components/form/validation';
 import { showErrorToast, showToast } from '../../../components/Toast';
+import { useContactSupport } from '../../../hooks/useContactSupport';
 import type { KeyChannel } from '../connectionState';
 
 const NAVER_PARTNER_CENTER_URL = 'https://partner.talk.naver.com/';
@@ -26,6 +27,7 @@ type KeyValues = z.infer<typeof schema>;
 export function KeyFormCard({ channel, title }: { channel: KeyChannel; title: string }) {
   const { t } = useTranslation(['channels', 'errors']);
   const [connectChannel] = useConnectChannelMutation();
+  const contactSupport = useContactSupport();
 
   const handleSubmit = async ({ key }: KeyValues, { setFieldError }: FormikHelpers<KeyValues>) => {
     try {
@@ -46,6 +48,9 @@ export function KeyFormCard({ channel, title }: { channel: KeyChannel; title: st
     <Form initialValues={{ key: '' }} schema={schema} onSubmit={handleSubmit}>
       <Card title={title}>
         <GuideSteps steps={t(`${channel}.steps`, { returnObjects: true })} />
+        {channel === 'kakao' && contactSupport && (
+          <Button variant="link" icon="mail-outline" {...contactSupport} style={styles.link} />
+        )}
         {channel === 'naver' && (
           <Button
             variant="link"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetAccountQuery } from '../../../api/generated';
 import { Chip } from '../../../components/Chip';
 import { SettingsRow } from '../../../components/SettingsRow';
+import { useContactSupport } from '../../../hooks/useContactSupport';
 import { useLanguage } from '../../../i18n';
 import { useShop } from '../../../store';
 import { useSignOut } from '../../auth/hooks/useSignOut';
@@ -45,6 +46,7 @@ export function AccountLinks() {
   const language = useLanguage();
   const { data: account } = useGetAccountQuery();
   const requestSignOut = useSignOut();
+  const contactSupport = useContactSupport();
 
   return (
     <>
@@ -55,6 +57,13 @@ export function AccountLinks() {
         subtitle={t(`language.${language}`)}
       />
       <SettingsLink id="password" icon="lock-closed-outline" title={t('password.title')} />
+      {contactSupport && (
+        <SettingsRow
+          icon="mail-outline"
+          title={contactSupport.label}
+          onPress={contactSupport.onPress}
+        />
+      )}
       <SettingsRow
         icon="log-out-outline"
         title={t('auth:signOut.action')}

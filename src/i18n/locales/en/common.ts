@@ -50,6 +50,7 @@ export const common = {
     camera_unavailable: 'This device has no camera available.',
     others: "Couldn't open that photo. Try another one.",
   },
+  support: { contact: 'Contact support', copied: 'Support address copied: {{email}}' },
   unsavedChanges: {
     title: 'Discard your changes?',
     message: "What you entered hasn't been saved.",

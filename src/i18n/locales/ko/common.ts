@@ -52,6 +52,7 @@ export const common: typeof en = {
     camera_unavailable: '이 기기에서는 카메라를 쓸 수 없어요.',
     others: '사진을 열지 못했어요. 다른 사진을 선택해 주세요.',
   },
+  support: { contact: '운영팀에 문의', copied: '문의 주소를 복사했어요: {{email}}' },
   unsavedChanges: {
     title: '입력한 내용을 버릴까요?',
     message: '아직 저장하지 않은 내용이 있어요.',
