@@ -13,6 +13,7 @@ import {
 import { useChannelConnections } from '../../channels/hooks/useChannelConnections';
 import { useOpenChannelSettings } from '../../channels/hooks/useOpenChannelSettings';
 import { NEW_ITEM_ID } from '../../menu/components/MenuList';
+import { useHasCopiedFormLink } from './useHasCopiedFormLink';
 
 const NEW_SHOP_DAY_COUNT = 14;
 
@@ -31,6 +32,7 @@ export function useSetupSteps(): SetupStep[] | null {
   const shopAgeDays = countDaysBetween(getSeoulDate(shop.createdAt), useToday());
   const hasMenu = useAppSelector(selectMenuItems).length > 0;
   const hasOrders = useAppSelector(selectHasOrders);
+  const [hasCopiedLink, markLinkCopied] = useHasCopiedFormLink();
   const hasChannel = useChannelConnections().some(({ status }) => status !== 'disconnected');
 
   const steps: SetupStep[] = [
@@ -46,8 +48,12 @@ export function useSetupSteps(): SetupStep[] | null {
     },
     {
       name: 'share',
-      isDone: hasOrders,
-      start: () => copyText(shop.formUrl, t('checklist.linkCopied')),
+      isDone: hasCopiedLink || hasOrders,
+      start: async () => {
+        if (await copyText(shop.formUrl, t('checklist.linkCopied'))) {
+          markLinkCopied();
+        }
+      },
     },
     { name: 'channel', isDone: hasChannel, start: openChannelSettings },
   ];
