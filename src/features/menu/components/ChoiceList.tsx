@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,6 +19,13 @@ export function ChoiceList({ path }: { path: string }) {
   const { t } = useTranslation('menu');
   const { value: choices, onChange } = useFormField<ChoiceValues[]>(path);
   const getLabel = (index: number) => t('choice.name', { number: index + 1 });
+  const [addedKey, setAddedKey] = useState<string>();
+
+  const addChoice = () => {
+    const choice = createChoiceValues();
+    setAddedKey(choice.key);
+    onChange([...choices, choice]);
+  };
 
   return (
     <>
@@ -43,6 +51,7 @@ export function ChoiceList({ path }: { path: string }) {
             <Row fill wrap align="flex-start">
               <TextField
                 isLabelHidden
+                autoFocus={choice.key === addedKey}
                 name={`${path}.${index}.name`}
                 label={getLabel(index)}
                 placeholder={t('choice.namePlaceholder')}
@@ -70,12 +79,7 @@ export function ChoiceList({ path }: { path: string }) {
       <Column align="flex-start" style={styles.footer}>
         <FieldError name={path} />
         {choices.length < MAX_CHOICE_COUNT && (
-          <Button
-            variant="link"
-            icon="add"
-            label={t('choice.add')}
-            onPress={() => onChange([...choices, createChoiceValues()])}
-          />
+          <Button variant="link" icon="add" label={t('choice.add')} onPress={addChoice} />
         )}
       </Column>
     </>

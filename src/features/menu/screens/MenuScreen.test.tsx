@@ -47,6 +47,14 @@ test('removing a choice lowers max picks to the number of choices', async () => 
   expect(body.optionGroups[0].maxPicks).toBe(1);
 });
 
+test('an added choice takes the focus', async () => {
+  renderMenu({ params: { selectedId: cake.id } });
+
+  await pressButton('Add choice');
+
+  expect(screen.getByLabelText('Choice 3')).toHaveProp('autoFocus', true);
+});
+
 test('saves allergens and a longer lead time', async () => {
   const body = await saveCake(async () => {
     await userEvent.press(screen.getByRole('checkbox', { name: 'Walnut' }));

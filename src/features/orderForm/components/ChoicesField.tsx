@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,6 +16,13 @@ import { createChoice, LIMITS, type ChoiceValue } from '../questionForm';
 export function ChoicesField() {
   const { t } = useTranslation('orderForm');
   const { value: choices, onChange } = useFormField<ChoiceValue[]>('choices');
+  const [addedKey, setAddedKey] = useState<string>();
+
+  const addChoice = () => {
+    const choice = createChoice();
+    setAddedKey(choice.key);
+    onChange([...choices, choice]);
+  };
 
   return (
     <FieldFrame label={t('editor.choices')}>
@@ -29,6 +37,7 @@ export function ChoicesField() {
             {handle}
             <TextField
               isLabelHidden
+              autoFocus={choice.key === addedKey}
               name={`choices.${index}.text`}
               label={t('editor.choice', { number: index + 1 })}
               placeholder={t('editor.choice', { number: index + 1 })}
@@ -48,12 +57,7 @@ export function ChoicesField() {
       />
       {choices.length < LIMITS.choiceCount && (
         <Row>
-          <Button
-            variant="link"
-            icon="add"
-            label={t('editor.addChoice')}
-            onPress={() => onChange([...choices, createChoice()])}
-          />
+          <Button variant="link" icon="add" label={t('editor.addChoice')} onPress={addChoice} />
         </Row>
       )}
     </FieldFrame>
