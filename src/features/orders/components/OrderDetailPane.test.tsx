@@ -69,6 +69,26 @@ test('rejecting needs a reason', async () => {
   expect(listCommands()).toEqual([]);
 });
 
+test('rejecting says that the customer sees the reason', async () => {
+  await renderOrder();
+
+  await pressButton('Reject');
+
+  expect(await screen.findByText(/The customer sees your reason/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['confirmed', 1],
+  ['ready', 0],
+])('the menu of a %s order has %i Edit actions', async (status, expectedCount) => {
+  await renderOrder({ status });
+
+  await pressButton('More actions');
+  await screen.findByRole('button', { name: 'Add a note' });
+
+  expect(screen.queryAllByRole('button', { name: 'Edit order' })).toHaveLength(expectedCount);
+});
+
 test('a rejection carries its reason', async () => {
   const { listCommands } = await renderOrder();
 
@@ -96,6 +116,15 @@ test('cancelling a paid order warns of the refund before anything changes', asyn
   await pressMenuAction('Cancel order');
 
   expect(await screen.findByText(/A refund of ₩32,000 will be due/)).toBeOnTheScreen();
+  expect(listCommands()).toEqual([]);
+});
+
+test('a no-show asks before anything changes', async () => {
+  const { listCommands } = await renderOrder({ status: 'ready', pickupAt: PAST_PICKUP });
+
+  await pressButton('Mark no-show');
+
+  expect(await screen.findByText(/as a no-show\?/)).toBeOnTheScreen();
   expect(listCommands()).toEqual([]);
 });
 

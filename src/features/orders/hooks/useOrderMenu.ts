@@ -1,18 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { type Order } from '../../../api/generated';
 import { useActionMenu } from '../../../components/dialog/useActionMenu';
 import { useConfirm } from '../../../components/dialog/useConfirm';
-import { isActiveStatus, listNextStatuses } from '../../../domain/orderStatus';
+import { isActiveStatus, isEditableStatus, listNextStatuses } from '../../../domain/orderStatus';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { changeOrderPaid, changeOrderStatus, useAppDispatch, useNow } from '../../../store';
 import type { OrderDialogName } from '../components/detail/OrderDialogs';
 import { useDeleteOrder } from './useDeleteOrder';
 import { useStatusChange } from './useStatusChange';
 
-/** Returns a function that shows the legal actions that have no button of their own. */
+/** Returns a function that shows the order's secondary actions. */
 export function useOrderMenu(order: Order, openDialog: (name: OrderDialogName) => void) {
   const { t } = useTranslation('orderDetail');
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showActionMenu = useActionMenu();
   const confirm = useConfirm();
@@ -38,6 +40,11 @@ export function useOrderMenu(order: Order, openDialog: (name: OrderDialogName) =
     showActionMenu({
       title: t('title', { number: order.number }),
       actions: [
+        isEditableStatus(order.status) && {
+          label: t('actions.edit'),
+          icon: 'pencil-outline',
+          onPress: () => navigation.navigate('OrderEditor', { orderId: order.id }),
+        },
         nextStatuses.includes('ready') && {
           label: t('actions.readyWithoutMessage'),
           icon: 'notifications-off-outline',

@@ -51,6 +51,7 @@ export const orderDetail = {
     markUnpaid: 'Mark unpaid',
     recordPayment: 'Record payment',
     recordRefund: 'Record refund',
+    edit: 'Edit order',
     editNote: 'Edit note',
     addNote: 'Add a note',
     copyLink: 'Copy order link',
@@ -75,7 +76,7 @@ export const orderDetail = {
   },
   reject: {
     title: "Reject {{name}}'s order?",
-    message: "You can't change this afterwards.",
+    message: "The customer sees your reason. You can't change this afterwards.",
     reason: 'Reason',
     submit: 'Reject order',
     suggestions: {

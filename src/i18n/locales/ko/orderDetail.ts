@@ -53,6 +53,7 @@ export const orderDetail: typeof en = {
     markUnpaid: '입금 확인 취소',
     recordPayment: '입금 기록',
     recordRefund: '환불 기록',
+    edit: '주문 수정',
     editNote: '메모 수정',
     addNote: '메모 남기기',
     copyLink: '주문 확인 링크 복사',
@@ -80,7 +81,7 @@ export const orderDetail: typeof en = {
   },
   reject: {
     title: '{{name}} 님의 주문을 거절할까요?',
-    message: '거절한 뒤에는 되돌릴 수 없어요.',
+    message: '사유는 손님에게 보여요. 거절은 되돌릴 수 없어요.',
     reason: '거절 사유',
     submit: '주문 거절',
     suggestions: {
