@@ -36,7 +36,7 @@ describeVariants(({ localize, capture }) => {
     await page
       .getByLabel(localize('Shop name', '가게 이름'))
       .fill(localize('Butter Moon', '버터문'));
-    await page.getByLabel(localize('Order form address', '주문서 주소')).fill(owner.shop.slug);
+    await page.getByLabel(localize('Order form address', '주문서 링크 이름')).fill(owner.shop.slug);
     await page.getByText(localize('Another shop uses', '다른 가게가')).waitFor();
     await capture(page, 'shop-setup');
     await page.getByRole('checkbox', { name: localize('Monday', '월요일') }).click();

@@ -2,7 +2,7 @@ import type { drafts as en } from '../en/drafts';
 
 export const drafts: typeof en = {
   found: '주문 내용을 찾았어요',
-  review: '주문 확인',
+  review: '내용 보기',
   paste: {
     title: '채팅 내용으로 채우기',
     summary: '손님 메시지를 붙여 넣으면 주문 내용이 채워져요.',

@@ -8,7 +8,7 @@ export const shopSetup: typeof en = {
   name: '가게 이름',
   phone: '가게 전화번호',
   phoneHint: '휴대폰, 일반 전화, 070, 0507 번호 모두 가능해요.',
-  slug: '주문서 주소',
+  slug: '주문서 링크 이름 (영문)',
   slugPlaceholder: 'my-shop',
   slugHint: '주문서 링크: {{link}}',
   slugChangeHint: '새 링크: {{link}}\n이미 공유한 링크는 더 이상 열리지 않아요.',
