@@ -285,6 +285,14 @@ test('a question that was added meanwhile is named and asked', async ({
   await expect(page.getByLabel('Candles')).toHaveAttribute('aria-invalid', 'true');
 });
 
+test('a shop without bank details says that it will send them', async ({ page, owner, cake }) => {
+  const order = await createPublicOrder(owner, cake);
+
+  await page.goto(`/o/${order.linkToken}`);
+
+  await expect(page.getByText('The shop will send you its bank details.')).toBeVisible();
+});
+
 test('a refused copy is not reported as copied', async ({ page, owner, cake }) => {
   await owner.send('PATCH', '/shop', { bankInfo: 'Sample Bank 000-1234-5678' });
   const order = await createPublicOrder(owner, cake);

@@ -1,5 +1,6 @@
 from io import BytesIO
 from pathlib import Path
+from uuid import UUID
 
 import pytest
 from PIL import ExifTags, Image
@@ -30,6 +31,12 @@ def test_photo_is_served_as_jpeg(upload_image, download_image, image_format):
     media = upload_image(build_image(image_format=image_format)).json
 
     assert download_image(media["url"]).format == "JPEG"
+
+
+def test_url_ends_in_a_random_uuid(upload_image):
+    url = upload_image(build_image()).json["url"]
+
+    assert UUID(Path(url).stem).version == 4
 
 
 def test_50_megapixel_photo_is_scaled_down(upload_image, download_image):

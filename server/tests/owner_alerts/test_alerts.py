@@ -107,3 +107,11 @@ def test_email_excludes_the_message_text(shop, collect_mail):
     alert_owner(shop.id, AlertKind.NEW_MESSAGE, subject="김하나", detail="010-1234-5678")
 
     assert "010-1234-5678" not in collect_mail()[0]["body"]
+
+
+def test_line_break_in_the_shop_name_does_not_reach_the_subject(shop, owner_client, collect_mail):
+    owner_client.patch("/shop", json={"name": "Butter\r\nMoon"})
+
+    alert_owner(shop.id, AlertKind.NEW_ORDER, subject="김하나")
+
+    assert collect_mail()[0]["subject"].startswith("[Butter Moon]")
