@@ -22,11 +22,11 @@
     body { background: #f8f9fa; color: #1e2329; font: 15px/1.5 -apple-system, Roboto, sans-serif;
       word-break: keep-all; }
     header { background: linear-gradient(to right, #e65c00, #dd2476); color: #fff;
-      font-size: 32px; font-weight: 800; padding: 48px 16px 80px; text-align: center; }
+      font-size: 32px; font-weight: 700; padding: 32px 16px 72px; text-align: center; }
     main { margin: -48px auto 32px; max-width: 452px; padding: 0 16px; text-align: center; }
     section { background: #fff; border-radius: 20px; box-shadow: 0 2px 8px #0001; padding: 28px 24px; }
     h1 { font-size: 22px; margin-bottom: 4px; }
-    p { color: #5e6770; }
+    p { color: #5e6770; text-wrap: balance; }
     form { margin-top: 8px; text-align: left; }
     label { color: #5e6770; display: block; font-size: 13px; font-weight: 600; margin: 16px 0 6px; }
     input, button { border-radius: 12px; font: inherit; font-size: 16px; min-height: 50px; width: 100%; }
@@ -36,7 +36,8 @@
     :focus-visible { outline: 2px solid #e65c00; outline-offset: 1px; }
     button { background: #cc4b00; border: 0; color: #fff; font-weight: 700; margin-top: 20px; }
     button:active { opacity: 0.8; }
-    a { color: #c44800; display: inline-block; font-weight: 600; margin-top: 8px; padding: 12px; }
+    a { color: #c44800; display: inline-block; font-weight: 600; margin-top: 8px; padding: 12px;
+      text-decoration: none; }
     svg { border-radius: 50%; fill: none; height: 72px; margin-bottom: 12px; padding: 18px;
       stroke: currentColor; stroke-linecap: round; stroke-linejoin: round; stroke-width: 2; width: 72px; }
     .done { background: #e3f9e5; color: #17702e; }
