@@ -12,6 +12,10 @@
 .list dd {
   display: flex;
   gap: 6px;
-  font-weight: 500;
+  font-weight: 600;
   white-space: pre-wrap;
+}
+
+.list dd:has(img) {
+  margin-top: 4px;
 }

@@ -45,6 +45,7 @@
 
 .text {
   composes: base;
+  justify-content: flex-end;
   margin-block: -10px;
   color: var(--accent-text);
 }

@@ -12,12 +12,6 @@
   color: var(--warning-text);
 }
 
-.success {
-  composes: base;
-  background: var(--success-fill);
-  color: var(--success-text);
-}
-
 .neutral {
   composes: base;
   background: var(--neutral-fill);

@@ -1,7 +1,7 @@
 import styles from './Chip.module.css';
 
 interface ChipProps {
-  tone: 'warning' | 'success' | 'neutral';
+  tone: 'warning' | 'neutral';
   children: string;
 }
 

@@ -11,3 +11,12 @@
 .list dt {
   color: var(--text-secondary);
 }
+
+.stacked {
+  display: grid;
+  gap: 8px;
+}
+
+.stacked dt {
+  font-weight: 700;
+}

@@ -1,9 +1,15 @@
 import styles from './DefinitionList.module.css';
 
+interface DefinitionListProps {
+  rows: [term: string, value: string | null][];
+  /** Puts each term above its value, for values that are sentences. */
+  isStacked?: boolean;
+}
+
 /** Rows with an empty value are left out. */
-export function DefinitionList({ rows }: { rows: [term: string, value: string | null][] }) {
+export function DefinitionList({ rows, isStacked }: DefinitionListProps) {
   return (
-    <dl className={styles.list}>
+    <dl className={isStacked ? styles.stacked : styles.list}>
       {rows
         .filter(([, value]) => value)
         .map(([term, value]) => (

@@ -24,4 +24,5 @@
   margin-bottom: 8px;
   color: var(--text-secondary);
   white-space: pre-wrap;
+  text-wrap: balance;
 }

@@ -60,4 +60,5 @@
   color: var(--error-text);
   font-size: 0.8125rem;
   font-weight: 600;
+  text-wrap: balance;
 }

@@ -4,7 +4,6 @@
   padding: 12px 16px;
   border-radius: var(--radius);
   font-size: 0.875rem;
-  font-weight: 500;
 }
 
 .base ul {

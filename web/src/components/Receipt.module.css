@@ -30,4 +30,5 @@
 
 .total strong {
   font-size: 1.25rem;
+  font-weight: inherit;
 }

@@ -25,7 +25,7 @@
   display: flex;
   align-items: center;
   gap: 14px;
-  padding: 20px 8px 12px 20px;
+  padding: 16px 8px 12px 20px;
   border-bottom: 1px solid var(--divider);
 }
 
@@ -38,13 +38,13 @@
   display: flex;
   flex-direction: column;
   gap: 16px;
-  padding: 12px 20px 16px;
+  padding: 16px 20px;
   overflow-y: auto;
   overscroll-behavior: contain;
   scroll-padding-block: 48px;
 }
 
-.content:not(:has(p, fieldset)) {
+.content:not(:has(p, img, fieldset)) {
   display: none;
 }
 

@@ -8,7 +8,6 @@ import styles from './Sheet.module.css';
 interface SheetProps {
   title: string;
   subtitle: string;
-  picture: ReactNode;
   footer: ReactNode;
   children: ReactNode;
   onSubmit: () => void;
@@ -16,15 +15,7 @@ interface SheetProps {
 }
 
 /** A modal form: a bottom sheet on a phone, a centred dialog on a wide screen. */
-export function Sheet({
-  title,
-  subtitle,
-  picture,
-  footer,
-  children,
-  onSubmit,
-  onClose,
-}: SheetProps) {
+export function Sheet({ title, subtitle, footer, children, onSubmit, onClose }: SheetProps) {
   const { t } = useTranslation();
   const titleId = useId();
   const dialogRef = useRef<HTMLDialogElement>(null);
@@ -45,7 +36,6 @@ export function Sheet({
     <dialog ref={dialogRef} aria-labelledby={titleId} className={styles.sheet} onClose={onClose}>
       <form noValidate className={styles.form} onSubmit={handleSubmit}>
         <div className={styles.header}>
-          {picture}
           <div className={styles.titles}>
             <h2 id={titleId}>{title}</h2>
             <p className="secondary">{subtitle}</p>

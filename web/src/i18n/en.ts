@@ -16,6 +16,7 @@ export const en = {
   shop: {
     leadTime_one: 'Order {{count}} day ahead',
     leadTime_other: 'Order {{count}} days ahead',
+    everyDay: 'Daily',
     sameDay: 'Same-day pickup',
     information: 'Pickup information',
     call: 'Call {{phone}}',
@@ -121,11 +122,11 @@ export const en = {
   },
   review: {
     pickup: 'Pickup',
-    pickupTime: 'Time',
     menu: 'Items',
     details: 'Your details',
+    payment: 'Payment by bank transfer',
     editSection: 'Edit {{title}}',
-    nextSteps: "You don't pay on this page. How to pay by bank transfer comes next.",
+    nextSteps: "You don't pay on this page. The next one shows how to pay.",
     placeOrder: 'Place order',
   },
   receipt: { total: 'Total' },
@@ -179,6 +180,7 @@ export const en = {
   order: {
     progress: 'Order progress',
     number: 'Order number',
+    rejectReason: 'From the shop',
     addToCalendar: 'Add to calendar',
     recovered:
       'Your order had already reached the shop, as shown below. To change it, contact the shop.',
@@ -234,7 +236,7 @@ export const en = {
     time_required: 'Choose a pickup time.',
     time_unavailable: 'That time is no longer available. Choose another one.',
     name_required: 'Enter your name.',
-    invalid_mobile_phone: 'Enter a Korean mobile number, like 010-1234-5678.',
+    invalid_mobile_phone: 'Enter a Korean mobile number starting with 010.',
     invalid_cash_receipt_number: 'Enter a mobile number or a 10-digit registration number.',
     consent_required: 'You need to agree to place an order.',
     invalid_image: "That file isn't a photo we can read. Use JPEG, PNG, WebP, GIF or HEIC.",

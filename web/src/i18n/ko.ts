@@ -18,6 +18,7 @@ export const ko: typeof en = {
   shop: {
     leadTime_one: '{{count}}일 전 예약',
     leadTime_other: '{{count}}일 전 예약',
+    everyDay: '매일',
     sameDay: '당일 픽업 가능',
     information: '픽업 안내',
     call: '{{phone}} 전화하기',
@@ -36,11 +37,11 @@ export const ko: typeof en = {
     purposeTitle: '목적',
     purpose: '{{shopName}}의 주문 제작, 입금 확인, 주문 안내 메시지 발송',
     dataTitle: '항목',
-    data: '(필수) 이름, 휴대폰 번호, 주문 내용 (입력한 경우) 답변, 사진, 입금자명, 현금영수증 번호',
+    data: '(필수) 이름, 휴대폰 번호, 주문 내용\n(입력한 경우) 답변, 사진, 입금자명, 현금영수증 번호',
     retentionTitle: '보유 기간',
     retention: '가게가 정보를 삭제하거나 탈퇴할 때까지. 가게에 삭제를 요청할 수 있어요.',
     processorsTitle: '처리 위탁',
-    processors: '단지(주문 관리), 메시지 발송 대행사(알림톡·문자)',
+    processors: '단지(주문 관리), 메시지 발송 대행사(알림톡, 문자)',
     refusalTitle: '거부 권리',
     refusal: '동의하지 않을 수 있으나, 이 경우 주문서로 주문할 수 없어요.',
   },
@@ -120,11 +121,11 @@ export const ko: typeof en = {
   },
   review: {
     pickup: '픽업',
-    pickupTime: '일시',
     menu: '주문 메뉴',
     details: '주문자 정보',
+    payment: '결제는 계좌이체로',
     editSection: '{{title}} 수정',
-    nextSteps: '지금 결제되지 않아요. 주문 후 계좌이체 방법을 안내해 드려요.',
+    nextSteps: '지금은 결제되지 않아요. 주문하시면 입금 방법을 안내해 드려요.',
     placeOrder: '주문하기',
   },
   receipt: { total: '합계' },
@@ -180,11 +181,12 @@ export const ko: typeof en = {
     deadlineHours: '주문 후 {{hours}}시간 안에, 픽업 전까지 입금해 주세요.',
     noBankInfo: '입금 계좌는 가게에서 따로 안내해 드려요.',
     depositor: '입금자명: {{name}}',
-    refundDue: '입금하신 금액 중 {{amount}}의 환불은 가게에 문의해 주세요.',
+    refundDue: '입금하신 {{amount}}의 환불은 가게에 문의해 주세요.',
   },
   order: {
     progress: '주문 진행 상황',
     number: '주문 번호',
+    rejectReason: '가게에서 남긴 말',
     addToCalendar: '캘린더에 추가',
     recovered:
       '앞서 보낸 주문이 아래 내용으로 이미 접수됐어요. 바꿀 내용이 있으면 가게에 문의해 주세요.',
@@ -198,19 +200,19 @@ export const ko: typeof en = {
   },
   emptyMenu: {
     title: '메뉴를 준비하고 있어요',
-    message: '아직 주문할 수 있는 메뉴가 없어요. 나중에 다시 들르거나 가게에 문의해 주세요.',
+    message: '아직 주문할 수 있는 메뉴가 없어요.\n나중에 다시 들르거나 가게에 문의해 주세요.',
   },
   noFreeDates: {
     title: '예약 가능한 날짜가 없어요',
-    message: '앞으로 두 달은 모두 마감이거나 휴무예요. 나중에 다시 들르거나 가게에 문의해 주세요.',
+    message: '앞으로 두 달은 모두 마감이거나 휴무예요.\n나중에 다시 들르거나 가게에 문의해 주세요.',
   },
   shopNotFound: {
     title: '가게를 찾을 수 없어요',
-    message: '주소가 잘못됐거나 바뀌었을 수 있어요. 가게에 주문서 링크를 요청해 주세요.',
+    message: '주소가 잘못됐거나 바뀌었을 수 있어요.\n가게에 주문서 링크를 요청해 주세요.',
   },
   orderNotFound: {
     title: '주문을 찾을 수 없어요',
-    message: '링크가 잘렸거나 삭제된 주문일 수 있어요. 가게에 문의해 주세요.',
+    message: '링크가 잘렸거나 삭제된 주문일 수 있어요.\n가게에 문의해 주세요.',
   },
   errors: {
     invalid: '처리하지 못했어요. 입력한 내용을 확인하고 다시 시도해 주세요.',

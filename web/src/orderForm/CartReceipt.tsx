@@ -1,16 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Receipt } from '../components/Receipt';
 import { describeAnswers } from './answers';
 import { calculateCartTotal, findMenuItem, priceLine } from './cart';
 import { useOrderForm } from './OrderFormContext';
 
 export function CartReceipt() {
-  const { t } = useTranslation();
   const { page, draft } = useOrderForm();
-  if (draft.lines.length === 0) {
-    return <p className="secondary">{t('cart.empty')}</p>;
-  }
   const lines = draft.lines.map(line => {
     const item = findMenuItem(page, line);
     return {

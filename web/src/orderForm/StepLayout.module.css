@@ -1,11 +1,13 @@
 .page {
-  padding-bottom: calc(80px + env(safe-area-inset-bottom));
+  display: flex;
+  flex: 1;
+  flex-direction: column;
 }
 
 .form {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  gap: 6px 24px;
+  gap: 12px 24px;
 }
 
 .title {
@@ -16,7 +18,24 @@
   font-size: 1rem;
 }
 
+.emptyCart {
+  display: grid;
+  justify-items: center;
+  gap: 8px;
+  padding-block: 24px;
+  color: var(--accent);
+  text-align: center;
+}
+
 @media (max-width: 899px) {
+  .page:has(.dock) {
+    padding-bottom: calc(80px + env(safe-area-inset-bottom));
+  }
+
+  .sidebar {
+    display: contents;
+  }
+
   .sidebar .cart {
     display: none;
   }
@@ -38,8 +57,6 @@
 
 @media (min-width: 900px) {
   .page {
-    padding-bottom: 0;
-
     --column-width: 980px;
   }
 
@@ -47,7 +64,6 @@
     grid-template-rows: auto 1fr;
     grid-template-columns: minmax(0, 1fr) 360px;
     align-items: start;
-    row-gap: 12px;
     padding-top: 24px;
   }
 

@@ -1,6 +1,8 @@
+import { bagHandleOutline } from 'ionicons/icons';
 import { useEffect, useRef, type FormEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Icon } from '../components/Icon';
 import { Notice } from '../components/Notice';
 import { PageFooter } from '../shop/PageFooter';
 import { ShopCard } from '../shop/ShopCard';
@@ -9,6 +11,7 @@ import { ShopHeader } from '../shop/ShopHeader';
 import { CartReceipt } from './CartReceipt';
 import { ContinueButton } from './ContinueButton';
 import { useOrderForm } from './OrderFormContext';
+import { PaymentNote } from './review/PaymentNote';
 import { StepHeader } from './StepHeader';
 import styles from './StepLayout.module.css';
 import type { Step } from './steps';
@@ -72,10 +75,19 @@ export function StepLayout({
             {children}
           </div>
           <div className={styles.sidebar}>
-            {type !== 'review' && (
+            {type === 'review' ? (
+              <PaymentNote />
+            ) : (
               <section className={`card stack ${styles.cart}`}>
                 <h2>{t('cart.title')}</h2>
-                <CartReceipt />
+                {draft.lines.length > 0 ? (
+                  <CartReceipt />
+                ) : (
+                  <div className={styles.emptyCart}>
+                    <Icon source={bagHandleOutline} size={40} />
+                    <p className="secondary">{t('cart.empty')}</p>
+                  </div>
+                )}
               </section>
             )}
             {(type !== 'menu' || draft.lines.length > 0) && (

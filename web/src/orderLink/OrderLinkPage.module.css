@@ -13,6 +13,7 @@
 }
 
 .statusHeader p {
+  text-wrap: balance;
   color: var(--text-secondary);
 }
 
@@ -43,6 +44,21 @@
   font-size: 0.8125rem;
 }
 
+.paid {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding: 14px 16px;
+  border-radius: var(--radius);
+  background: var(--success-fill);
+  color: var(--success-text);
+  font-weight: 700;
+}
+
+.paid > :last-child {
+  margin-left: auto;
+}
+
 .amountDue {
   font-size: 1.625rem;
   font-weight: 700;
@@ -55,8 +71,13 @@
   gap: 8px 12px;
 }
 
+/* The button takes a full row only when it no longer fits beside the account. */
 .account > p {
-  flex: auto;
+  flex: 999 1 auto;
+}
+
+.account > button {
+  flex-grow: 1;
 }
 
 .account > label {

@@ -31,7 +31,12 @@ export function OrderLinkPage({ initialOrder }: { initialOrder: PublicOrder }) {
         {location.hash === RECOVERED_ORDER_HASH && (
           <Notice tone="information">{t('order.recovered')}</Notice>
         )}
-        {order.rejectReason && <Notice tone="information">{order.rejectReason}</Notice>}
+        {order.rejectReason && (
+          <section className="card">
+            <h2 className="secondary">{t('order.rejectReason')}</h2>
+            <p className="multiline">{order.rejectReason}</p>
+          </section>
+        )}
         <StatusTimeline status={order.status} />
         <PaymentCard order={order} />
         <section className="card stack">

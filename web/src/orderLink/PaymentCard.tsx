@@ -1,7 +1,8 @@
+import { checkmarkCircle } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '../components/Chip';
 import { CopyButton } from '../components/CopyButton';
+import { Icon } from '../components/Icon';
 import { Notice } from '../components/Notice';
 import { useFormat } from '../hooks/useFormat';
 import type { PublicOrder } from '../types';
@@ -21,9 +22,10 @@ export function PaymentCard({ order }: { order: PublicOrder }) {
   }
   if (order.balanceDue === 0) {
     return order.amountPaid > 0 ? (
-      <p className="card spread">
+      <p className={styles.paid}>
+        <Icon source={checkmarkCircle} />
+        <span>{t('payment.paid')}</span>
         <span className="amount">{formatWon(order.amountPaid)}</span>
-        <Chip tone="success">{t('payment.paid')}</Chip>
       </p>
     ) : null;
   }

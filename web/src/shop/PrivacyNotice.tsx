@@ -8,6 +8,7 @@ export function PrivacyNotice({ shopName }: { shopName: string }) {
   const { t } = useTranslation();
   return (
     <DefinitionList
+      isStacked
       rows={TOPICS.map(topic => [t(`privacy.${topic}Title`), t(`privacy.${topic}`, { shopName })])}
     />
   );

@@ -11,13 +11,17 @@
   color: var(--text-secondary);
 }
 
+.hours {
+  display: grid;
+  grid-template-columns: auto auto;
+  column-gap: 12px;
+}
+
 .hours div {
-  display: flex;
-  gap: 12px;
+  display: contents;
 }
 
 .hours dt {
-  min-width: 4em;
   color: var(--text-secondary);
 }
 

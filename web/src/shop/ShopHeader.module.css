@@ -9,7 +9,7 @@
   gap: 12px;
   max-width: var(--column-width);
   margin-inline: auto;
-  padding: 32px 16px 20px;
+  padding: 24px 16px 20px;
 }
 
 .identity {
@@ -31,8 +31,8 @@
 .facts li {
   display: flex;
   align-items: center;
-  gap: 5px;
-  padding: 5px 10px;
+  gap: 4px;
+  padding: 5px 8px;
   border-radius: var(--radius-large);
   background: var(--gradient-tile);
   font-size: 0.8125rem;

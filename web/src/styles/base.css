@@ -52,6 +52,22 @@ body {
   overflow-wrap: anywhere;
 }
 
+/* Keeps the footer at the bottom of a short page. */
+#root {
+  display: flex;
+  flex-direction: column;
+  min-height: 100dvh;
+}
+
+main {
+  flex: 1;
+}
+
+p,
+dd {
+  text-wrap: pretty;
+}
+
 body:has(dialog[open]) {
   overflow: hidden;
 }
@@ -118,6 +134,7 @@ h2:focus-visible {
 }
 
 .column {
+  width: 100%;
   max-width: var(--column-width);
   margin-inline: auto;
   padding: 16px;
@@ -150,12 +167,18 @@ h2:focus-visible {
 
 .multiline {
   white-space: pre-wrap;
+  text-wrap: pretty;
 }
 
 .amount {
   flex: none;
   font-weight: 700;
   white-space: nowrap;
+}
+
+.figure {
+  font-size: 1.25rem;
+  font-weight: 700;
 }
 
 .visually-hidden {

@@ -27,8 +27,7 @@ export function CartLine({ line, onEdit }: { line: Line; onEdit: (line: Line) =>
 
   if (!item) {
     return (
-      <div data-invalid className={styles.line}>
-        <Notice tone="error">{getErrorMessage('item_unavailable')}</Notice>
+      <div data-invalid className="stack">
         <div className="spread">
           <strong>{itemName}</strong>
           <Button
@@ -39,6 +38,7 @@ export function CartLine({ line, onEdit }: { line: Line; onEdit: (line: Line) =>
             {t('common.remove')}
           </Button>
         </div>
+        <Notice tone="error">{getErrorMessage('item_unavailable')}</Notice>
       </div>
     );
   }

@@ -18,24 +18,42 @@
 .row {
   position: relative;
   display: flex;
-  align-items: center;
-  gap: 12px;
+  gap: 14px;
 }
 
-.row > button {
+.purchase {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+  margin-top: auto;
+  padding-top: 4px;
+  font-weight: 700;
+}
+
+.purchase > button {
+  min-height: 36px;
   padding-inline: 16px;
+  font-size: 0.875rem;
 }
 
 /* Extends the Add button's hit area over the whole row. */
-.row > button::after {
+.purchase > button::after {
   position: absolute;
   inset: 0;
   content: '';
 }
 
 .details {
+  display: flex;
   flex: 1;
+  flex-direction: column;
+  gap: 2px;
   min-width: 0;
+}
+
+.details h3 {
+  line-height: 1.3;
 }
 
 .description {
@@ -48,10 +66,18 @@
   -webkit-line-clamp: 2;
 }
 
-.price {
-  margin-top: 2px;
-  font-size: 0.875rem;
-  font-weight: 600;
+.introduction {
+  display: grid;
+  gap: 4px;
+}
+
+.photo {
+  width: 100%;
+  margin-bottom: 8px;
+  border-radius: var(--radius);
+  aspect-ratio: 3 / 2;
+  background: var(--accent-tint) center / cover;
+  object-fit: cover;
 }
 
 .chips {
@@ -74,8 +100,8 @@
   flex-direction: column;
   gap: 6px;
   padding: 10px 10px 10px 14px;
+  border: 1px solid var(--accent-border);
   border-radius: var(--radius);
-  background: var(--page);
   font-size: 0.875rem;
 }
 
@@ -83,7 +109,7 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 8px;
+  gap: 8px 16px;
 }
 
 .lineActions > :first-child {
@@ -91,6 +117,7 @@
   font-size: 1rem;
 }
 
+.introduction:has(p, img) + .sheetSection,
 .sheetSection + .sheetSection {
   padding-top: 16px;
   border-top: 1px solid var(--divider);

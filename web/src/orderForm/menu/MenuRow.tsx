@@ -18,20 +18,22 @@ export function MenuRow({ item, onAdd }: { item: MenuItem; onAdd: () => void }) 
 
   return (
     <div className={styles.row}>
-      <Thumbnail url={item.thumbnailUrl} size={88} />
+      <Thumbnail url={item.thumbnailUrl} size={100} />
       <div className={styles.details}>
         <h3>{item.name}</h3>
         {item.description && <p className={styles.description}>{item.description}</p>}
-        <p className={styles.price}>{hasVariablePrice ? t('menu.fromPrice', { price }) : price}</p>
         <ItemDateLimits item={item} />
+        <div className={styles.purchase}>
+          <p>{hasVariablePrice ? t('menu.fromPrice', { price }) : price}</p>
+          <Button
+            variant="pill"
+            aria-label={t('menu.addItem', { itemName: item.name })}
+            onClick={onAdd}
+          >
+            {t('menu.add')}
+          </Button>
+        </div>
       </div>
-      <Button
-        variant="pill"
-        aria-label={t('menu.addItem', { itemName: item.name })}
-        onClick={onAdd}
-      >
-        {t('menu.add')}
-      </Button>
     </div>
   );
 }

@@ -7,7 +7,6 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Stepper } from '../../components/Stepper';
-import { Thumbnail } from '../../components/Thumbnail';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormat } from '../../hooks/useFormat';
 import { findMenuItem, priceLine, upsertLine } from '../cart';
@@ -68,7 +67,6 @@ export function OptionSheet({ onClose }: { onClose: () => void }) {
     <Sheet
       title={item.name}
       subtitle={formatWon(item.basePrice)}
-      picture={<Thumbnail url={item.thumbnailUrl} size={72} />}
       onSubmit={saveLine}
       onClose={onClose}
       footer={

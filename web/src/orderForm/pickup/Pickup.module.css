@@ -73,7 +73,11 @@
   composes: tile;
 }
 
+/* Out of the flow, so that the numbers of a week share one baseline. */
 .day small {
+  position: absolute;
+  bottom: 1px;
+  pointer-events: none;
   color: var(--text-secondary);
   font-size: 0.6875rem;
 }

@@ -39,12 +39,10 @@ export function ReviewStep({ onEdit }: { onEdit: (stepType: Step['type']) => voi
     <>
       {renderSection(
         'pickup',
-        <DefinitionList
-          rows={[
-            [t('review.pickupTime'), formatDateTime(draft.pickupAt!)],
-            [t('seller.address'), page.shop.address],
-          ]}
-        />,
+        <div>
+          <p className="figure">{formatDateTime(draft.pickupAt!)}</p>
+          <p className="secondary">{page.shop.address}</p>
+        </div>,
       )}
       {renderSection('menu', <CartReceipt />)}
       {renderSection(
@@ -60,12 +58,6 @@ export function ReviewStep({ onEdit }: { onEdit: (stepType: Step['type']) => voi
           />
           <AnswerList answers={describeAnswers(page, draft, draft.answers)} />
         </>,
-      )}
-      <p className="secondary">{t('review.nextSteps')}</p>
-      {page.shop.paymentDeadlineHours && (
-        <p className="secondary">
-          {t('payment.deadlineHours', { hours: page.shop.paymentDeadlineHours })}
-        </p>
       )}
     </>
   );
