@@ -1,3 +1,4 @@
+import { pressButton } from './support/actions';
 import { Dashboard } from './support/dashboard';
 import { buildBankAlert } from './support/deposits';
 import { buildQuestion, publishForm } from './support/orderPage';
@@ -10,7 +11,6 @@ test('pasted chat text becomes a paid order whose lettering is on the printed sh
   owner,
   openApp,
 }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   await createCake(owner);
   await publishForm(owner, [
     'menu',
@@ -28,25 +28,25 @@ test('pasted chat text becomes a paid order whose lettering is on the printed sh
   ].join('\n');
   await openApp(owner);
 
-  await pressButton('New order');
+  await pressButton(page, 'New order');
   await page.getByRole('button', { name: 'Fill in from a chat' }).click();
   await page.getByRole('textbox', { name: 'Customer’s message' }).fill(chatText);
-  await pressButton('Fill in');
+  await pressButton(page, 'Fill in');
   await page.getByRole('button', { name: 'Save order' }).click();
 
   await page.getByRole('tab', { name: /^Orders/ }).click();
-  await pressButton('Payments');
+  await pressButton(page, 'Payments');
   await page.getByRole('textbox', { name: 'Bank alerts' }).fill(buildBankAlert('한도윤', '40,000'));
-  await pressButton('Find orders');
-  await pressButton('Record 1 payment');
+  await pressButton(page, 'Find orders');
+  await pressButton(page, 'Record 1 payment');
   await expect(page.getByRole('button', { name: /#1 한도윤.*15:30 · Paid/ })).toBeVisible();
 
-  await pressButton('Back');
+  await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Dashboard' }).click();
   await new Dashboard(page).selectDate(getDateAfter(3));
   await page.getByRole('radio', { name: 'Prep list' }).click();
   const sheetPromise = context.waitForEvent('page');
-  await pressButton('Print');
+  await pressButton(page, 'Print');
   await page.getByRole('button', { name: 'Prep sheet (A4)' }).click();
 
   await expect((await sheetPromise).getByText('서른도 잘 부탁해 ♥')).toBeVisible();

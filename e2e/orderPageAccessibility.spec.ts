@@ -80,26 +80,26 @@ test('axe finds no violation where no order can be placed', async ({ page, owner
 test('an order can be placed with the keyboard alone', async ({ page, owner }) => {
   await createCake(owner);
   const orderPage = new OrderPage(page);
-  const pressOn = async (target: Locator, key: string) => {
+  const focusAndPressKey = async (target: Locator, key: string) => {
     await pressTabUntilFocused(target);
     await page.keyboard.press(key);
   };
   await orderPage.open(owner);
 
-  await pressOn(page.getByRole('button', { name: 'Add Lettering cake' }), 'Enter');
-  await pressOn(page.getByRole('group', { name: 'Size' }), 'ArrowDown');
-  await pressOn(page.getByRole('button', { name: 'Add · ₩40,000' }), 'Enter');
-  await pressOn(orderPage.continueButton, 'Enter');
-  await pressOn(page.getByRole('radiogroup', { name: 'Pickup date' }), 'Space');
-  await pressOn(page.getByRole('radiogroup', { name: 'Pickup time' }), 'ArrowRight');
-  await pressOn(orderPage.continueButton, 'Enter');
+  await focusAndPressKey(page.getByRole('button', { name: 'Add Lettering cake' }), 'Enter');
+  await focusAndPressKey(page.getByRole('group', { name: 'Size' }), 'ArrowDown');
+  await focusAndPressKey(page.getByRole('button', { name: 'Add · ₩40,000' }), 'Enter');
+  await focusAndPressKey(orderPage.continueButton, 'Enter');
+  await focusAndPressKey(page.getByRole('radiogroup', { name: 'Pickup date' }), 'Space');
+  await focusAndPressKey(page.getByRole('radiogroup', { name: 'Pickup time' }), 'ArrowRight');
+  await focusAndPressKey(orderPage.continueButton, 'Enter');
   await pressTabUntilFocused(page.getByLabel('Name', { exact: true }));
   await page.keyboard.type('Kim Seoyeon');
   await pressTabUntilFocused(page.getByLabel('Mobile number'));
   await page.keyboard.type('01055500142');
-  await pressOn(page.getByRole('checkbox', { name: 'personal information' }), 'Space');
-  await pressOn(orderPage.continueButton, 'Enter');
-  await pressOn(page.getByRole('button', { name: 'Place order' }), 'Enter');
+  await focusAndPressKey(page.getByRole('checkbox', { name: 'personal information' }), 'Space');
+  await focusAndPressKey(orderPage.continueButton, 'Enter');
+  await focusAndPressKey(page.getByRole('button', { name: 'Place order' }), 'Enter');
 
   await expect(page.getByRole('heading', { name: 'Order received' })).toBeVisible();
 });

@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './support/actions';
 import { addOrderItem, pickPickupTime } from './support/orderEditor';
 import { createCake, createPublicOrder, getDateAfter } from './support/orders';
 import { expect, test } from './support/test';
 import { VIEWPORTS } from './support/viewports';
 
 const openOrders = (page: Page) => page.getByRole('tab', { name: /^Orders/ }).click();
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 const getOrderCard = (page: Page, number: number) =>
   page.getByRole('button', { name: `#${number} ·` });
 

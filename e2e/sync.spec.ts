@@ -182,10 +182,10 @@ test('two devices converge, and every command is applied at most once', async ({
       const serverOrders = await listServerOrders(owner);
       for (const device of devices) {
         expect(sortByNumber(selectOrders(device.store.getState()))).toMatchObject(serverOrders);
-        // A second application would answer with a higher revision.
+        // A second application would return a higher revision.
         expect([...device.revisionsByKey.values()].filter(({ size }) => size > 1)).toEqual([]);
       }
-      expect(new Set(devices.flatMap(device => [...device.answeredKeys]))).toEqual(queuedKeys);
+      expect(new Set(devices.flatMap(device => [...device.respondedKeys]))).toEqual(queuedKeys);
     } finally {
       await Promise.all(devices.map(device => device.stop()));
     }

@@ -16,8 +16,8 @@ export class Device {
   store!: AppStore;
   /** The order revisions in the server's 2xx responses, by the idempotency key of the command. */
   readonly revisionsByKey = new Map<string, Set<number>>();
-  /** The idempotency keys of the commands that the server has answered in any way. */
-  readonly answeredKeys = new Set<string>();
+  /** The idempotency keys of the commands that the server has responded to, with any status. */
+  readonly respondedKeys = new Set<string>();
 
   private readonly storage = createMemoryStorage();
   private readonly tokenStore: TokenStore;
@@ -37,13 +37,15 @@ export class Device {
     const key = config.headers['Idempotency-Key'] as string | undefined;
     // Without the abort signal, a request that has left reaches the server even after a kill.
     const response = await sendHttpRequest({ ...config, signal: undefined }).catch(error => {
-      key && error.response && this.answeredKeys.add(key);
+      if (key && error.response) {
+        this.respondedKeys.add(key);
+      }
       throw error;
     });
     if (key) {
       const revisions = this.revisionsByKey.get(key) ?? new Set();
       this.revisionsByKey.set(key, revisions.add(JSON.parse(response.data).revision));
-      this.answeredKeys.add(key);
+      this.respondedKeys.add(key);
     }
     if (!this.isOnline || (key && this.losesNextResponse)) {
       this.losesNextResponse = false;

@@ -38,7 +38,7 @@ export async function waitForMessage(owner: Owner, order: Order, trigger: string
     .toBe(status);
 }
 
-/** Runs `openApp` and waits for the Socket.IO handshake, before which an alert reaches no device. */
+/** Runs `openApp` and waits for Socket.IO's CONNECT packet (40). An earlier alert is not shown. */
 export async function openConnectedApp(page: Page, openApp: () => Promise<void>) {
   const handshake = new Promise<void>(resolve => {
     page.on('websocket', socket =>

@@ -26,7 +26,7 @@ export type ApiResult<Data = unknown> =
 interface ApiClientOptions {
   baseUrl: string;
   getToken: () => string | null;
-  /** Called when the server answers 401 to a request that carried `token`. */
+  /** Called when the server responds with 401 to a request that carried `token`. */
   onUnauthorized: (token: string, error: ApiError) => void;
   adapter?: AxiosAdapter;
 }

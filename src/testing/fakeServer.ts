@@ -65,5 +65,3 @@ export function createFakeServer({ defaultResponse = new Promise(() => {}) as un
     listRequests: (route?: string) => requests.filter(request => !route || request.route === route),
   };
 }
-
-export type FakeServer = ReturnType<typeof createFakeServer>;

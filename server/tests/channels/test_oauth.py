@@ -27,7 +27,7 @@ def shop(create_shop):
 
 
 @pytest.fixture
-def state(owner_client, real_channels):
+def oauth_state(owner_client, real_channels):
     response = owner_client.post("/channels/instagram/authorizations")
     return httpx.URL(response.json["authorizationUrl"]).params["state"]
 
@@ -38,10 +38,10 @@ def open_callback(client):
 
 
 @pytest.fixture
-def get_code(open_callback, state):
+def get_code(open_callback, oauth_state):
     """Return a function that opens the callback and returns the confirmation code on its page."""
     return lambda code=CODE: re.search(
-        r"<output>(\d{6})<", open_callback(state=state, code=code).text
+        r"<output>(\d{6})<", open_callback(state=oauth_state, code=code).text
     )[1]
 
 
@@ -51,8 +51,8 @@ def confirm(owner_client):
     return lambda code: owner_client.post(path, json={"confirmationCode": code})
 
 
-def test_forwarded_link_connects_nothing(open_callback, state, shop):
-    open_callback(state=state, code=CODE)
+def test_forwarded_link_connects_nothing(open_callback, oauth_state, shop):
+    open_callback(state=oauth_state, code=CODE)
 
     assert service.find_connection(shop.id, Channel.INSTAGRAM) is None
 
@@ -100,24 +100,26 @@ def test_wrong_confirmation_codes_are_rate_limited(get_code, confirm):
 
 
 @pytest.mark.parametrize("other_state", [str(UUID(int=1)), "not-a-state", ""])
-def test_unknown_state_is_refused(open_callback, state, other_state):
+def test_unknown_state_is_refused(open_callback, oauth_state, other_state):
     assert open_callback(state=other_state, code=CODE).status_code == 400
 
 
-def test_state_ends_with_its_confirmation(open_callback, state, get_code, confirm):
+def test_state_ends_with_its_confirmation(open_callback, oauth_state, get_code, confirm):
     confirm(get_code())
 
-    assert open_callback(state=state, code=CODE).status_code == 400
+    assert open_callback(state=oauth_state, code=CODE).status_code == 400
 
 
-def test_state_expires(open_callback, state, clock):
+def test_state_expires(open_callback, oauth_state, clock):
     clock.advance(minutes=30)
 
-    assert open_callback(state=state, code=CODE).status_code == 400
+    assert open_callback(state=oauth_state, code=CODE).status_code == 400
 
 
-def test_denial_is_explained(open_callback, state):
-    assert "You cancelled the connection" in open_callback(state=state, error="access_denied").text
+def test_denial_is_explained(open_callback, oauth_state):
+    response = open_callback(state=oauth_state, error="access_denied")
+
+    assert "You cancelled the connection" in response.text
 
 
 def test_several_granted_accounts_are_refused(get_code, confirm, instagram_mock):

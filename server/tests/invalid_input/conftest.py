@@ -29,7 +29,7 @@ ROW_NAMES = [
 
 
 @pytest.fixture(autouse=True)
-def without_rate_limits(app, monkeypatch, caplog):
+def disable_rate_limits(app, monkeypatch, caplog):
     """Accept every request, but still compute the limits' keys from the unvalidated input."""
     for method_name in ("hit", "test"):
         monkeypatch.setattr(limiter.limiter, method_name, lambda *args, **kwargs: True)
@@ -67,7 +67,7 @@ def known_values(request, shop, owner_client, create_order, create_menu_item, pu
 
 
 @pytest.fixture
-def without_commits(known_values, monkeypatch):
+def disable_commits(known_values, monkeypatch):
     """Roll every request back after its flush, so that a deletion cannot affect the next one."""
 
     def flush_and_roll_back():

@@ -12,7 +12,7 @@ from tests.invalid_input.mutations import (
     list_invalid_bodies,
 )
 
-pytestmark = pytest.mark.usefixtures("without_commits")
+pytestmark = pytest.mark.usefixtures("disable_commits")
 
 QUERY_VALUES = [*INVALID_TEXTS, *EXTREME_DATES, *EXTREME_TIMESTAMPS, 2**31, 2**63, -1, "²", "%\\"]
 

@@ -23,7 +23,7 @@ def build_path(rule, values):
 
 
 def test_invalid_path_causes_no_server_error(
-    app, owner_client, known_values, without_commits, subtests
+    app, owner_client, known_values, disable_commits, subtests
 ):
     for rule in app.url_map.iter_rules():
         (method,) = rule.methods - {"HEAD", "OPTIONS"}

@@ -37,7 +37,7 @@ def insert_known_values(value, known_values, name=""):
 
 @pytest.mark.parametrize("mode", GenerationMode, ids=lambda mode: mode.value)
 def test_responses_conform_to_openapi_file(
-    app, operations, owner_client, known_values, without_commits, mode, subtests
+    app, operations, owner_client, known_values, disable_commits, mode, subtests
 ):
     def call_app(environ, start_response):
         # A new context gives the request its own transaction.

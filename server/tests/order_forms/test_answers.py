@@ -10,20 +10,16 @@ from tests.fixtures.order_forms import build_question
 COLOURS = ["Pink", "Blue"]
 
 
-@pytest.fixture
-def cake(shop, create_menu_item):
-    return create_menu_item(shop)
-
-
 def build_fixed_question(**values):
     return build_question(id="q", **values)
 
 
-def get_refusal(resolve, *arguments, **options):
+def capture_error_codes(resolve, *arguments, **options):
     """Return the error code and {path: code} that `resolve` raises."""
-    with pytest.raises(ApiError) as refusal:
+    with pytest.raises(ApiError) as exception_info:
         resolve(*arguments, **options)
-    return refusal.value.code, {error.path: error.code for error in refusal.value.field_errors}
+    error = exception_info.value
+    return error.code, {field_error.path: field_error.code for field_error in error.field_errors}
 
 
 @pytest.mark.parametrize(
@@ -68,12 +64,12 @@ def test_valid_answer_is_stored(shop, publish_questions, question, value, expect
 def test_invalid_answer_is_refused(shop, publish_questions, question, value, expected_code):
     version = publish_questions(shop, question)
 
-    refusal = get_refusal(resolve_customer_answers, shop, version, {"q": value})
+    error_codes = capture_error_codes(resolve_customer_answers, shop, version, {"q": value})
 
-    assert refusal == ("invalid_fields", {"answers.q": expected_code})
+    assert error_codes == ("invalid_fields", {"answers.q": expected_code})
 
 
-def test_photo_answer_holds_the_image_url(shop, publish_questions, create_media):
+def test_photo_answer_contains_the_image_url(shop, publish_questions, create_media):
     version = publish_questions(shop, build_fixed_question(type="photo"))
     media = create_media(shop)
 
@@ -86,7 +82,7 @@ def test_photo_of_another_shop_is_refused(shop, publish_questions, create_shop, 
     version = publish_questions(shop, build_fixed_question(type="photo"))
     answers = {"q": [str(create_media(create_shop()).id)]}
 
-    _, errors = get_refusal(resolve_customer_answers, shop, version, answers)
+    _, errors = capture_error_codes(resolve_customer_answers, shop, version, answers)
 
     assert errors == {"answers.q": "unknown_photo"}
 
@@ -106,7 +102,7 @@ def test_item_question_is_required_only_for_lines_of_its_item(shop, cake, publis
     )
     lines = [(uuid4(), {}), (cake.id, {})]
 
-    _, errors = get_refusal(resolve_customer_answers, shop, version, {}, lines)
+    _, errors = capture_error_codes(resolve_customer_answers, shop, version, {}, lines)
 
     assert errors == {"items.1.answers.q": "required"}
 
@@ -164,9 +160,9 @@ def test_incompatible_republication_names_the_change(
     seen_version = publish_questions(shop, *seen_questions)
     publish_questions(shop, new_question)
 
-    refusal = get_refusal(resolve_customer_answers, shop, seen_version, {"q": value})
+    error_codes = capture_error_codes(resolve_customer_answers, shop, seen_version, {"q": value})
 
-    assert refusal == ("form_changed", {"answers.q": expected_code})
+    assert error_codes == ("form_changed", {"answers.q": expected_code})
 
 
 def test_owner_may_skip_a_required_question(shop, publish_questions):

@@ -6,7 +6,7 @@ from danji.core.errors import ConflictError
 from danji.order_forms.service import require_accepting_orders
 from tests.fixtures.app import get_field_errors
 
-STANDARD = [{"type": name, "question": None} for name in ("menu", "pickup", "name", "phone")]
+STANDARD_BLOCKS = [{"type": name, "question": None} for name in ("menu", "pickup", "name", "phone")]
 
 
 def build_block(**values):
@@ -23,8 +23,8 @@ def build_block(**values):
     return {"type": "question", "question": question | values}
 
 
-LETTERING = build_block()
-BLOCKS = [LETTERING, *STANDARD]
+LETTERING_BLOCK = build_block()
+BLOCKS = [LETTERING_BLOCK, *STANDARD_BLOCKS]
 
 
 @pytest.fixture
@@ -40,20 +40,20 @@ def publish_blocks(owner_client):
 def test_new_shop_has_a_live_form_with_the_standard_blocks(owner_client):
     form = owner_client.get("/order-form").json
 
-    assert (form["blocks"], form["draftBlocks"], form["isPaused"]) == (STANDARD, None, False)
+    assert (form["blocks"], form["draftBlocks"], form["isPaused"]) == (STANDARD_BLOCKS, None, False)
 
 
 def test_draft_does_not_change_the_published_form(owner_client, save_draft):
     save_draft(BLOCKS)
 
     form = owner_client.get("/order-form").json
-    assert (form["version"], form["blocks"], form["draftBlocks"]) == (1, STANDARD, BLOCKS)
+    assert (form["version"], form["blocks"], form["draftBlocks"]) == (1, STANDARD_BLOCKS, BLOCKS)
 
 
 def test_draft_equal_to_the_published_form_is_dropped(save_draft):
     save_draft(BLOCKS)
 
-    assert save_draft(STANDARD).json["draftBlocks"] is None
+    assert save_draft(STANDARD_BLOCKS).json["draftBlocks"] is None
 
 
 def test_draft_can_be_discarded(owner_client, save_draft):
@@ -85,7 +85,9 @@ def test_draft_notifies_other_devices(shop, list_events, save_draft):
 
 
 def test_settings_of_another_question_type_are_dropped(publish_blocks):
-    form = publish_blocks([build_block(type="date", choices=["Pink"], maxLength=5), *STANDARD]).json
+    form = publish_blocks(
+        [build_block(type="date", choices=["Pink"], maxLength=5), *STANDARD_BLOCKS]
+    ).json
 
     question = form["blocks"][0]["question"]
     assert (question["choices"], question["maxLength"]) == ([], None)
@@ -94,15 +96,18 @@ def test_settings_of_another_question_type_are_dropped(publish_blocks):
 @pytest.mark.parametrize(
     ("blocks", "expected_errors"),
     [
-        (STANDARD[1:], {"blocks": "invalid"}),
-        ([*STANDARD, STANDARD[0]], {"blocks": "invalid"}),
-        ([LETTERING, *BLOCKS], {"blocks": "duplicate"}),
-        ([build_block() for _ in range(31)] + STANDARD, {"blocks": "invalid_count"}),
-        ([LETTERING | {"question": None}, *STANDARD], {"blocks.0.question": "invalid"}),
-        ([build_block(label=" "), *STANDARD], {"blocks.0.question.label": "required"}),
-        ([build_block(type="single"), *STANDARD], {"blocks.0.question.choices": "required"}),
+        (STANDARD_BLOCKS[1:], {"blocks": "invalid"}),
+        ([*STANDARD_BLOCKS, STANDARD_BLOCKS[0]], {"blocks": "invalid"}),
+        ([LETTERING_BLOCK, *BLOCKS], {"blocks": "duplicate"}),
+        ([build_block() for _ in range(31)] + STANDARD_BLOCKS, {"blocks": "invalid_count"}),
         (
-            [build_block(type="checkbox", choices=["Pink", " Pink"]), *STANDARD],
+            [LETTERING_BLOCK | {"question": None}, *STANDARD_BLOCKS],
+            {"blocks.0.question": "invalid"},
+        ),
+        ([build_block(label=" "), *STANDARD_BLOCKS], {"blocks.0.question.label": "required"}),
+        ([build_block(type="single"), *STANDARD_BLOCKS], {"blocks.0.question.choices": "required"}),
+        (
+            [build_block(type="checkbox", choices=["Pink", " Pink"]), *STANDARD_BLOCKS],
             {"blocks.0.question.choices": "duplicate"},
         ),
     ],
@@ -114,10 +119,10 @@ def test_invalid_form_is_reported_at_its_field(publish_blocks, blocks, expected_
 def test_paused_form_refuses_orders(owner_client, shop):
     owner_client.put("/order-form/pause", json={"isPaused": True})
 
-    with pytest.raises(ConflictError) as refusal:
+    with pytest.raises(ConflictError) as exception_info:
         require_accepting_orders(shop)
 
-    assert refusal.value.code == "form_paused"
+    assert exception_info.value.code == "form_paused"
 
 
 def test_resuming_keeps_the_notice_for_the_next_pause(owner_client):
@@ -132,7 +137,7 @@ def test_resuming_keeps_the_notice_for_the_next_pause(owner_client):
 def test_menu_item_of_another_shop_is_refused(request, create_shop, create_menu_item, request_name):
     block = build_block(menuItemIds=[str(create_menu_item(create_shop()).id)])
 
-    response = request.getfixturevalue(request_name)([block, *STANDARD])
+    response = request.getfixturevalue(request_name)([block, *STANDARD_BLOCKS])
 
     assert get_field_errors(response) == {"blocks.0.question.menuItemIds": "item_unavailable"}
 
@@ -143,4 +148,4 @@ def test_question_of_a_deleted_menu_item_can_be_published(
     item_id = str(create_menu_item(shop).id)
     owner_client.delete(f"/menu-items/{item_id}")
 
-    assert publish_blocks([build_block(menuItemIds=[item_id]), *STANDARD]).status_code == 200
+    assert publish_blocks([build_block(menuItemIds=[item_id]), *STANDARD_BLOCKS]).status_code == 200

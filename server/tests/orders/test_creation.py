@@ -14,11 +14,6 @@ from tests.fixtures.orders import build_line, build_order_body
 
 
 @pytest.fixture
-def cake(shop, create_menu_item):
-    return create_menu_item(shop)
-
-
-@pytest.fixture
 def sized_cake(shop, create_menu_item):
     return create_menu_item(shop, option_groups=[SIZE_GROUP])
 
@@ -166,13 +161,13 @@ def test_adjustment_is_part_of_the_total(post_order):
     assert response.json["total"] == 30000
 
 
-def test_discount_past_the_subtotal_is_refused(post_order):
+def test_discount_above_the_subtotal_is_refused(post_order):
     response = post_order(adjustment={"label": "Regular", "amount": -32001})
 
     assert get_field_errors(response) == {"adjustment.amount": "negative_total"}
 
 
-def test_total_past_the_maximum_is_refused(post_order, shop, create_menu_item):
+def test_total_above_the_maximum_is_refused(post_order, shop, create_menu_item):
     response = post_order(items=[build_line(create_menu_item(shop, base_price=MAX_AMOUNT), qty=99)])
 
     assert get_field_errors(response) == {"items": "total_too_large"}

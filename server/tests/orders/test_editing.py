@@ -74,7 +74,7 @@ def test_line_with_other_choices_is_priced_again(order, cake, stored_line, patch
     assert result["total"] == 35000
 
 
-def test_repeated_line_id_gives_distinct_lines(order, stored_line, patch_order):
+def test_repeated_line_id_yields_distinct_lines(order, stored_line, patch_order):
     items = patch_order(order, items=[stored_line, stored_line]).json["items"]
 
     assert len({item["id"] for item in items}) == 2

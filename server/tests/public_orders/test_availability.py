@@ -88,7 +88,7 @@ def test_server_accepts_exactly_the_offered_slots(
     create_shop,
     create_menu_item,
     submit_order,
-    without_rate_limits,
+    disable_rate_limits,
     shop_values,
     item_values,
     closed_offset,

@@ -31,7 +31,7 @@ def test_phone_is_masked(client, shop, create_order):
     assert "55500142" not in response.text
 
 
-def test_owner_note_and_cash_receipt_number_are_left_out(client, shop, create_order):
+def test_owner_note_and_cash_receipt_number_are_excluded(client, shop, create_order):
     order = create_order(shop, note="Often late", cash_receipt_number="01055500199")
 
     html = client.get(f"/o/{order.link_token}").text

@@ -4,34 +4,26 @@ import { z } from 'zod';
 import { useSignInMutation } from '../../../api/generated';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Form } from '../../../components/form/Form';
 import { FormError, SubmitButton } from '../../../components/form/FormActions';
 import { EmailField, PasswordField } from '../../../components/form/TextField';
 import { Column } from '../../../components/Stack';
 import type { RootScreenProps } from '../../../navigation/routes';
-import { selectSessionEndReason, signIn, useAppDispatch, useAppSelector } from '../../../store';
+import { selectSessionEndReason, useAppSelector } from '../../../store';
 import { AuthFrame } from '../components/AuthFrame';
+import { CredentialForm } from '../components/CredentialForm';
 import { currentPasswordSchema, emailSchema } from '../credentialSchemas';
 
 const schema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation('auth');
-  const dispatch = useAppDispatch();
   const endReason = useAppSelector(selectSessionEndReason);
   const [requestSession] = useSignInMutation();
 
-  const handleSubmit = async (credentials: z.output<typeof schema>) => {
-    const { sessionToken } = await requestSession({ signIn: credentials }).unwrap();
-    await dispatch(signIn(sessionToken));
-  };
-
   return (
-    <Form
-      initialValues={{ email: '', password: '' }}
+    <CredentialForm
       schema={schema}
-      onSubmit={handleSubmit}
-      warnsBeforeDiscard={false}
+      createSession={credentials => requestSession({ signIn: credentials }).unwrap()}
     >
       {({ values }) => (
         <AuthFrame title={t('signIn.title')} message={t('signIn.message')}>
@@ -61,6 +53,6 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
           </Column>
         </AuthFrame>
       )}
-    </Form>
+    </CredentialForm>
   );
 }

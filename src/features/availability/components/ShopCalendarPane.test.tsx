@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import type { Order, ShopCalendar } from '../../../api/generated';
 import { buildOrder, buildShop } from '../../../testing/builders';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { pressButton } from '../../../testing/userActions';
 import { ShopCalendarPane } from './ShopCalendarPane';
 
 const SAVE_ROUTE = 'PUT /shop/date-overrides';
@@ -13,9 +14,6 @@ const CLOSED_WEEKEND = ['2027-01-16', '2027-01-17'].map(date => ({
   dailyCap: null,
   note: 'Repairs',
 }));
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 function renderCalendar(calendar: Partial<ShopCalendar> = {}, orders: Order[] = []) {
   const { server } = renderWithProviders(<ShopCalendarPane />, {

@@ -5,6 +5,7 @@ import type { ChannelConnection } from '../../../api/generated';
 import { buildChannelConnection } from '../../../testing/channelBuilders';
 import { buildErrorResponse, NO_RESPONSE } from '../../../testing/fakeServer';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { pressButton } from '../../../testing/userActions';
 import { CHANNELS, type Channel } from '../connectionState';
 import { ChannelPane } from './ChannelPane';
 
@@ -22,10 +23,6 @@ function renderPane(channel: Channel, responses = {}, connection?: ChannelConnec
       ...responses,
     },
   });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitKey(key: string) {

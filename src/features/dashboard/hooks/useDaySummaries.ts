@@ -20,7 +20,7 @@ const REFETCH_DELAY_MS = 2_000;
 
 export interface DaySummary {
   date: SeoulDate;
-  /** Leaves out cancelled and rejected orders. Null until the server counts an uncached date. */
+  /** Excludes cancelled and rejected orders. Null until the server counts an uncached date. */
   orderCount: number | null;
   dailyCap: number | null;
   state: 'closed' | 'full' | null;

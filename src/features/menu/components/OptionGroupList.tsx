@@ -7,6 +7,7 @@ import { useFormField } from '../../../components/form/useFormField';
 import { ReorderableList } from '../../../components/ReorderableList';
 import { moveItem } from '../../../components/reordering';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { toggleValue } from '../../../domain/selection';
 import { createGroupValues, MAX_GROUP_COUNT, type GroupValues } from '../menuItemForm';
 import { OptionGroupCard } from './OptionGroupCard';
 
@@ -31,10 +32,7 @@ export function OptionGroupList() {
     setExpandedKeys([...expandedKeys, ...collapsedInvalidKeys]);
   }
 
-  const toggleGroup = (key: string) =>
-    setExpandedKeys(keys =>
-      keys.includes(key) ? keys.filter(other => other !== key) : [...keys, key],
-    );
+  const toggleGroup = (key: string) => setExpandedKeys(keys => toggleValue(keys, key));
 
   const addGroup = () => {
     const group = createGroupValues();

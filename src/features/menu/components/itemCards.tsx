@@ -12,6 +12,7 @@ import { useFormField } from '../../../components/form/useFormField';
 import { Pill } from '../../../components/Pill';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { toggleValue } from '../../../domain/selection';
 import { useLayout } from '../../../hooks/useLayout';
 import { useShop } from '../../../store';
 import {
@@ -62,13 +63,7 @@ export function AllergenCard() {
               role="checkbox"
               label={t(`allergens.${allergen}`)}
               isSelected={isSelected}
-              onPress={() =>
-                onChange(
-                  isSelected
-                    ? allergens.filter(other => other !== allergen)
-                    : [...allergens, allergen],
-                )
-              }
+              onPress={() => onChange(toggleValue(allergens, allergen))}
             />
           );
         })}

@@ -37,7 +37,7 @@ export function OrderDetailPlaceholder() {
   );
 }
 
-/** Shows a cached order at once, and fetches one that is older than the cache. */
+/** Shows a cached order immediately, and fetches one that is older than the cache. */
 export function OrderDetailPane({ orderId }: { orderId: string }) {
   const order = useAppSelector(state => selectOrderById(state, orderId));
   return order ? <OrderDetail order={order} /> : <UncachedOrder orderId={orderId} />;

@@ -34,7 +34,7 @@ test('sums quantities by item and by options', () => {
   expect(screen.getByLabelText('15 cm, 4')).toBeOnTheScreen();
 });
 
-test('leaves out cancelled orders', () => {
+test('excludes cancelled orders', () => {
   renderPrepList({ orders: [buildCakeOrder('15 cm', 1, { status: 'cancelled' })] });
 
   expect(screen.getByText('Nothing to prepare')).toBeOnTheScreen();
