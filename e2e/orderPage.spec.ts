@@ -1,10 +1,11 @@
+import type { MenuItem } from '../src/api/generated';
 import { buildQuestion, OrderPage, PHOTO_PATH, publishForm } from './support/orderPage';
 import { createCake, createPublicOrder, getDateAfter } from './support/orders';
 import type { Owner } from './support/owner';
 import { expect, test as baseTest } from './support/test';
 import { VIEWPORTS } from './support/viewports';
 
-const test = baseTest.extend<{ cake: any; orderPage: OrderPage }>({
+const test = baseTest.extend<{ cake: MenuItem; orderPage: OrderPage }>({
   cake: [async ({ owner }, provide) => provide(await createCake(owner)), { auto: true }],
   orderPage: ({ page }, provide) => provide(new OrderPage(page)),
 });

@@ -22,8 +22,8 @@ interface OrderCardProps {
   order: Order;
   isSelected?: boolean;
   /** Shows the pickup date as well as the time, for a list that spans several days. */
-  showDate?: boolean;
-  showNumber?: boolean;
+  showsDate?: boolean;
+  showsNumber?: boolean;
   /** Puts the time in a column of its own and the chips at the end; needs about 560 points. */
   isWide?: boolean;
   /** Pass stable functions, so that the card renders only when its own order changes. */
@@ -37,8 +37,8 @@ interface OrderCardProps {
 export const OrderCard = memo(function OrderCardContent({
   order,
   isSelected,
-  showDate,
-  showNumber,
+  showsDate,
+  showsNumber,
   isWide,
   onPress,
   renderAction,
@@ -46,7 +46,7 @@ export const OrderCard = memo(function OrderCardContent({
 }: OrderCardProps) {
   const language = useLanguage();
   const time = getSeoulTime(order.pickupAt);
-  const hasTimeColumn = isWide && !showDate;
+  const hasTimeColumn = isWide && !showsDate;
 
   const chips = (
     <Row wrap={!isWide} gap="xs" style={isWide ? styles.trailingChips : styles.chips}>
@@ -72,7 +72,7 @@ export const OrderCard = memo(function OrderCardContent({
         >
           <RemoteImage path={order.items[0].photoUrl} size={PHOTO_SIZE} />
           <Column fill style={styles.texts}>
-            {showDate && (
+            {showsDate && (
               <Text variant="label" color="accentText">
                 {formatSeoulDateTime(order.pickupAt, language)}
               </Text>
@@ -80,7 +80,7 @@ export const OrderCard = memo(function OrderCardContent({
             <Row>
               <Row fill gap="xs">
                 <Text variant="row" numberOfLines={1} style={styles.name}>
-                  {hasTimeColumn || showDate
+                  {hasTimeColumn || showsDate
                     ? order.customerName
                     : `${time} · ${order.customerName}`}
                 </Text>
@@ -92,7 +92,7 @@ export const OrderCard = memo(function OrderCardContent({
             </Row>
             <Row>
               <Text variant="small" color="secondaryText" numberOfLines={1} style={styles.items}>
-                {showNumber && `#${order.number} · `}
+                {showsNumber && `#${order.number} · `}
                 {describeItems(order)}
               </Text>
               {isWide && chips}

@@ -33,7 +33,7 @@ test.each([
   expect(filterOrders([order, buildOrder()], { q }, [customer])).toEqual([order]);
 });
 
-test('the unpaid filter leaves out paid and cancelled orders', () => {
+test('the unpaid filter excludes paid and cancelled orders', () => {
   const orders = [
     buildOrder({ number: 1, amountPaid: 1000 }),
     buildOrder({ number: 2, paid: true }),

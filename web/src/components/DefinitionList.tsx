@@ -6,7 +6,7 @@ interface DefinitionListProps {
   isStacked?: boolean;
 }
 
-/** Rows with an empty value are left out. */
+/** Rows with an empty value are omitted. */
 export function DefinitionList({ rows, isStacked }: DefinitionListProps) {
   return (
     <dl className={isStacked ? styles.stacked : styles.list}>

@@ -1,3 +1,4 @@
+import { KOREAN_ALLERGEN_NAMES } from '../../../src/domain/allergens';
 import type { en } from './en';
 
 export const ko: typeof en = {
@@ -65,20 +66,7 @@ export const ko: typeof en = {
     seasonUntil: '{{end}}까지 픽업',
     sharedAnswers: '{{quantity}}개 모두 같은 내용으로 만들어요. 다르게 하려면 하나씩 담아 주세요.',
   },
-  allergens: {
-    egg: '달걀',
-    milk: '우유',
-    wheat: '밀',
-    soy: '대두',
-    peanut: '땅콩',
-    walnut: '호두',
-    almond: '아몬드',
-    pineNut: '잣',
-    buckwheat: '메밀',
-    peach: '복숭아',
-    pork: '돼지고기(젤라틴)',
-    sulfite: '아황산류',
-  },
+  allergens: KOREAN_ALLERGEN_NAMES,
   cart: {
     title: '주문 내역',
     empty: '아직 담은 메뉴가 없어요.',

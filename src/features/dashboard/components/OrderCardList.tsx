@@ -16,7 +16,7 @@ interface OrderCardListProps {
   /** An element is rendered as it is, such as a heading between two groups of orders. */
   rows: (Order | ReactElement)[];
   isWide: boolean;
-  showDate?: boolean;
+  showsDate?: boolean;
   header?: ReactElement;
   empty?: ReactElement;
 }
@@ -30,7 +30,7 @@ const MIN_INITIAL_ROW_COUNT = 3;
 
 const isOrder = (row: Order | ReactElement): row is Order => 'id' in row;
 
-export function OrderCardList({ rows, isWide, showDate, header, empty }: OrderCardListProps) {
+export function OrderCardList({ rows, isWide, showsDate, header, empty }: OrderCardListProps) {
   const { selectedId, select } = useSelection();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh();
@@ -55,7 +55,7 @@ export function OrderCardList({ rows, isWide, showDate, header, empty }: OrderCa
         order={order}
         isSelected={order.id === selectedId}
         isWide={isWide}
-        showDate={showDate}
+        showsDate={showsDate}
         onPress={select}
         renderAction={renderAction}
         isActionInline={isWide}

@@ -29,7 +29,7 @@ export function RequestedOrders({ isWide, onClose }: { isWide: boolean; onClose(
 
   return (
     <OrderCardList
-      showDate
+      showsDate
       rows={orders}
       isWide={isWide}
       header={orders.length > 0 ? header : undefined}

@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import { useListPickupDaysQuery } from '../../../api/generated';
 import { isActiveStatus } from '../../../domain/orderStatus';
-import { getWeekday, type SeoulDate } from '../../../domain/seoulTime';
+import type { SeoulDate } from '../../../domain/seoulTime';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useRefetchOnChange } from '../../../hooks/useRefetchOnChange';
 import {
@@ -15,6 +15,7 @@ import {
   useToday,
   type RootState,
 } from '../../../store';
+import { getUsualHours } from '../../availability/calendarDays';
 
 const REFETCH_DELAY_MS = 2_000;
 
@@ -50,7 +51,7 @@ export function useDaySummaries(dates: SeoulDate[]): DaySummary[] {
 
   return dates.map((date, index) => {
     const serverDay = query.data?.items.find(day => day.date === date);
-    const weekdayHours = Object.values(shop.hours)[getWeekday(date)];
+    const weekdayHours = getUsualHours(shop, date);
     // `status` reports the lead time first, so it does not reveal a closed day that is near.
     const isClosed = serverDay ? serverDay.slots.length === 0 : weekdayHours === null;
     const dailyCap = serverDay ? serverDay.dailyCap : shop.dailyCap;

@@ -5,6 +5,7 @@ import { buildCustomer, buildOrder, buildShop } from '../../../testing/builders'
 import { buildErrorResponse, NO_RESPONSE } from '../../../testing/fakeServer';
 import { buildConversation, buildMessage, buildMessages } from '../../../testing/inboxBuilders';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { pressButton } from '../../../testing/userActions';
 import { ConversationPane } from './ConversationPane';
 
 function renderThread(values = {}, options = {}) {
@@ -14,7 +15,6 @@ function renderThread(values = {}, options = {}) {
   });
 }
 
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 const scrollToOldest = () => fireEvent(screen.getByLabelText('Conversation'), 'endReached');
 
 test('shows a cached thread offline', () => {
@@ -30,7 +30,7 @@ test('fetches a conversation that is not cached', async () => {
   expect(await screen.findByText('Is Saturday free?')).toBeOnTheScreen();
 });
 
-test('clears the unread count at once and sends the last seen sequence', async () => {
+test('clears the unread count immediately and sends the last seen sequence', async () => {
   const { store, server } = renderThread({ unread: 2, recentMessages: buildMessages(1, 2) });
 
   expect(selectUnreadMessageCount(store.getState())).toBe(0);

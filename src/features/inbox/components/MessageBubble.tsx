@@ -40,7 +40,7 @@ export const MessageBubble = memo(function MessageBubbleContent({
   const isOutbound = message.direction === 'out';
   const isFailed = deliveryStatus === 'failed';
   const isFilled = isOutbound && !isFailed;
-  const shape = [styles.bubble, isOutbound ? styles.outboundCorner : styles.inboundCorner];
+  const bubbleStyle = [styles.bubble, isOutbound ? styles.outboundCorner : styles.inboundCorner];
   const status = t(deliveryStatus === 'pending' ? 'common:pending' : 'message.sent');
 
   return (
@@ -53,7 +53,7 @@ export const MessageBubble = memo(function MessageBubbleContent({
         <Touchable
           aria-label={t('message.openPhoto')}
           onPress={() => onOpenImage(imageUrl)}
-          style={[shape, styles.imageFrame]}
+          style={[bubbleStyle, styles.imageFrame]}
         >
           <RemoteImage
             path={message.thumbnailUrl}
@@ -64,7 +64,7 @@ export const MessageBubble = memo(function MessageBubbleContent({
         </Touchable>
       )}
       {text !== '' && (
-        <View style={[shape, isFilled && styles.filled, isFailed && styles.failed]}>
+        <View style={[bubbleStyle, isFilled && styles.filled, isFailed && styles.failed]}>
           <LinkedText text={text} query={query} color={isFilled ? 'inverseText' : 'text'} />
           {endsWithFormLink && <FormLinkTile url={formLink} />}
         </View>

@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildMenuItem } from '../../../testing/builders';
 import { NO_RESPONSE } from '../../../testing/fakeServer';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { pressButton } from '../../../testing/userActions';
 import { MenuScreen } from './MenuScreen';
 
 const toppings = {
@@ -18,9 +19,6 @@ const toppings = {
 };
 const cake = buildMenuItem({ id: 'cake', name: 'Cake', sort: 0, optionGroups: [toppings] });
 const tart = buildMenuItem({ id: 'tart', name: 'Tart', sort: 1, optionGroups: [] });
-
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 function renderMenu(options = {}) {
   return renderWithProviders(<MenuScreen />, { menuItems: [cake, tart], ...options });

@@ -37,7 +37,7 @@ function renderLog(logs = [buildNotificationLog()], responses = {}) {
 const pressSave = () => userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
 describe('trigger list', () => {
-  test('switches a trigger before the server answers', async () => {
+  test('switches a trigger before the server responds', async () => {
     const { server } = renderLog();
 
     await userEvent.press(await screen.findByRole('switch', { name: 'Order confirmed' }));

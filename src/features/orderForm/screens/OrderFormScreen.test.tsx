@@ -5,27 +5,26 @@ import { buildMenuItem, buildShop } from '../../../testing/builders';
 import { NO_RESPONSE, type FakeRequest } from '../../../testing/fakeServer';
 import { buildBlocks, buildOrderForm, buildQuestion } from '../../../testing/formBuilders';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { pressButton } from '../../../testing/userActions';
 import { OrderFormScreen } from './OrderFormScreen';
 
 const shop = buildShop();
 const cake = buildMenuItem({ name: 'Heart cake' });
 const lettering = buildQuestion({ label: 'Lettering', maxLength: 30 });
 
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-
 async function renderBuilder(values: Partial<OrderForm> = {}, responses = {}) {
   let form = buildOrderForm(values);
-  const update = (changes: Partial<OrderForm>) => (form = { ...form, ...changes });
+  const updateForm = (changes: Partial<OrderForm>) => (form = { ...form, ...changes });
   const view = renderWithProviders(<OrderFormScreen />, {
     shop,
     menuItems: [cake],
     responses: {
       'GET /order-form': () => form,
-      'PUT /order-form/draft': ({ body }: FakeRequest) => update({ draftBlocks: body.blocks }),
-      'DELETE /order-form/draft': () => update({ draftBlocks: null }),
-      'POST /order-form/publish': ({ body }: FakeRequest) => update({ ...body, draftBlocks: null }),
-      'PUT /order-form/pause': ({ body }: FakeRequest) => update(body),
+      'PUT /order-form/draft': ({ body }: FakeRequest) => updateForm({ draftBlocks: body.blocks }),
+      'DELETE /order-form/draft': () => updateForm({ draftBlocks: null }),
+      'POST /order-form/publish': ({ body }: FakeRequest) =>
+        updateForm({ ...body, draftBlocks: null }),
+      'PUT /order-form/pause': ({ body }: FakeRequest) => updateForm(body),
       ...responses,
     },
   });
@@ -135,7 +134,7 @@ test('publishes the draft', async () => {
 test('shows a draft that another device saved', async () => {
   const { update, receiveChanges } = await renderBuilder();
 
-  update({ draftBlocks: buildBlocks(lettering) });
+  updateForm({ draftBlocks: buildBlocks(lettering) });
   act(() => {
     receiveChanges({ revision: 2 });
   });

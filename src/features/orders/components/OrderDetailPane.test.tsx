@@ -4,6 +4,7 @@ import { selectPendingEntries } from '../../../store';
 import { buildOrder, buildOrderItem } from '../../../testing/builders';
 import { buildErrorResponse } from '../../../testing/fakeServer';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { pressButton } from '../../../testing/userActions';
 import { OrderDetailPane } from './OrderDetailPane';
 
 const ORDER_ID = 'order';
@@ -19,8 +20,6 @@ async function renderOrder(values = {}, options = {}) {
   const listCommands = () => selectPendingEntries(store.getState()).map(entry => entry.command);
   return { server, listCommands };
 }
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 async function pressMenuAction(name) {
   await pressButton('More actions');

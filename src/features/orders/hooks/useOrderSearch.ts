@@ -64,7 +64,7 @@ function useOlderOrders(filters: OrderFilters, firstCachedDate: string, isSettle
 
 /**
  * Lists the orders that match `filters`, which must keep its identity between renders. The cache
- * answers at once for the last 30 days and everything ahead; the server pages in the rest.
+ * covers the last 30 days and everything ahead; the server pages in the rest.
  * `isSettled` is false while the filters are still changing, as between keystrokes.
  */
 export function useOrderSearch(filters: OrderFilters) {

@@ -4,7 +4,6 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
-  confirm: 'Confirm',
   copied: 'Copied',
   delete: 'Delete',
   discard: 'Discard',

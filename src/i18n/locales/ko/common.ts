@@ -6,7 +6,6 @@ export const common: typeof en = {
   back: '뒤로',
   cancel: '취소',
   close: '닫기',
-  confirm: '확인',
   copied: '복사했어요',
   delete: '삭제',
   discard: '되돌리기',

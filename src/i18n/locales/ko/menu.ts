@@ -1,3 +1,4 @@
+import { KOREAN_ALLERGEN_NAMES } from '../../../domain/allergens';
 import type { menu as en } from '../en/menu';
 
 export const menu: typeof en = {
@@ -57,18 +58,7 @@ export const menu: typeof en = {
   allergens: {
     title: '알레르기 유발 재료',
     description: '주문서에서 메뉴와 함께 보여요.',
-    egg: '달걀',
-    milk: '우유',
-    wheat: '밀',
-    soy: '대두',
-    peanut: '땅콩',
-    walnut: '호두',
-    almond: '아몬드',
-    pineNut: '잣',
-    buckwheat: '메밀',
-    peach: '복숭아',
-    pork: '돼지고기(젤라틴)',
-    sulfite: '아황산류',
+    ...KOREAN_ALLERGEN_NAMES,
   },
   availability: {
     title: '픽업 가능 기간',

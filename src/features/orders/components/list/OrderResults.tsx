@@ -124,7 +124,7 @@ export function OrderResults({
         {'number' in row ? (
           <OrderCard
             order={row}
-            showNumber
+            showsNumber
             isSelected={row.id === selectedId}
             isWide={hasSidebar}
             onPress={onSelect}
