@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.xxl,
   },
-  short: { gap: spacing.md, paddingVertical: spacing.sm },
+  short: { gap: spacing.lg, paddingVertical: spacing.xs },
   texts: { maxWidth: 320, gap: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Text } from 'react-native';
+import { AccessibilityInfo, Text, View } from 'react-native';
 
 import { useReducedMotion } from './useReducedMotion';
 
@@ -9,7 +9,7 @@ function MotionSetting() {
 
 test('a component that mounts later knows the setting in its first render', async () => {
   jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(true);
-  render(<MotionSetting key="first" />);
+  render(<MotionSetting key="first" />, { wrapper: View });
   await screen.findByText('reduced');
 
   screen.rerender(<MotionSetting key="later" />);

@@ -12,7 +12,6 @@ import { showToast } from '../../../components/Toast';
 import { Touchable } from '../../../components/Touchable';
 import { formatSeoulDateTime } from '../../../domain/dateFormat';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
-import { useLayout } from '../../../hooks/useLayout';
 import { useLanguage } from '../../../i18n';
 import {
   changeOrderStatus,
@@ -29,16 +28,18 @@ const selectNewestRequest = (state: RootState) =>
     .sort((first, second) => second.number - first.number)
     .at(0);
 
-/**
- * Opens the orders that await confirmation, and confirms the newest one in a single tap. A short
- * window gets only the count, which leaves its height to the pickups.
- */
-export function RequestsPanel({ onShowAll }: { onShowAll(): void }) {
+interface RequestsPanelProps {
+  /** Leaves out the items, so that the panel has two lines instead of three. */
+  isCompact: boolean;
+  onShowAll(): void;
+}
+
+/** Opens the orders that await confirmation, and confirms the newest one in a single tap. */
+export function RequestsPanel({ isCompact, onShowAll }: RequestsPanelProps) {
   const { t } = useTranslation('dashboard');
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const { isShort } = useLayout();
   const count = useAppSelector(selectRequestedCount);
   const order = useAppSelector(selectNewestRequest);
   const isGuarded = useDoubleTapGuard(order?.id);
@@ -47,24 +48,8 @@ export function RequestsPanel({ onShowAll }: { onShowAll(): void }) {
   }
 
   const countLabel = t('requests.count', { count });
-  if (isShort) {
-    return (
-      <Touchable
-        aria-label={countLabel}
-        onPress={onShowAll}
-        style={[styles.panel, { paddingBottom: insets.bottom }]}
-      >
-        <Row style={styles.countRow}>
-          <Icon name="notifications" size={18} color="accent" />
-          <Text variant="smallStrong" color="accentText" style={styles.summary}>
-            {countLabel}
-          </Text>
-          <Icon name="chevron-forward" size={18} color="accentText" />
-        </Row>
-      </Touchable>
-    );
-  }
-
+  const pickupTime = formatSeoulDateTime(order.pickupAt, language);
+  const paddingTop = isCompact ? 6 : spacing.md;
   const name = order.customerName;
   const confirmOrder = () => {
     dispatch(changeOrderStatus(order.id, 'confirmed'));
@@ -74,11 +59,7 @@ export function RequestsPanel({ onShowAll }: { onShowAll(): void }) {
   return (
     <Row
       gap="md"
-      style={[
-        styles.panel,
-        styles.expanded,
-        { paddingBottom: Math.max(insets.bottom, spacing.md) },
-      ]}
+      style={[styles.panel, { paddingTop, paddingBottom: Math.max(insets.bottom, paddingTop) }]}
     >
       <Touchable aria-label={countLabel} onPress={onShowAll} style={styles.summary}>
         <Row gap="xs">
@@ -87,13 +68,15 @@ export function RequestsPanel({ onShowAll }: { onShowAll(): void }) {
           </Text>
           <Icon name="chevron-forward" size={14} color="accentText" />
         </Row>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {`${name} · ${describeItems(order)}`}
+        <Text variant={isCompact ? 'label' : 'bodyStrong'} numberOfLines={1}>
+          {`${name} · ${isCompact ? pickupTime : describeItems(order)}`}
         </Text>
         <Row wrap gap="xs">
-          <Text variant="footnote" color="secondaryText">
-            {formatSeoulDateTime(order.pickupAt, language)}
-          </Text>
+          {!isCompact && (
+            <Text variant="footnote" color="secondaryText">
+              {pickupTime}
+            </Text>
+          )}
           <PastNoShowChip order={order} />
         </Row>
       </Touchable>
@@ -117,8 +100,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
     ...shadows.dock,
   },
-  expanded: { paddingTop: spacing.md },
-  countRow: { minHeight: sizes.touchTarget },
-  summary: { flex: 1 },
+  summary: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   shrinking: { flexShrink: 1 },
 });

@@ -33,7 +33,8 @@ function DashboardList() {
   const navigation = useNavigation<NavigationProp<SectionParamList, 'Dashboard'>>();
   const { params } = useRoute<RouteProp<SectionParamList, 'Dashboard'>>();
   const today = useToday();
-  const [isWide, setIsWide] = useState(useLayout().hasSidebar);
+  const { hasSidebar, isShort } = useLayout();
+  const [isWide, setIsWide] = useState(hasSidebar);
   const [showsRequests, setShowsRequests] = useState(false);
   const [view, setView] = useState<DashboardView>('pickups');
   const viewPicker = <DashboardViewPicker view={view} onChange={setView} />;
@@ -46,26 +47,6 @@ function DashboardList() {
     navigation.setParams({ date: newDate === today ? undefined : newDate, selectedId: undefined });
   };
 
-  const renderView = () => {
-    if (showsRequests) {
-      return <RequestedOrders isWide={isWide} onClose={() => setShowsRequests(false)} />;
-    }
-    if (view === 'prepList') {
-      return <PrepList date={date} isWide={isWide} viewPicker={viewPicker} />;
-    }
-    return (
-      <>
-        <DayOrders
-          key={date}
-          day={days.find(day => day.date === date)!}
-          isWide={isWide}
-          viewPicker={viewPicker}
-        />
-        <RequestsPanel onShowAll={() => setShowsRequests(true)} />
-      </>
-    );
-  };
-
   return (
     <View
       style={styles.list}
@@ -74,7 +55,26 @@ function DashboardList() {
       <DashboardHeader date={date} days={days} isWide={isWide} onSelectDate={selectDate} />
       <OfflineBanner />
       <BankDetailsBanner />
-      {renderView()}
+      {showsRequests ? (
+        <RequestedOrders isWide={isWide} onClose={() => setShowsRequests(false)} />
+      ) : (
+        <>
+          {view === 'prepList' ? (
+            <PrepList date={date} isWide={isWide} viewPicker={viewPicker} />
+          ) : (
+            <DayOrders
+              key={date}
+              day={days.find(day => day.date === date)!}
+              isWide={isWide}
+              viewPicker={viewPicker}
+            />
+          )}
+          <RequestsPanel
+            isCompact={isShort || view === 'prepList'}
+            onShowAll={() => setShowsRequests(true)}
+          />
+        </>
+      )}
     </View>
   );
 }

@@ -57,6 +57,6 @@ export function OrderChoice({ order, trailing, onPress }: OrderChoiceProps) {
 }
 
 const styles = StyleSheet.create({
-  facts: { rowGap: 0 },
+  facts: { gap: 0, columnGap: spacing.sm },
   order: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -37,11 +37,15 @@ export const PrepOrderCard = memo(function PrepOrderCardContent({
     <Card isSelected={isSelected} style={styles.card}>
       <Touchable aria-label={t('openOrder', { title })} onPress={() => onSelect(order.id)}>
         <Row style={styles.header}>
-          <Text variant="row" numberOfLines={1} style={styles.title}>
-            {title}
-          </Text>
-          <PendingChip orderId={order.id} />
-          <StatusChip status={order.status} />
+          <Row fill wrap gap="xs" justify="space-between">
+            <Text variant="row" numberOfLines={1} style={styles.title}>
+              {title}
+            </Text>
+            <Row gap="xs">
+              <PendingChip orderId={order.id} />
+              <StatusChip status={order.status} />
+            </Row>
+          </Row>
           <Icon name="chevron-forward" size={18} color="secondaryText" />
         </Row>
       </Touchable>
@@ -73,5 +77,5 @@ export const PrepOrderCard = memo(function PrepOrderCardContent({
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.sm },
   header: { minHeight: sizes.touchTarget },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
 });
