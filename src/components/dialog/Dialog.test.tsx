@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { nativePresenter } from '../../testing/IosModal';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { Button } from '../Button';
 import { Dialog } from './Dialog';
@@ -19,6 +20,19 @@ test('opens a dialog only after the previous one has closed', async () => {
   expect(screen.queryByText('First', { includeHiddenElements: true })).toBeNull();
   expect(await screen.findByText('First')).toBeOnTheScreen();
   expect(screen.queryByText('Second', { includeHiddenElements: true })).toBeNull();
+});
+
+test('opens a dialog only after iOS has dismissed the previous one', async () => {
+  const dismiss = jest.spyOn(nativePresenter, 'dismiss').mockImplementationOnce(() => {});
+  renderWithProviders(<TwoDialogs visibleTitle="Second" />);
+  screen.rerender(<TwoDialogs visibleTitle="First" />);
+  await waitFor(() => expect(dismiss).toHaveBeenCalled());
+  await act(async () => {});
+  expect(screen.queryByText('First', { includeHiddenElements: true })).toBeNull();
+
+  act(dismiss.mock.calls[0][0]);
+
+  expect(await screen.findByText('First')).toBeOnTheScreen();
 });
 
 test('shows a confirmation that directly follows another', async () => {

@@ -1,5 +1,5 @@
 import { useEffect, useId, useRef, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -70,9 +70,14 @@ export function ModalSurface({
   }
 
   const handleHidden = () => {
-    dispatch({ type: 'remove', id });
-    onHidden?.();
+    if (phase === 'closing') {
+      dispatch({ type: 'remove', id });
+      onHidden?.();
+    }
   };
+  // `onModalHide` precedes iOS's own dismissal, during which nothing else can be presented.
+  const hiddenProps =
+    Platform.OS === 'ios' ? { onDismiss: handleHidden } : { onModalHide: handleHidden };
   const slides = placement === 'bottom' && !isMotionReduced;
 
   return (
@@ -90,9 +95,10 @@ export function ModalSurface({
       deviceWidth={width}
       deviceHeight={height + windowInsets.top + windowInsets.bottom}
       statusBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       useNativeDriver
       onBackButtonPress={onClose}
-      onModalHide={handleHidden}
+      {...hiddenProps}
       style={styles.modal}
     >
       <GestureHandlerRootView>
