@@ -1,4 +1,4 @@
-import { useCallback, useContext, useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,8 +33,7 @@ export function SplitView({
   const insets = useSafeAreaInsets();
   const detailInsets = useMemo(() => ({ ...insets, top: 0 }), [insets]);
   const setCovered = useContext(SetCoveredContext);
-  const { selectedId, select } = useSelection();
-  const closeDetail = useCallback(() => select(undefined), [select]);
+  const { selectedId, closeDetail } = useSelection();
   const isCovered = !isSplit && selectedId !== undefined;
 
   useLayoutEffect(() => {

@@ -6,6 +6,11 @@ import { confirmLeave } from './unsavedChanges';
 
 export const navigationRef = createNavigationContainerRef<RootStackParamList>();
 
+function getCurrentSectionName(): string | undefined {
+  const sections = navigationRef.getRootState()?.routes.find(route => route.name === 'Sections');
+  return sections?.state?.routes[sections.state.index ?? 0].name;
+}
+
 /** Shows a section from anywhere, toasts included, after asking about unsaved changes. */
 export async function openSection<Name extends SectionName>(
   name: Name,
@@ -13,9 +18,9 @@ export async function openSection<Name extends SectionName>(
 ): Promise<void> {
   if ((await confirmLeave()) && navigationRef.isReady()) {
     Keyboard.dismiss();
-    navigationRef.dispatch(
-      CommonActions.navigate('Sections', { screen: name, params, merge: true }, { pop: true }),
-    );
+    const isLinked = params?.selectedId !== undefined && name !== getCurrentSectionName();
+    const destination = { screen: name, params: params && { ...params, isLinked }, merge: true };
+    navigationRef.dispatch(CommonActions.navigate('Sections', destination, { pop: true }));
   }
 }
 

@@ -30,6 +30,8 @@ export interface OrderPrefill {
 export interface SelectionParams {
   /** The record that the section's detail pane shows. */
   selectedId?: string;
+  /** Another section opened the record, so Back returns there instead of to the list. */
+  isLinked?: boolean;
 }
 
 export type SectionParamList = {

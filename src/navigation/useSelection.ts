@@ -11,14 +11,14 @@ import { confirmLeave } from './unsavedChanges';
 
 type SelectionParamList = Record<string, SelectionParams | undefined>;
 
-/** The record selected in the current route. `select(undefined)` closes the detail pane. */
+/** The record selected in the current route. */
 export function useSelection() {
   const navigation = useNavigation<NavigationProp<SelectionParamList>>();
-  const selectedId = useRoute<RouteProp<SelectionParamList>>().params?.selectedId;
+  const { selectedId, isLinked } = useRoute<RouteProp<SelectionParamList>>().params ?? {};
 
   /** Changes the selection without asking about unsaved changes, as after a delete. */
   const replaceSelection = useCallback(
-    (id: string | undefined) => navigation.setParams({ selectedId: id }),
+    (id: string | undefined) => navigation.setParams({ selectedId: id, isLinked: false }),
     [navigation],
   );
 
@@ -37,5 +37,14 @@ export function useSelection() {
     [replaceSelection],
   );
 
-  return { selectedId, select, replaceSelection };
+  const closeDetail = useCallback(async () => {
+    if (await confirmLeave()) {
+      replaceSelection(undefined);
+      if (isLinked && navigation.canGoBack()) {
+        navigation.goBack();
+      }
+    }
+  }, [isLinked, navigation, replaceSelection]);
+
+  return { selectedId, select, replaceSelection, closeDetail };
 }
