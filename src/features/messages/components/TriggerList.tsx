@@ -7,6 +7,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Skeleton } from '../../../components/Skeleton';
 import { Switch } from '../../../components/Switch';
+import { useContactSupport } from '../../../hooks/useContactSupport';
 import { useLayout } from '../../../hooks/useLayout';
 import { getErrorMessage } from '../../../i18n';
 import { useSelection } from '../../../navigation/useSelection';
@@ -23,12 +24,13 @@ export function TriggerList() {
   const { selectedId = SEND_LOG_ID, select } = useSelection();
   const { data: templates, error, refetch } = useTemplates();
   const toggleTemplate = useToggleTemplate();
+  const contactSupport = useContactSupport();
 
   return (
     <>
       <GradientHeader title={t('title')} />
       {templates?.isProviderConfigured === false && (
-        <Banner tone="warning" message={t('providerMissing')} />
+        <Banner tone="warning" message={t('providerMissing')} action={contactSupport} />
       )}
       {!templates && !error ? (
         <Skeleton rowCount={7} />
