@@ -19,3 +19,10 @@ test('search ignores case', () => {
 test('search finds a composed query in decomposed text', () => {
   expect(containsText('김서연'.normalize('NFD'), '서연')).toBe(true);
 });
+
+test.each(['Kim\u00A0Seoyeon', 'Kim  Seoyeon', '\u2068Kim Seoyeon\u2069', 'Kim\u3164Seoyeon'])(
+  'finds a name by the pasted query %j',
+  query => {
+    expect(containsText('Kim Seoyeon', query)).toBe(true);
+  },
+);

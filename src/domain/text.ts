@@ -1,3 +1,7 @@
+// What the server's normalize_text removes from a name, and what it reduces to one space.
+const INVISIBLE_PATTERN = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF\uFFFC]/g;
+const BLANK_PATTERN = /[\s\u2800\u3164]+/g;
+
 const ASCII_OR_HANGUL_PATTERN = /^[ -~가-힣]*$/;
 
 /** Trims and composes to NFC, as the server does. macOS and iOS can paste decomposed Hangul. */
@@ -18,7 +22,8 @@ export function getInitial(name: string): string {
 
 /** Returns a test of whether a text contains `query`, ignoring case and Unicode composition. */
 export function createTextMatcher(query: string): (text: string) => boolean {
-  const normalizedQuery = normalizeText(query).toLowerCase();
+  const visibleQuery = query.replace(INVISIBLE_PATTERN, '').replace(BLANK_PATTERN, ' ');
+  const normalizedQuery = normalizeText(visibleQuery).toLowerCase();
   const isCaseless = normalizedQuery === normalizedQuery.toUpperCase();
   return isCaseless
     ? text => normalizeText(text).includes(normalizedQuery)
