@@ -26,8 +26,7 @@ export default defineConfig({
       name: 'benchmarks',
       testDir: 'e2e/benchmarks',
       testMatch: '*.benchmark.ts',
-      timeout: 1_800_000,
-      use: { actionTimeout: 120_000 },
+      timeout: 600_000,
     },
   ],
 });

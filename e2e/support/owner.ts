@@ -10,7 +10,8 @@ const OPEN_EVERY_DAY = Object.fromEntries(
   [0, 1, 2, 3, 4, 5, 6].map(weekday => [weekday, { open: '11:00', close: '19:00' }]),
 );
 
-const DEMO_EMAILS = { en: 'en@danji.example', ko: 'ko@danji.example' };
+export const DEMO_PASSWORD = 'danji-demo';
+export const DEMO_EMAILS = { en: 'en@danji.example', ko: 'ko@danji.example' };
 
 export type Language = keyof typeof DEMO_EMAILS;
 
@@ -62,7 +63,7 @@ export async function signInToDemoShop(
   request: APIRequestContext,
   language: Language,
 ): Promise<Owner> {
-  const credentials = { email: DEMO_EMAILS[language], password: 'danji-demo' };
+  const credentials = { email: DEMO_EMAILS[language], password: DEMO_PASSWORD };
   const owner = await startSession(request, '/auth/login', credentials);
   owner.shop = await owner.send('GET', '/shop');
   return owner;
