@@ -1469,6 +1469,7 @@ export type Order = {
   paidAt: string | null;
   paymentDueAt: string | null;
   amountPaid: number;
+  amountPaidIfUnpaid: number;
   balanceDue: number;
   refundDue: number;
   depositorName: string;
@@ -1589,6 +1590,7 @@ export type OrderCommandResult = {
   paidAt: string | null;
   paymentDueAt: string | null;
   amountPaid: number;
+  amountPaidIfUnpaid: number;
   balanceDue: number;
   refundDue: number;
   depositorName: string;

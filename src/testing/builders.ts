@@ -142,6 +142,7 @@ export function buildOrder(values: Partial<Order> = {}): Order {
     paidAt: null,
     amountPaid,
     ...calculateBalance({ status, total, amountPaid }),
+    amountPaidIfUnpaid: 0,
     paymentDueAt: null,
     depositorName: '',
     cashReceiptNumber: '',

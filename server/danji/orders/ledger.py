@@ -65,22 +65,37 @@ def mark_unpaid(shop: Shop, order: Order, origin: ChangeOrigin = DIRECT_ORIGIN) 
     if not order.paid:
         return
     previous_amount_paid = order.amount_paid
-    entries = select(OrderPayment).filter_by(order_id=order.id)
-    for entry in db.session.scalars(entries.order_by(OrderPayment.sequence.desc())).all():
+    for entry in list_settling_entries(order):
         remove_entry(order, entry)
-        if 0 <= order.amount_paid < order.total:
-            break
     order.paid_at = None
     removed_amount = previous_amount_paid - order.amount_paid
     record_ledger_change(shop, order, OrderEventType.PAYMENT_REMOVED, removed_amount, origin)
 
 
+def list_settling_entries(order: Order) -> list[OrderPayment]:
+    """Return the newest entries, without which the total would not be covered."""
+    entries = select(OrderPayment).filter_by(order_id=order.id)
+    settling_entries = []
+    remaining_amount = order.amount_paid
+    for entry in db.session.scalars(entries.order_by(OrderPayment.sequence.desc())).all():
+        settling_entries.append(entry)
+        remaining_amount -= entry.amount
+        if 0 <= remaining_amount < order.total:
+            break
+    return settling_entries
+
+
 def refresh_paid_state(order: Order) -> None:
-    """Set or clear `paid_at` after the total or the amount paid has changed."""
+    """Update `paid_at` and `amount_paid_if_unpaid` after the total or a payment has changed."""
     if order.amount_paid < order.total:
         order.paid_at = None
     elif order.amount_paid > 0 and order.status is not OrderStatus.REJECTED:
         order.paid_at = order.paid_at or get_now()
+    order.amount_paid_if_unpaid = (
+        order.amount_paid - sum(entry.amount for entry in list_settling_entries(order))
+        if order.paid
+        else 0
+    )
 
 
 def add_entry(order: Order, amount: int, occurred_at: datetime) -> OrderPayment:

@@ -78,6 +78,8 @@ class Order(SyncedRecord):
     total: Mapped[int]
     # The sum of the order's OrderPayment rows.
     amount_paid: Mapped[int] = mapped_column(default=0)
+    # While the order is paid, the earlier payments that marking it unpaid would leave; else 0.
+    amount_paid_if_unpaid: Mapped[int] = mapped_column(default=0, server_default="0")
     # Set while the payments cover the total.
     paid_at: Mapped[datetime | None]
     # The deadline that applied when the order was placed. Later settings do not move it.

@@ -72,6 +72,7 @@ class OrderSchema(ResponseSchema):
     paid_at = Timestamp(allow_none=True)
     payment_due_at = Timestamp(allow_none=True)
     amount_paid = fields.Integer()
+    amount_paid_if_unpaid = fields.Integer()
     balance_due = fields.Integer()
     refund_due = fields.Integer()
     depositor_name = fields.String()

@@ -1,8 +1,12 @@
 import pytest
+from alembic.migration import MigrationContext
+from alembic.operations import Operations
+from alembic.script import ScriptDirectory
 from hypothesis import given, settings
 from hypothesis import strategies as st
 from sqlalchemy import func, select
 
+from danji.app import MIGRATIONS_DIRECTORY
 from danji.core.database import db
 from danji.core.errors import ConflictError
 from danji.core.schemas import MAX_AMOUNT
@@ -181,3 +185,37 @@ def test_amount_paid_always_equals_the_ledger(shop, create_order, post_to_order,
     )
     assert order.amount_paid == (ledger_sum or 0)
     assert order.paid == (order.amount_paid >= order.total)
+
+
+@pytest.fixture
+def paid_order(shop, create_order, post_to_order):
+    """An order of 32,000 that was settled after a deposit of 10,000."""
+    order = create_order(shop)
+    post_to_order(order, "payments", amount=10000)
+    post_to_order(order, "paid", paid=True)
+    return order
+
+
+def test_paid_order_reports_its_earlier_deposit(shop, create_order, post_to_order):
+    order = create_order(shop)
+    post_to_order(order, "payments", amount=10000)
+
+    response = post_to_order(order, "paid", paid=True)
+
+    assert response.json["amountPaidIfUnpaid"] == 10000
+
+
+def test_overpayment_does_not_change_amount_paid_if_unpaid(paid_order, post_to_order):
+    response = post_to_order(paid_order, "payments", amount=5000)
+
+    assert response.json["amountPaidIfUnpaid"] == 10000
+
+
+def test_migration_computes_amount_paid_if_unpaid_from_existing_payments(paid_order):
+    migration = ScriptDirectory(str(MIGRATIONS_DIRECTORY)).get_revision("0003").module
+    with Operations.context(MigrationContext.configure(db.session.connection())):
+        migration.downgrade()
+        migration.upgrade()
+
+    db.session.refresh(paid_order)
+    assert (paid_order.amount_paid, paid_order.amount_paid_if_unpaid) == (32000, 10000)

@@ -16,9 +16,13 @@ function getChangedFields(order: Order, { command, actedAt }: OrderEntry): Parti
     const rejectReason = command.status === 'rejected' ? command.reason : undefined;
     return { status: command.status, rejectReason: rejectReason ?? null };
   }
-  return command.paid
-    ? { paid: true, paidAt: actedAt, amountPaid: Math.max(order.total, order.amountPaid) }
-    : { paid: false, paidAt: null, amountPaid: 0 };
+  if (command.paid) {
+    const amountPaid = Math.max(order.total, order.amountPaid);
+    return { paid: true, paidAt: actedAt, amountPaid, amountPaidIfUnpaid: order.amountPaid };
+  }
+  // An order that version 0.1.0 cached lacks the field.
+  const amountPaid = order.amountPaidIfUnpaid ?? 0;
+  return { paid: false, paidAt: null, amountPaid, amountPaidIfUnpaid: 0 };
 }
 
 /** Predicts the order after the server has processed `entry`. */
