@@ -1,9 +1,12 @@
 import { useGetOrderFormQuery } from '../../../api/generated';
 import { selectCachedOrderForm, useAppSelector } from '../../../store';
 
-/** Fetches the order form. `form` is the device's stored copy until the server responds. */
+/** Fetches the order form. `form` is the device's stored copy until the server answers. */
 export function useOrderForm() {
-  const query = useGetOrderFormQuery();
-  const cachedForm = useAppSelector(selectCachedOrderForm);
-  return { form: query.data ?? cachedForm ?? undefined, query };
+  // Without the request's status, a refetch that changes nothing renders no screen.
+  const query = useGetOrderFormQuery(undefined, {
+    selectFromResult: ({ data, error, isError }) => ({ data, error, isError }),
+  });
+  const form = useAppSelector(state => query.data ?? selectCachedOrderForm(state));
+  return { form: form ?? undefined, query };
 }
