@@ -3,6 +3,8 @@ import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../api/generated';
 import { collections } from './cache/collections';
 import { orderFormSlice } from './cache/orderFormSlice';
+import { orderMessagesSlice } from './cache/orderMessagesSlice';
+import { pickupDaysSlice } from './cache/pickupDaysSlice';
 import { shopSlice } from './cache/shopSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { replyDraftsSlice } from './replyDrafts';
@@ -17,6 +19,8 @@ const combinedReducer = combineReducers({
   replyDrafts: replyDraftsSlice.reducer,
   shop: shopSlice.reducer,
   orderForm: orderFormSlice.reducer,
+  pickupDays: pickupDaysSlice.reducer,
+  orderMessages: orderMessagesSlice.reducer,
   collections: combineReducers(
     Object.fromEntries(collections.map(({ name, reducer }) => [name, reducer])),
   ),

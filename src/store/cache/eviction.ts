@@ -4,6 +4,7 @@ import { getServerNow } from '../sync/syncSelectors';
 import type { AppThunk } from '../types';
 import { conversations, conversationsEvicted } from './conversations';
 import { orders, ordersEvicted } from './orders';
+import { pickupDaysEvicted } from './pickupDaysSlice';
 
 // Equal to RECENT_DAY_COUNT in server/danji/sync.
 const CACHED_DAY_COUNT = 30;
@@ -28,4 +29,5 @@ export const evictOldRecords = (): AppThunk => (dispatch, getState) => {
     .selectAll(state)
     .filter(({ lastMessageAt, unread }) => Date.parse(lastMessageAt) < oldestMs && unread === 0);
   dispatch(conversationsEvicted(oldConversations.map(conversation => conversation.id)));
+  dispatch(pickupDaysEvicted(oldestDate));
 };

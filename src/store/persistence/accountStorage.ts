@@ -4,6 +4,8 @@ import { z } from 'zod';
 import type { OrderForm, Shop } from '../../api/generated';
 import type { KeyValueStorage } from '../../services';
 import { collections } from '../cache/collections';
+import { orderMessagesSchema, type OrderMessages } from '../cache/orderMessagesSlice';
+import { pickupDaysSchema } from '../cache/pickupDaysSlice';
 import type { SyncedRecord } from '../cache/table';
 import { outboxEntrySchema, type OutboxEntry } from '../outbox/commands';
 import {
@@ -14,6 +16,7 @@ import {
   getCachePrefix,
   getOutboxPrefix,
   OUTBOX_VERSION,
+  parseValidValues,
   parseValue,
   readData,
   type StoredAccount,
@@ -44,13 +47,14 @@ function parseBucket(
 
 async function readCache(storage: KeyValueStorage, prefix: string): Promise<StoredCache> {
   const values = await storage.getMany(await listKeys(storage, prefix));
-  const records: StoredCache['records'] = {};
   const keys = Object.keys(values);
+  const listValues = (name: string) => {
+    const keyPrefix = `${prefix}${name}/`;
+    return keys.filter(key => key.startsWith(keyPrefix)).map(key => values[key]);
+  };
+  const records: StoredCache['records'] = {};
   for (const { name, isValidRecord } of collections) {
-    const collectionPrefix = `${prefix}${name}/`;
-    records[name] = keys
-      .filter(key => key.startsWith(collectionPrefix))
-      .flatMap(key => parseBucket(values[key], isValidRecord));
+    records[name] = listValues(name).flatMap(text => parseBucket(text, isValidRecord));
   }
   const readValue = <Data>(key: string, schema: z.ZodType<Data>) =>
     parseValue(values[prefix + key], CACHE_VERSION, schema);
@@ -58,6 +62,17 @@ async function readCache(storage: KeyValueStorage, prefix: string): Promise<Stor
     checkpoint: readValue('checkpoint', checkpointSchema),
     shop: readValue('shop', shopSchema) as Shop,
     orderForm: readValue('orderForm', orderFormSchema) as OrderForm | null,
+    // These do not depend on the cursor, so a missing or invalid one leaves the rest usable.
+    pickupDays: parseValidValues(
+      [values[`${prefix}pickupDays`]],
+      CACHE_VERSION,
+      pickupDaysSchema,
+    )[0],
+    orderMessages: parseValidValues(
+      listValues('orderMessages'),
+      CACHE_VERSION,
+      orderMessagesSchema,
+    ) as OrderMessages[],
     records,
   };
 }
@@ -76,15 +91,9 @@ async function loadCache(storage: KeyValueStorage, accountId: string): Promise<S
 /** An invalid entry is skipped but stays stored, for a version of the app that can read it. */
 async function loadOutbox(storage: KeyValueStorage, accountId: string): Promise<OutboxEntry[]> {
   const values = await storage.getMany(await listKeys(storage, getOutboxPrefix(accountId)));
-  return Object.values(values)
-    .flatMap(text => {
-      try {
-        return [parseValue(text, OUTBOX_VERSION, outboxEntrySchema)];
-      } catch {
-        return [];
-      }
-    })
-    .sort((first, second) => first.sequence - second.sequence);
+  return parseValidValues(Object.values(values), OUTBOX_VERSION, outboxEntrySchema).sort(
+    (first, second) => first.sequence - second.sequence,
+  );
 }
 
 /** Never rejects: without readable storage the app still works online. */

@@ -60,6 +60,15 @@ test.each([
   expect(device.select(selectPendingCount)).toBe(1);
 });
 
+test('a cache without the optional values opens whole', async () => {
+  await device.signIn({ orders: [order] });
+  await storage.removeItem(await findKey('/pickupDays'));
+
+  await restartOffline();
+
+  expect(device.select(selectOrders)).toEqual([order]);
+});
+
 test('no stored value exceeds 200 kB with 5,000 orders', async () => {
   const orders = Array.from({ length: 5000 }, () => buildOrder({ note: '가'.repeat(500) }));
 

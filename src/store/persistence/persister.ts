@@ -25,9 +25,11 @@ function createStoredValuesSelector(accountId: string) {
       (state: RootState) => state.sync.checkpoint,
       (state: RootState) => state.shop.record,
       (state: RootState) => state.orderForm,
+      (state: RootState) => state.pickupDays,
+      (state: RootState) => state.orderMessages,
       (state: RootState) => state.collections,
     ],
-    (outbox, checkpoint, shop, orderForm, tables) => {
+    (outbox, checkpoint, shop, orderForm, pickupDays, orderMessages, tables) => {
       const values: StoredValues = new Map();
       const setCacheValue = (key: string, data: unknown) =>
         values.set(cachePrefix + key, { version: CACHE_VERSION, data });
@@ -39,6 +41,10 @@ function createStoredValuesSelector(accountId: string) {
         setCacheValue('checkpoint', checkpoint);
         setCacheValue('shop', shop);
         setCacheValue('orderForm', orderForm);
+        setCacheValue('pickupDays', pickupDays);
+        for (const messages of Object.values(orderMessages)) {
+          setCacheValue(`orderMessages/${messages.orderId}`, messages);
+        }
         for (const [name, { buckets }] of Object.entries(tables)) {
           Object.entries(buckets).forEach(([key, data]) => setCacheValue(`${name}/${key}`, data));
         }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import type { OrderForm, Shop } from '../../api/generated';
+import type { OrderMessages } from '../cache/orderMessagesSlice';
+import type { PickupDays } from '../cache/pickupDaysSlice';
 import type { SyncedRecord } from '../cache/table';
 import type { OutboxEntry } from '../outbox/commands';
 
@@ -31,6 +33,8 @@ export interface StoredCache {
   checkpoint: Checkpoint;
   shop: Shop;
   orderForm: OrderForm | null;
+  pickupDays?: PickupDays;
+  orderMessages: OrderMessages[];
   records: Record<string, SyncedRecord[]>;
 }
 
@@ -57,4 +61,19 @@ export function readData(text: string | null, version: number): unknown {
 /** Throws unless `text` holds data of `version` that matches `schema`. */
 export function parseValue<Data>(text: string | null, version: number, schema: z.ZodType<Data>) {
   return schema.parse(readData(text, version));
+}
+
+/** Parses `texts` as `parseValue` does, and skips those that are missing or invalid. */
+export function parseValidValues<Data>(
+  texts: (string | null)[],
+  version: number,
+  schema: z.ZodType<Data>,
+): Data[] {
+  return texts.flatMap(text => {
+    try {
+      return [parseValue(text, version, schema)];
+    } catch {
+      return [];
+    }
+  });
 }

@@ -1,15 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { useListPickupDaysQuery } from '../../../api/generated';
+import { api } from '../../../api/generated';
 import { isActiveStatus } from '../../../domain/orderStatus';
 import type { SeoulDate } from '../../../domain/seoulTime';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { useRefetchOnChange } from '../../../hooks/useRefetchOnChange';
 import {
   getFirstCachedDate,
   selectOrdersOnDate,
+  selectPickupDay,
   selectSyncRevision,
+  useAppDispatch,
   useAppSelector,
   useShop,
   useToday,
@@ -31,9 +33,22 @@ function countActiveOrders(state: RootState, date: SeoulDate): number {
   return selectOrdersOnDate(state, date).filter(order => isActiveStatus(order.status)).length;
 }
 
+/** Keeps a range of the cached pickup days current, without rendering for the request's state. */
+function useFetchPickupDays(from: SeoulDate, to: SeoulDate): void {
+  const dispatch = useAppDispatch();
+  const revision = useDebouncedValue(useAppSelector(selectSyncRevision), REFETCH_DELAY_MS);
+  useFocusEffect(
+    useCallback(() => {
+      const query = api.endpoints.listPickupDays.initiate({ from, to }, { forceRefetch: true });
+      return dispatch(query).unsubscribe;
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- each revision needs a new answer
+    }, [dispatch, from, to, revision]),
+  );
+}
+
 /**
  * Summarizes consecutive `dates`. Counts come from the cache, so they include pending changes.
- * Date overrides come from the server; until it answers, the weekly hours and cap apply.
+ * Date overrides come from the server's last answer; without one, the weekly hours and cap apply.
  */
 export function useDaySummaries(dates: SeoulDate[]): DaySummary[] {
   const shop = useShop();
@@ -42,18 +57,16 @@ export function useDaySummaries(dates: SeoulDate[]): DaySummary[] {
     state => dates.map(date => countActiveOrders(state, date)),
     shallowEqual,
   );
-  const query = useListPickupDaysQuery(
-    { from: dates[0], to: dates[dates.length - 1] },
-    { skip: !useIsFocused() },
+  const serverDays = useAppSelector(
+    state => dates.map(date => selectPickupDay(state, date)),
+    shallowEqual,
   );
-  const revision = useAppSelector(selectSyncRevision);
-  useRefetchOnChange(query, useDebouncedValue(revision, REFETCH_DELAY_MS));
+  useFetchPickupDays(dates[0], dates[dates.length - 1]);
 
   return dates.map((date, index) => {
-    const serverDay = query.data?.items.find(day => day.date === date);
+    const serverDay = serverDays[index];
     const weekdayHours = getUsualHours(shop, date);
-    // `status` reports the lead time first, so it does not reveal a closed day that is near.
-    const isClosed = serverDay ? serverDay.slots.length === 0 : weekdayHours === null;
+    const isClosed = serverDay ? serverDay.isClosed : weekdayHours === null;
     const dailyCap = serverDay ? serverDay.dailyCap : shop.dailyCap;
     const orderCount = date < firstCachedDate ? serverDay?.orderCount ?? null : cachedCounts[index];
     const isFull = dailyCap !== null && orderCount !== null && orderCount >= dailyCap;

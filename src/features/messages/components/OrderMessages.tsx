@@ -4,7 +4,7 @@ import type { Order } from '../../../api/generated';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { isTerminalStatus } from '../../../domain/orderStatus';
-import { useNotificationLogs } from '../hooks/useNotificationLogs';
+import { useOrderMessages } from '../hooks/useNotificationLogs';
 import { isOutdatedReminder } from '../logStatus';
 import { OrderMessageRow } from './OrderMessageRow';
 import { PickupChangeOffer } from './PickupChangeOffer';
@@ -12,7 +12,7 @@ import { PickupChangeOffer } from './PickupChangeOffer';
 /** The sent and scheduled automatic messages of one order. */
 export function OrderMessages({ order }: { order: Order }) {
   const { t } = useTranslation(['messages', 'common']);
-  const { logs, error } = useNotificationLogs({ orderId: order.id });
+  const { logs, error } = useOrderMessages(order.id);
   const outdatedReminder = logs?.find(log => isOutdatedReminder(log, order.pickupAt));
   const missingLogsText = error ? t('order.unavailable') : t('common:loading');
 

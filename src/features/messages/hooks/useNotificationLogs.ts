@@ -3,9 +3,17 @@ import {
   type ListNotificationLogsApiArg,
   type NotificationLogPage,
 } from '../../../api/generated';
-import { useAppDispatch, useRealtimeEvent } from '../../../store';
+import {
+  orderMessagesReceived,
+  selectOrderMessages,
+  useAppDispatch,
+  useAppSelector,
+  useRealtimeEvent,
+} from '../../../store';
 
 export type LogFilter = Omit<ListNotificationLogsApiArg, 'cursor'>;
+
+const listLogs = (pages: NotificationLogPage[]) => pages.flatMap(page => page.items);
 
 const { useListNotificationLogPagesInfiniteQuery } = api.injectEndpoints({
   endpoints: build => ({
@@ -19,6 +27,18 @@ const { useListNotificationLogPagesInfiniteQuery } = api.injectEndpoints({
         params: { ...queryArg, cursor: pageParam ?? undefined },
       }),
       providesTags: ['notification_logs'],
+      async onQueryStarted({ orderId }, { dispatch, queryFulfilled }) {
+        const result = await queryFulfilled.catch(() => undefined);
+        if (orderId && result) {
+          dispatch(
+            orderMessagesReceived({
+              orderId,
+              fetchedAt: Date.now(),
+              logs: listLogs(result.data.pages),
+            }),
+          );
+        }
+      },
     }),
   }),
 });
@@ -35,5 +55,11 @@ export function useNotificationLogs(filter: LogFilter) {
     }
   });
 
-  return { ...query, logs: query.currentData?.pages.flatMap(page => page.items) };
+  return { ...query, logs: query.currentData && listLogs(query.currentData.pages) };
+}
+
+/** The log entries of one order. `logs` is the device's stored copy until the server answers. */
+export function useOrderMessages(orderId: string) {
+  const { error } = useNotificationLogs({ orderId });
+  return { logs: useAppSelector(state => selectOrderMessages(state, orderId)), error };
 }
