@@ -29,7 +29,7 @@ async function renderBuilder(values: Partial<OrderForm> = {}, responses = {}) {
     },
   });
   await screen.findByRole('button', { name: 'Add question' });
-  return { ...view, getForm: () => form, update };
+  return { ...view, getForm: () => form, updateForm };
 }
 
 async function startQuestion(label: string, buttonName = 'Add question') {
@@ -132,7 +132,7 @@ test('publishes the draft', async () => {
 });
 
 test('shows a draft that another device saved', async () => {
-  const { update, receiveChanges } = await renderBuilder();
+  const { updateForm, receiveChanges } = await renderBuilder();
 
   updateForm({ draftBlocks: buildBlocks(lettering) });
   act(() => {
