@@ -39,7 +39,7 @@ test('pasted chat text becomes a paid order whose lettering is on the printed sh
   await page.getByRole('textbox', { name: 'Bank alerts' }).fill(buildBankAlert('한도윤', '40,000'));
   await pressButton(page, 'Find orders');
   await pressButton(page, 'Record 1 payment');
-  await expect(page.getByRole('button', { name: /#1 한도윤.*15:30 · Paid/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /#1 한도윤.*15:30 Paid/ })).toBeVisible();
 
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Dashboard' }).click();
