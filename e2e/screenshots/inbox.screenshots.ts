@@ -82,6 +82,7 @@ describeVariants(({ isPhone, language, localize, capture }) => {
     await instagram.injectMessage(longName, '', { unsupported: 'on' });
     await instagram.injectMessage(longName, question);
     await inbox.getRow(longName).click();
+    await expect(page.getByRole('button', { name: `${longName} ${question}` })).toBeHidden();
     await page.evaluate(() => localStorage.setItem('cameraPermission', 'denied'));
     await inbox.getButton(texts.composer.attachPhoto).click();
     await page.getByRole('button', { name: commonTexts.photo.camera }).click();

@@ -71,7 +71,7 @@ export function PlaceholderField({ placeholders, insertLabel, ...props }: Placeh
         </Text>
         <Row wrap>
           {placeholders.map(({ name, label }) => (
-            <Pill key={name} isTinted icon="add" label={label} onPress={() => handleInsert(name)} />
+            <Pill key={name} isTinted label={label} onPress={() => handleInsert(name)} />
           ))}
         </Row>
       </Column>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetChannelConfigurationQuery } from '../../../api/generated';
+import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { Skeleton } from '../../../components/Skeleton';
@@ -16,20 +17,24 @@ export function ConnectGuide({ channel, isExpired }: { channel: Channel; isExpir
 
   if (!data) {
     return error ? (
-      <ErrorState error={error} onRetry={refetch} />
+      <Card>
+        <ErrorState error={error} onRetry={refetch} />
+      </Card>
     ) : (
       <Skeleton isInset rowCount={2} />
     );
   }
   if (!data.configuredChannels.includes(channel)) {
     return (
-      <EmptyState
-        icon="construct-outline"
-        tone="neutral"
-        title={t('notConfigured.title')}
-        message={t('notConfigured.message')}
-        action={contactSupport}
-      />
+      <Card>
+        <EmptyState
+          icon="construct-outline"
+          tone="neutral"
+          title={t('notConfigured.title')}
+          message={t('notConfigured.message')}
+          action={contactSupport}
+        />
+      </Card>
     );
   }
 

@@ -6,7 +6,6 @@ import type { NotificationLog } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
-import { Icon } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -29,12 +28,12 @@ export function LogCard({ log }: { log: NotificationLog }) {
   return (
     <Card style={styles.card}>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-        <Row>
+        <Row gap="md">
           <IconCircle
             icon={TRIGGER_ICONS[log.trigger]}
             tone={status === 'failed' ? 'danger' : undefined}
           />
-          <Column fill style={styles.titles}>
+          <Column fill>
             <Text variant="row" numberOfLines={1}>
               {log.customerName}
             </Text>
@@ -48,7 +47,6 @@ export function LogCard({ log }: { log: NotificationLog }) {
               {time}
             </Text>
           </Column>
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="secondaryText" />
         </Row>
       </Touchable>
       <LogReason log={log} />
@@ -75,7 +73,6 @@ export function LogCard({ log }: { log: NotificationLog }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
-  titles: { marginLeft: spacing.xs },
   footer: { marginVertical: -spacing.sm },
   text: { padding: spacing.md, borderRadius: radii.sm, backgroundColor: palette.page },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
+import { ErrorState } from '../../../components/ErrorState';
 import { GradientHeader } from '../../../components/GradientHeader';
 import { ScrollPane } from '../../../components/ScrollPane';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -25,6 +26,19 @@ export function TriggerList() {
   const { data: templates, error, refetch } = useTemplates();
   const toggleTemplate = useToggleTemplate();
   const contactSupport = useContactSupport();
+
+  // Beside the send log, which shows the full error state, a banner is enough.
+  const renderError = () =>
+    isSplit ? (
+      <Banner
+        isInset
+        icon="cloud-offline-outline"
+        message={getErrorMessage(error)}
+        action={{ label: t('common:retry'), onPress: refetch }}
+      />
+    ) : (
+      <ErrorState error={error} onRetry={refetch} />
+    );
 
   return (
     <>
@@ -63,14 +77,7 @@ export function TriggerList() {
               onPress={() => select(trigger)}
             />
           ))}
-          {!templates && error ? (
-            <Banner
-              isInset
-              icon="cloud-offline-outline"
-              message={getErrorMessage(error)}
-              action={{ label: t('common:retry'), onPress: refetch }}
-            />
-          ) : null}
+          {!templates && error ? renderError() : null}
         </ScrollPane>
       )}
     </>

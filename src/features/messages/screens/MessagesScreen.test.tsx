@@ -19,7 +19,12 @@ const buildTemplateList = (template = buildTemplate(), isProviderConfigured = tr
 async function renderEditor(template = buildTemplate()) {
   const result = renderWithProviders(<MessagesScreen />, {
     params: { selectedId: template.trigger },
-    responses: { [LIST_TEMPLATES]: buildTemplateList(template), [UPDATE_TEMPLATE]: template },
+    responses: {
+      [LIST_TEMPLATES]: buildTemplateList(template),
+      [UPDATE_TEMPLATE]: template,
+      // RTK Query delays an invalidation while any query is pending.
+      'GET /account': { supportEmail: null },
+    },
   });
   return { ...result, bodyInput: await screen.findByLabelText('Message') };
 }

@@ -20,7 +20,7 @@ import { priceOrder } from '../../orders/pricedLines';
 import { buildDraftPrefill } from '../draftPrefill';
 import { useConversationDraft } from '../hooks/useConversationDraft';
 
-/** Returns the pickup and the items as separate lines, or the customer if the draft has neither. */
+/** Returns the pickup, items and total as lines, or the customer if the draft has none. */
 function summarizeDraft(draft: OrderDraft, menuItems: MenuItem[], language: Language): string[] {
   const { lines, total } = priceOrder(buildPrefilledValues(draft, []), menuItems);
   const joinParts = (parts: unknown[]) => parts.filter(Boolean).join(' · ');
@@ -28,16 +28,14 @@ function summarizeDraft(draft: OrderDraft, menuItems: MenuItem[], language: Lang
     draft.pickupDate && formatSeoulDate(draft.pickupDate, 'short', language),
     draft.pickupTime,
   ]);
-  const items = joinParts([
-    ...lines.map(line => [line.name, ...line.choiceNames].join(', ')),
-    total > 0 && formatWon(total, language),
-  ]);
+  const items = joinParts(lines.map(line => [line.name, ...line.choiceNames].join(', ')));
+  const price = total > 0 ? formatWon(total, language) : '';
   const customer = joinParts([
     draft.customerName,
     draft.phone && formatPhone(draft.phone),
     draft.lettering,
   ]);
-  return pickup || items ? [pickup, items].filter(Boolean) : [customer];
+  return pickup || items ? [pickup, items, price].filter(Boolean) : [customer];
 }
 
 interface DraftCardProps {
@@ -63,7 +61,7 @@ export function DraftCard({ conversation, messages, orders }: DraftCardProps) {
       {hasSidebar && <Icon name="sparkles" size={24} color="accentText" />}
       <Column fill>
         <Text variant="smallStrong">{t('found')}</Text>
-        <Text variant="footnote" color="secondaryText" numberOfLines={3}>
+        <Text variant="footnote" color="secondaryText" numberOfLines={4}>
           {summarizeDraft(result.draft, menuItems, language).join(hasSidebar ? ' · ' : '\n')}
         </Text>
       </Column>

@@ -28,14 +28,14 @@ export function ShopLinks() {
         icon="card-outline"
         title={t('bank.title')}
         subtitle={shop.bankInfo.split('\n')[0] || t('bank.summary')}
-        status={!shop.bankInfo && missingChip}
+        badge={!shop.bankInfo && missingChip}
       />
       <SettingsLink
         id="seller"
         icon="shield-checkmark-outline"
         title={t('seller.title')}
         subtitle={t('seller.summary')}
-        status={!hasSellerDetails(shop) && missingChip}
+        badge={!hasSellerDetails(shop) && missingChip}
       />
     </>
   );

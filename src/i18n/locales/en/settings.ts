@@ -64,10 +64,10 @@ export const settings = {
     warning: "This can't be undone. Let customers with upcoming pickups know first.",
     consequencesTitle: 'What will be deleted',
     consequences: {
-      orders: 'All orders, customers and payment records',
-      conversations: 'All conversations and channel connections',
+      orders: 'Orders, customers and payments',
+      conversations: 'Chats and channel connections',
       menu: 'Your menu, photos and order form link',
-      messages: 'Automatic messages, including those not sent yet',
+      messages: 'Sent and scheduled messages',
     },
     confirmTitle: 'Confirm the deletion',
     field: 'Shop name',
