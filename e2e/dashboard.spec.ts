@@ -103,6 +103,24 @@ test('a new request is confirmed in two taps from another tab', async ({
   await dashboard.expectStatus('confirmed');
 });
 
+test('a request is confirmed in two taps on a small phone without its toast', async ({
+  page,
+  openApp,
+  owner,
+}) => {
+  const order = await createPublicOrder(owner, await createCake(owner));
+  await page.setViewportSize(VIEWPORTS.smallPhone);
+  await openApp(owner);
+  await page.getByRole('tab', { name: 'More' }).click();
+
+  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  await page.getByRole('button', { name: "Confirm Kim Seoyeon's request" }).click();
+
+  await expect
+    .poll(async () => (await owner.send('GET', `/orders/${order.id}`)).status)
+    .toBe('confirmed');
+});
+
 test('swiping the week strip shows the next week', async ({ page, openApp, owner }) => {
   await openApp(owner);
   const days = page.getByRole('tab', { name: /0 orders/ });

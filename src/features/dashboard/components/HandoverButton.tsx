@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Order } from '../../../api/generated';
-import { Button } from '../../../components/Button';
-import { spacing } from '../../../theme';
+import { Button, type ButtonProps } from '../../../components/Button';
 import { useStatusChange } from '../../orders/hooks/useStatusChange';
 
 /** Marks a ready order picked up without opening it. */
-export function HandoverButton({ order, isInline }: { order: Order; isInline: boolean }) {
+export function HandoverButton({ order, style }: { order: Order; style: ButtonProps['style'] }) {
   const { t } = useTranslation('dashboard');
   const changeStatus = useStatusChange(order);
 
@@ -19,12 +17,7 @@ export function HandoverButton({ order, isInline }: { order: Order; isInline: bo
       label={t('handOver')}
       aria-label={t('handOverTo', { name: order.customerName })}
       onPress={() => changeStatus('pickedUp')}
-      style={isInline ? styles.inline : styles.below}
+      style={style}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  inline: { marginRight: spacing.md },
-  below: { marginHorizontal: spacing.md, marginBottom: spacing.md },
-});

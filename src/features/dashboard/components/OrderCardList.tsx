@@ -8,6 +8,7 @@ import { OrderCard } from '../../../components/order/OrderCard';
 import { useSelection } from '../../../navigation/useSelection';
 import { usePullToRefresh } from '../../../store';
 import { palette, spacing } from '../../../theme';
+import { ConfirmButton } from './ConfirmButton';
 import { HandoverButton } from './HandoverButton';
 
 const FADE_IN_MS = 300;
@@ -17,6 +18,7 @@ interface OrderCardListProps {
   rows: (Order | ReactElement)[];
   isWide: boolean;
   showsDate?: boolean;
+  hasConfirmButtons?: boolean;
   header?: ReactElement;
   empty?: ReactElement;
 }
@@ -30,7 +32,14 @@ const MIN_INITIAL_ROW_COUNT = 3;
 
 const isOrder = (row: Order | ReactElement): row is Order => 'id' in row;
 
-export function OrderCardList({ rows, isWide, showsDate, header, empty }: OrderCardListProps) {
+export function OrderCardList({
+  rows,
+  isWide,
+  showsDate,
+  hasConfirmButtons,
+  header,
+  empty,
+}: OrderCardListProps) {
   const { selectedId, select } = useSelection();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh();
@@ -39,9 +48,14 @@ export function OrderCardList({ rows, isWide, showsDate, header, empty }: OrderC
   const [initialIds] = useState(() => new Set(rows.filter(isOrder).map(order => order.id)));
 
   const renderAction = useCallback(
-    (order: Order) =>
-      order.status === 'ready' && <HandoverButton order={order} isInline={isWide} />,
-    [isWide],
+    (order: Order) => {
+      const style = isWide ? styles.inlineAction : styles.actionBelow;
+      if (hasConfirmButtons) {
+        return <ConfirmButton order={order} style={style} />;
+      }
+      return order.status === 'ready' && <HandoverButton order={order} style={style} />;
+    },
+    [isWide, hasConfirmButtons],
   );
 
   // An order that arrives while the list is shown fades in.
@@ -82,4 +96,6 @@ export function OrderCardList({ rows, isWide, showsDate, header, empty }: OrderC
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 10, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+  inlineAction: { marginRight: spacing.md },
+  actionBelow: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 });

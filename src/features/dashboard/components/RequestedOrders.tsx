@@ -30,6 +30,7 @@ export function RequestedOrders({ isWide, onClose }: { isWide: boolean; onClose(
   return (
     <OrderCardList
       showsDate
+      hasConfirmButtons
       rows={orders}
       isWide={isWide}
       header={orders.length > 0 ? header : undefined}

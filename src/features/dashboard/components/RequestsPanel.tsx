@@ -2,26 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { describeItems } from '../../../components/order/describeItems';
 import { PastNoShowChip } from '../../../components/order/OrderChips';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { showToast } from '../../../components/Toast';
 import { Touchable } from '../../../components/Touchable';
 import { formatSeoulDateTime } from '../../../domain/dateFormat';
-import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useLanguage } from '../../../i18n';
+import { useSelection } from '../../../navigation/useSelection';
 import {
-  changeOrderStatus,
   selectRequestedCount,
   selectRequestedOrders,
-  useAppDispatch,
   useAppSelector,
   type RootState,
 } from '../../../store';
 import { palette, radii, shadows, sizes, spacing } from '../../../theme';
+import { ConfirmButton } from './ConfirmButton';
 
 const selectNewestRequest = (state: RootState) =>
   selectRequestedOrders(state)
@@ -38,11 +35,10 @@ interface RequestsPanelProps {
 export function RequestsPanel({ isCompact, onShowAll }: RequestsPanelProps) {
   const { t } = useTranslation('dashboard');
   const language = useLanguage();
-  const dispatch = useAppDispatch();
+  const { select } = useSelection();
   const insets = useSafeAreaInsets();
   const count = useAppSelector(selectRequestedCount);
   const order = useAppSelector(selectNewestRequest);
-  const isGuarded = useDoubleTapGuard(order?.id);
   if (!order) {
     return null;
   }
@@ -50,18 +46,14 @@ export function RequestsPanel({ isCompact, onShowAll }: RequestsPanelProps) {
   const countLabel = t('requests.count', { count });
   const pickupTime = formatSeoulDateTime(order.pickupAt, language);
   const paddingTop = isCompact ? 6 : spacing.md;
-  const name = order.customerName;
-  const confirmOrder = () => {
-    dispatch(changeOrderStatus(order.id, 'confirmed'));
-    showToast({ message: t('requests.confirmed', { name }) });
-  };
+  const openRequests = count === 1 ? () => select(order.id) : onShowAll;
 
   return (
     <Row
       gap="md"
       style={[styles.panel, { paddingTop, paddingBottom: Math.max(insets.bottom, paddingTop) }]}
     >
-      <Touchable aria-label={countLabel} onPress={onShowAll} style={styles.summary}>
+      <Touchable aria-label={countLabel} onPress={openRequests} style={styles.summary}>
         <Row gap="xs">
           <Text variant="label" color="accentText" style={styles.shrinking}>
             {countLabel}
@@ -69,7 +61,7 @@ export function RequestsPanel({ isCompact, onShowAll }: RequestsPanelProps) {
           <Icon name="chevron-forward" size={14} color="accentText" />
         </Row>
         <Text variant={isCompact ? 'label' : 'bodyStrong'} numberOfLines={1}>
-          {`${name} · ${isCompact ? pickupTime : describeItems(order)}`}
+          {`${order.customerName} · ${isCompact ? pickupTime : describeItems(order)}`}
         </Text>
         <Row wrap gap="xs">
           {!isCompact && (
@@ -80,14 +72,7 @@ export function RequestsPanel({ isCompact, onShowAll }: RequestsPanelProps) {
           <PastNoShowChip order={order} />
         </Row>
       </Touchable>
-      <Button
-        isCompact
-        variant="tinted"
-        label={t('requests.confirm')}
-        aria-label={t('requests.confirmFor', { name })}
-        disabled={isGuarded}
-        onPress={confirmOrder}
-      />
+      <ConfirmButton order={order} />
     </Row>
   );
 }

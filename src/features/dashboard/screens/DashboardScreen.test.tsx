@@ -94,11 +94,32 @@ test('an event renders only the card of its order', async () => {
 });
 
 test('requests on any date are one tap away', async () => {
+  const laterOrder = buildOrder({ customerName: 'Later', pickupAt: NEXT_MONTH });
+  renderDashboard({ orders: [laterOrder, buildOrder()] });
+
+  await pressButton('2 orders awaiting confirmation');
+
+  expect(screen.getByRole('button', { name: 'Later' })).toHaveTextContent(/Feb 14/);
+});
+
+test('a single request opens without its list', async () => {
   renderDashboard({ orders: [buildOrder({ pickupAt: NEXT_MONTH })] });
 
   await pressButton('1 order awaiting confirmation');
 
-  expect(screen.getByRole('button', { name: 'Kim Seoyeon' })).toHaveTextContent(/Feb 14/);
+  expect(await screen.findByRole('button', { name: 'Confirm order' })).toBeOnTheScreen();
+});
+
+test('a double tap in the list of requests confirms only the first one', async () => {
+  const orders = [buildOrder({ customerName: 'First' }), buildOrder({ customerName: 'Second' })];
+  const { store } = renderDashboard({ orders });
+  await pressButton('2 orders awaiting confirmation');
+
+  await pressButton("Confirm First's request");
+  await pressButton("Confirm Second's request");
+
+  const statuses = orders.map(({ id }) => selectOrderById(store.getState(), id).status);
+  expect(statuses).toEqual(['confirmed', 'requested']);
 });
 
 test('a small phone shows the newest request on one line', async () => {

@@ -22,6 +22,7 @@ import { OfflineBanner } from '../../sync/components/OfflineBanner';
 import { BankDetailsBanner } from '../components/BankDetailsBanner';
 import { DashboardHeader } from '../components/DashboardHeader';
 import { DayOrders } from '../components/DayOrders';
+import { OverduePickupsBanner } from '../components/OverduePickupsBanner';
 import { OverviewPane } from '../components/OverviewPane';
 import { RequestedOrders } from '../components/RequestedOrders';
 import { RequestsPanel } from '../components/RequestsPanel';
@@ -55,6 +56,7 @@ function DashboardList() {
       <DashboardHeader date={date} days={days} isWide={isWide} onSelectDate={selectDate} />
       <OfflineBanner />
       <BankDetailsBanner />
+      <OverduePickupsBanner selectedDate={date} onSelectDate={selectDate} />
       {showsRequests ? (
         <RequestedOrders isWide={isWide} onClose={() => setShowsRequests(false)} />
       ) : (

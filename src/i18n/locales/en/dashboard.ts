@@ -43,6 +43,11 @@ export const dashboard = {
     },
   },
   newOrderToast: 'New order from {{name}}',
+  overdueBanner: {
+    message_one: '1 order is past its pickup day.',
+    message_other: '{{count}} orders are past their pickup day.',
+    action: 'Show',
+  },
   bankBanner: { message: "Customers can't see where to pay yet.", action: 'Add bank details' },
   checklist: {
     title: 'Finish setting up your shop',

@@ -45,6 +45,11 @@ export const dashboard: typeof en = {
     },
   },
   newOrderToast: '{{name}} 님의 새 주문',
+  overdueBanner: {
+    message_one: '픽업일이 지난 주문이 {{count}}건 있어요.',
+    message_other: '픽업일이 지난 주문이 {{count}}건 있어요.',
+    action: '보기',
+  },
   bankBanner: { message: '손님에게 안내할 입금 계좌가 없어요.', action: '계좌 등록' },
   checklist: {
     title: '주문 받을 준비를 마쳐 주세요',
