@@ -40,7 +40,7 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized, adapter }: 
     paramsSerializer: { indexes: null },
   });
 
-  // A captive portal answers any request with 200 and its own page.
+  // A captive portal responds to any request with 200 and its own page.
   http.interceptors.response.use(response => {
     if (String(response.headers['content-type']).includes('text/html') && response.data) {
       throw new AxiosError(`unexpected HTML response from ${response.config.url}`);

@@ -8,14 +8,14 @@ export interface TextSelection {
 
 /** Replaces the selection. A caret inside another placeholder inserts after that placeholder. */
 export function insertPlaceholder(body: string, selection: TextSelection, name: string) {
-  const moveOutside = (index: number) => {
+  const skipPlaceholder = (index: number) => {
     const enclosing = [...body.matchAll(PLACEHOLDER_PATTERN)].find(
       match => match.index < index && index < match.index + match[0].length,
     );
     return enclosing ? enclosing.index + enclosing[0].length : index;
   };
-  const prefix = `${body.slice(0, moveOutside(selection.start))}{${name}}`;
-  return { body: prefix + body.slice(moveOutside(selection.end)), caretIndex: prefix.length };
+  const prefix = `${body.slice(0, skipPlaceholder(selection.start))}{${name}}`;
+  return { body: prefix + body.slice(skipPlaceholder(selection.end)), caretIndex: prefix.length };
 }
 
 /** Renames the placeholders that are keys of `newNames` and keeps the others. */

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-// The platform answers asynchronously. Keeping its last answer lets a component that animates on
+// The platform API is asynchronous. Caching its last result lets a component that animates on
 // mount know the setting in its first render.
 let isMotionReduced = false;
 

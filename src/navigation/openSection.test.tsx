@@ -1,7 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildOrder } from '../testing/builders';
 import { renderWithProviders } from '../testing/renderWithProviders';
+import { pressButton } from '../testing/userActions';
 import { navigationRef, openOrder, openSection } from './openSection';
 import { RootNavigator } from './RootNavigator';
 
@@ -10,14 +11,12 @@ const order = buildOrder();
 const renderApp = () =>
   renderWithProviders(<RootNavigator />, { isNavigator: true, device: 'phone', orders: [order] });
 
-const pressBack = async () => userEvent.press(await screen.findByRole('button', { name: 'Back' }));
-
 test('Back returns to the record from which another section was opened', async () => {
   renderApp();
   await act(() => openSection('Dashboard', { selectedId: order.id }));
   await act(() => openSection('Settings', { selectedId: 'bank' }));
 
-  await pressBack();
+  await pressButton('Back');
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Dashboard',
@@ -30,7 +29,7 @@ test('Back returns to the list when the record was opened inside its own section
   await act(() => openSection('Orders'));
   await act(() => openOrder(order.id));
 
-  await pressBack();
+  await pressButton('Back');
 
   expect(await screen.findByRole('tab', { name: /^Orders/ })).toBeSelected();
 });

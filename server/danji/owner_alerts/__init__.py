@@ -1,1 +1,1 @@
-"""Alerts to the owner: Socket.IO to running apps, and e-mail when none of them answers."""
+"""Alerts to the owner: Socket.IO to running apps, and e-mail when none acknowledges them."""

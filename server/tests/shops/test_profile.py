@@ -17,7 +17,7 @@ def test_refund_policy_keeps_its_line_breaks(update_shop):
 @pytest.mark.parametrize(
     "text", ["1234567890", " 123-45-67890", "123 45 67890", "１２３４５６７８９０"]
 )
-def test_registration_number_is_stored_in_one_spelling(update_shop, text):
+def test_registration_number_is_stored_in_one_format(update_shop, text):
     shop = update_shop(businessRegistrationNumber=text).json
 
     assert shop["businessRegistrationNumber"] == "123-45-67890"

@@ -36,7 +36,7 @@ test('opens a dialog only after iOS has dismissed the previous one', async () =>
 });
 
 test('shows a confirmation that directly follows another', async () => {
-  function DoubleCheck() {
+  function ConsecutivePrompts() {
     const confirm = useConfirm();
     const showTwoConfirmations = async () => {
       await confirm({ title: 'Delete?', confirmLabel: 'Yes' });
@@ -44,7 +44,7 @@ test('shows a confirmation that directly follows another', async () => {
     };
     return <Button label="Delete" onPress={showTwoConfirmations} />;
   }
-  renderWithProviders(<DoubleCheck />);
+  renderWithProviders(<ConsecutivePrompts />);
 
   await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
   await userEvent.press(await screen.findByRole('button', { name: 'Yes' }));

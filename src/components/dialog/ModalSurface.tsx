@@ -78,14 +78,14 @@ export function ModalSurface({
   // `onModalHide` precedes iOS's own dismissal, during which nothing else can be presented.
   const hiddenProps =
     Platform.OS === 'ios' ? { onDismiss: handleHidden } : { onModalHide: handleHidden };
-  const slides = placement === 'bottom' && !isMotionReduced;
+  const shouldSlide = placement === 'bottom' && !isMotionReduced;
 
   return (
     <Modal
       isVisible={phase === 'open'}
       aria-label={label}
-      animationIn={slides ? 'slideInUp' : 'fadeIn'}
-      animationOut={slides ? 'slideOutDown' : 'fadeOut'}
+      animationIn={shouldSlide ? 'slideInUp' : 'fadeIn'}
+      animationOut={shouldSlide ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={ANIMATION_DURATION_MS}
       animationOutTiming={ANIMATION_DURATION_MS}
       backdropTransitionInTiming={ANIMATION_DURATION_MS}

@@ -1,15 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildShop } from '../../testing/builders';
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { pressButton } from '../../testing/userActions';
 import { ChannelPane } from '../channels/components/ChannelPane';
 import { AccountLinks } from './components/links';
 
 const account = { email: 'owner@danji.example', supportEmail: 'help@danji.example' };
-
-const pressContactSupport = async () =>
-  userEvent.press(await screen.findByRole('button', { name: 'Contact support' }));
 
 test.each([[['kakao']], [[]]])(
   'the KakaoTalk pane e-mails support when the configured channels are %j',
@@ -20,7 +18,7 @@ test.each([[['kakao']], [[]]])(
       responses: { 'GET /account': account, 'GET /channels': { configuredChannels } },
     });
 
-    await pressContactSupport();
+    await pressButton('Contact support');
 
     expect(openUrl).toHaveBeenCalledWith('mailto:help@danji.example?subject=Tart%26Co%20(tart)');
   },
@@ -32,7 +30,7 @@ test('a device without a mail app copies the address', async () => {
     responses: { 'GET /account': account },
   });
 
-  await pressContactSupport();
+  await pressButton('Contact support');
 
   expect(await services.clipboard.getText()).toBe('help@danji.example');
 });

@@ -23,7 +23,7 @@ export type PickupDays = z.infer<typeof pickupDaysSchema>;
 
 const initialState: PickupDays = { weeklyRules: null, days: {} };
 
-/** The server's last answer for each date. Only the server applies date overrides. */
+/** The last fetched state of each date. Only the server applies date overrides. */
 export const pickupDaysSlice = createSlice({
   name: 'pickupDays',
   initialState,
@@ -46,7 +46,6 @@ export const pickupDaysSlice = createSlice({
       })
       .addMatcher(api.endpoints.listPickupDays.matchFulfilled, ({ days }, { payload }) => {
         for (const { date, slots, dailyCap, orderCount } of payload.items) {
-          // `status` reports the lead time first, so it does not reveal a closed day that is near.
           const day = { isClosed: slots.length === 0, dailyCap, orderCount };
           // Assigning fields keeps the identity of a day that has not changed.
           days[date] = Object.assign(days[date] ?? {}, day);

@@ -60,7 +60,7 @@ test.each([
   expect(device.select(selectPendingCount)).toBe(1);
 });
 
-test('a cache without the optional values opens whole', async () => {
+test('a cache without the optional values is restored', async () => {
   await device.signIn({ orders: [order] });
   await storage.removeItem(await findKey('/pickupDays'));
 

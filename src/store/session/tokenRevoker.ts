@@ -3,7 +3,7 @@ import { isRetryableError } from '../../api/errors';
 import type { TokenStore } from '../../services';
 import { createRetryingTask } from '../retryingTask';
 
-/** Revokes the tokens of signed-out sessions, and keeps each until the server has answered. */
+/** Revokes the tokens of signed-out sessions, and keeps each until the server has responded. */
 export function createTokenRevoker(apiClient: ApiClient, store: TokenStore) {
   let tokens: string[] = [];
 

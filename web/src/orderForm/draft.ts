@@ -56,28 +56,30 @@ export function createDraft(): Draft {
 const getStorageKey = (slug: string) => `danji:draft:${slug}`;
 const getSubmissionStorageKey = (slug: string) => `danji:submission:${slug}`;
 
+function readUnexpiredEntry<Entry>(storageKey: string): Entry | null {
+  const entry = readStoredValue<Entry & { expiresAt: number }>(storageKey);
+  return entry && entry.expiresAt > Date.now() ? entry : null;
+}
+
+function writeExpiringEntry(storageKey: string, entry: object): void {
+  writeStoredValue(storageKey, { ...entry, expiresAt: Date.now() + DRAFT_LIFETIME_MS });
+}
+
 export function loadDraft(slug: string): Draft {
-  const stored = readStoredValue<{ draft: Draft; expiresAt: number }>(getStorageKey(slug));
-  return stored && stored.expiresAt > Date.now()
-    ? { ...createDraft(), ...stored.draft }
-    : createDraft();
+  return { ...createDraft(), ...readUnexpiredEntry<{ draft: Draft }>(getStorageKey(slug))?.draft };
 }
 
 export function saveDraft(slug: string, draft: Draft): void {
-  writeStoredValue(getStorageKey(slug), { draft, expiresAt: Date.now() + DRAFT_LIFETIME_MS });
+  writeExpiringEntry(getStorageKey(slug), { draft });
 }
 
 /** Returns the idempotency key of the stored draft, or null if it was never submitted. */
 export function loadIdempotencyKey(slug: string): string | null {
-  const stored = readStoredValue<{ key: string; expiresAt: number }>(getSubmissionStorageKey(slug));
-  return stored && stored.expiresAt > Date.now() ? stored.key : null;
+  return readUnexpiredEntry<{ key: string }>(getSubmissionStorageKey(slug))?.key ?? null;
 }
 
 export function saveIdempotencyKey(slug: string, key: string): void {
-  writeStoredValue(getSubmissionStorageKey(slug), {
-    key,
-    expiresAt: Date.now() + DRAFT_LIFETIME_MS,
-  });
+  writeExpiringEntry(getSubmissionStorageKey(slug), { key });
 }
 
 export function deleteDraft(slug: string): void {

@@ -32,7 +32,7 @@ from danji.core.digests import compute_digest
 
 INVALID_KEY_CODE = "01"
 IMAGE_DOWNLOAD_TIMEOUT_CODE = "IMG-02"
-# Naver also answers "01" while the customer has a consent prompt open, with this resultMessage.
+# Naver also returns "01" while the customer has a consent prompt open, with this resultMessage.
 CONSENT_PENDING_MESSAGE = "현재 이 사용자에게 메시지를 보낼 수 없음"
 
 

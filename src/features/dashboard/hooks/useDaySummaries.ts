@@ -41,14 +41,14 @@ function useFetchPickupDays(from: SeoulDate, to: SeoulDate): void {
     useCallback(() => {
       const query = api.endpoints.listPickupDays.initiate({ from, to }, { forceRefetch: true });
       return dispatch(query).unsubscribe;
-      // eslint-disable-next-line react-hooks/exhaustive-deps -- each revision needs a new answer
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- each revision needs a refetch
     }, [dispatch, from, to, revision]),
   );
 }
 
 /**
  * Summarizes consecutive `dates`. Counts come from the cache, so they include pending changes.
- * Date overrides come from the server's last answer; without one, the weekly hours and cap apply.
+ * Date overrides come from the last response; without one, the weekly hours and cap apply.
  */
 export function useDaySummaries(dates: SeoulDate[]): DaySummary[] {
   const shop = useShop();

@@ -58,7 +58,7 @@ export function useNotificationLogs(filter: LogFilter) {
   return { ...query, logs: query.currentData && listLogs(query.currentData.pages) };
 }
 
-/** The log entries of one order. `logs` is the device's stored copy until the server answers. */
+/** The log entries of one order. `logs` is the device's stored copy until the server responds. */
 export function useOrderMessages(orderId: string) {
   const { error } = useNotificationLogs({ orderId });
   return { logs: useAppSelector(state => selectOrderMessages(state, orderId)), error };
