@@ -16,11 +16,14 @@ MAX_LINE_LENGTH = 300
 SMS_MARKER = re.compile(r" ?\[(?:Web|국외|국제) ?발신\] ?", re.IGNORECASE)
 # A banking app's detail screen puts each value on the line under its label.
 LABEL_LINE = re.compile(rf"^({SENDER_LABEL}|{BALANCE_LABEL})\n(?=.)", re.MULTILINE)
+ADJACENT_LINES = re.compile(r".\n.")
 KOREAN_NAME = re.compile(r"[가-힣]{3,4}\d*")
 # Services verify an account by depositing 1 won.
 MIN_AMOUNT = 2
 # An alert has at most one line with each of these, so a second one starts the next alert.
 SINGLE_KINDS = {TokenKind.TIMESTAMP, TokenKind.BALANCE, TokenKind.AMOUNT, TokenKind.BANK}
+PROSE_KINDS = {TokenKind.OTHER, TokenKind.NOT_A_PAYMENT}
+REMARK_KINDS = PROSE_KINDS | {TokenKind.DEPOSIT, TokenKind.SENDING_VERB}
 DIRECTIONS = {TokenKind.DEPOSIT, TokenKind.WITHDRAWAL}
 
 
@@ -73,20 +76,34 @@ class AlertLines:
 
     @property
     def is_prose(self) -> bool:
-        return self.kinds <= {TokenKind.OTHER, TokenKind.NOT_A_PAYMENT}
+        return self.kinds <= PROSE_KINDS
 
     def list_values(self, kind: TokenKind) -> list[str]:
         return list(dict.fromkeys(token.value for token in self.tokens if token.kind is kind))
 
 
 def parse_alerts(text: str) -> list[DepositAlert | SkippedAlert]:
-    return [read_alert(alert) for alert in split_alerts(text)]
+    texts = list_possible_spacings("\n".join(split_clean_lines(text)))
+    readings = ([read_alert(alert) for alert in split_alerts(spaced)] for spaced in texts)
+    return max(readings, key=count_named_deposits)
+
+
+def list_possible_spacings(text: str) -> list[str]:
+    """A blank line separates two messages, or a mail or note app put one after every line."""
+    if ADJACENT_LINES.search(text):
+        return [text]
+    single_spaced_text = text.replace("\n\n", "\n")
+    has_doubled_separator = "\n\n" in single_spaced_text
+    return [single_spaced_text] if has_doubled_separator else [single_spaced_text, text]
+
+
+def count_named_deposits(alerts: list[DepositAlert | SkippedAlert]) -> int:
+    return sum(isinstance(alert, DepositAlert) and bool(alert.depositor_name) for alert in alerts)
 
 
 def split_alerts(text: str) -> list[AlertLines]:
     alerts = []
-    text = LABEL_LINE.sub(r"\1 ", "\n".join(split_clean_lines(text)))
-    for message in SMS_MARKER.split(text):
+    for message in SMS_MARKER.split(LABEL_LINE.sub(r"\1 ", text)):
         alerts.append(AlertLines())
         for line in message.split("\n"):
             tokens = list_tokens(line) if len(line) <= MAX_LINE_LENGTH else []
@@ -100,7 +117,8 @@ def split_alerts(text: str) -> list[AlertLines]:
 def starts_next_alert(alert: AlertLines, line: str, tokens: list[Token]) -> bool:
     line_kinds = {token.kind for token in tokens}
     if not line:
-        return alert.is_complete or alert.is_prose
+        # A customer's "입금했어요" is no part of the alert below it.
+        return alert.is_complete or alert.kinds <= REMARK_KINDS
     if TokenKind.BANK in line_kinds and (alert.is_prose or line.startswith("[")):
         return alert.is_prose or TokenKind.AMOUNT in alert.kinds
     if TokenKind.AMOUNT not in alert.kinds:

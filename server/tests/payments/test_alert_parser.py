@@ -79,6 +79,19 @@ def test_line_breaks_spaces_and_normal_form_do_not_change_the_result(case, line_
     assert parse_alerts(text) == parse_alerts(case["text"])
 
 
+@pytest.mark.parametrize("case", ALL_CASES)
+def test_double_spacing_does_not_change_the_result(case):
+    assert parse_alerts(case["text"].replace("\n", "\n\n")) == parse_alerts(case["text"])
+
+
+@pytest.mark.parametrize("remark", ["안녕하세요", "입금했어요 확인 부탁드려요", "김민지"])
+@pytest.mark.parametrize("template", ["{remark}\n\n{alert}", "{alert}\n\n{remark}"])
+def test_remark_beside_an_alert_is_not_part_of_it(remark, template):
+    text = template.format(remark=remark, alert="한도윤님이 80,000원을 보냈어요")
+
+    assert list_deposits(text) == [{"depositorName": "한도윤", "amount": 80000}]
+
+
 @given(st.text(max_size=MAX_TEXT_LENGTH) | st.lists(st.sampled_from(WORDS)).map(" ".join))
 def test_any_text_yields_only_positive_amounts(text):
     assert all(deposit["amount"] > 0 for deposit in list_deposits(text))
