@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary, type CameraOptions } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 import type { ImagePicker } from '../types';
 
@@ -18,6 +19,17 @@ const IOS_DISMISSAL_MS = 600;
 
 export const imagePicker: ImagePicker = {
   async pickImage(source) {
+    // On iOS, launchCamera ignores a refused permission and opens a black viewfinder.
+    // Android's camera app needs no permission.
+    if (Platform.OS === 'ios' && source === 'camera') {
+      const permission = await request(PERMISSIONS.IOS.CAMERA);
+      if (permission === RESULTS.UNAVAILABLE) {
+        return { status: 'failed', reason: 'camera_unavailable' };
+      }
+      if (permission !== RESULTS.GRANTED) {
+        return { status: 'denied' };
+      }
+    }
     const response = await (source === 'camera' ? launchCamera : launchImageLibrary)(OPTIONS);
     if (Platform.OS === 'ios' && source === 'library') {
       await new Promise<void>(resolve => setTimeout(resolve, IOS_DISMISSAL_MS));
