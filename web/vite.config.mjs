@@ -31,6 +31,8 @@ export default defineConfig({
     manifest: 'manifest.json',
     // In-app browsers use the system web view, which is old on phones without updates.
     target: ['chrome99', 'safari15.4'],
-    rolldownOptions: { input: `${import.meta.dirname}/src/main.tsx` },
+    rolldownOptions: {
+      input: [`${import.meta.dirname}/src/main.tsx`, `${import.meta.dirname}/../assets/icon.svg`],
+    },
   },
 });

@@ -81,13 +81,17 @@ def test_unknown_shop_gets_a_page_in_the_browsers_language(client):
 
 
 def test_page_links_the_built_files(client, shop, static_directory):
-    entry = {"file": "main-1.js", "css": ["main-1.css"]}
-    (static_directory / "manifest.json").write_text(json.dumps({assets.ENTRY_MODULE: entry}))
+    manifest = {
+        assets.ENTRY_MODULE: {"file": "main-1.js", "css": ["main-1.css"]},
+        assets.ICON_SOURCE: {"file": "icon-1.svg"},
+    }
+    (static_directory / "manifest.json").write_text(json.dumps(manifest))
 
     html = client.get(f"/s/{shop.slug}").text
 
     assert 'src="/assets/main-1.js"' in html
     assert 'href="/assets/main-1.css"' in html
+    assert 'rel="icon" href="/assets/icon-1.svg"' in html
 
 
 def test_missing_build_is_logged(client, shop, static_directory, caplog):

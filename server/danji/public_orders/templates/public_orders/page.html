@@ -6,8 +6,11 @@
     <meta name="format-detection" content="telephone=no" />
     <meta name="theme-color" content="#E65C00" />
     <title>{{ title }}</title>
-    <link rel="icon" href="{{ (shop and shop.thumbnail_url) or 'data:,' }}" />
-    {% if shop %}
+    {% if shop and shop.thumbnail_url %}
+    <link rel="icon" href="{{ shop.thumbnail_url }}" />
+    {% elif assets.icon %}
+    <link rel="icon" href="{{ url_for('.get_asset', file_name=assets.icon) }}" />
+    {% endif %} {% if shop %}
     <meta name="description" content="{{ description }}" />
     <meta property="og:type" content="website" />
     <meta property="og:site_name" content="{{ shop.name }}" />
