@@ -66,7 +66,7 @@ test('a day at its cap is full', async () => {
 });
 
 test('a date that the server reports without slots is closed', async () => {
-  const day = { date: '2027-01-12', status: 'tooSoon', slots: [], orderCount: 0, dailyCap: null };
+  const day = { date: '2027-01-12', status: 'closed', slots: [], orderCount: 0, dailyCap: null };
 
   renderDashboard({ responses: { 'GET /pickup-days': { items: [day] } } });
 
