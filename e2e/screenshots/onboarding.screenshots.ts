@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Route } from '@playwright/test';
+
 import { PASSWORD } from '../support/owner';
 import { describeVariants } from '../support/screenshots';
 import { test } from '../support/test';
@@ -16,7 +18,10 @@ describeVariants(({ localize, capture }) => {
     await capture(page, 'sign-in');
     await emailField.fill(owner.email);
     await passwordField.fill('wrong password');
+    const pendingRoute = new Promise<Route>(resolve => page.route('**/auth/login', resolve));
     await pressButton('Sign in', '로그인');
+    await capture(page, 'sign-in-progress');
+    await (await pendingRoute).continue();
     await page.getByRole('alert').waitFor();
     await capture(page, 'sign-in-refused');
 

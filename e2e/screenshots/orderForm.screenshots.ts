@@ -74,5 +74,10 @@ describeVariants(({ isPhone, language, localize, capture }) => {
     await page.getByRole('button', { name: text.pause.title }).click();
     await page.getByRole('button', { name: text.pause.editNotice }).waitFor();
     await capture(page, 'order-form-paused');
+
+    await page.getByText(text.pause.pausedToast).waitFor({ state: 'hidden' });
+    await page.context().setOffline(true);
+    await page.getByText(text.offline).waitFor();
+    await capture(page, 'order-form-offline');
   });
 });

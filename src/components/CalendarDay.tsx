@@ -16,6 +16,8 @@ export interface CalendarDayState {
   isHoliday?: boolean;
   /** Greyed out but still selectable. */
   isMuted?: boolean;
+  /** Stands out, as a date with special hours does. */
+  isTinted?: boolean;
   isDisabled?: boolean;
 }
 
@@ -59,6 +61,7 @@ export function CalendarDay(props: CalendarDayProps) {
         styles.day,
         props.hasCaptionLine ? styles.captioned : styles.centered,
         props.isMuted && styles.muted,
+        props.isTinted && styles.tinted,
         props.isInRange && styles.inRange,
         props.isToday && styles.today,
         isSelected && styles.selected,
@@ -95,7 +98,8 @@ const styles = StyleSheet.create({
   },
   captioned: { minHeight: sizes.control, paddingTop: 6, paddingBottom: 3 },
   centered: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  muted: { backgroundColor: palette.page },
+  muted: { backgroundColor: palette.muted },
+  tinted: { backgroundColor: palette.accentTint },
   inRange: { backgroundColor: palette.accentTintStrong },
   today: { borderColor: palette.accent },
   selected: { backgroundColor: palette.accentFill },

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { DessertIllustration } from '../../../components/DessertIllustration';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
 import { palette, radii, spacing } from '../../../theme';
-import { DessertIllustration } from './DessertIllustration';
 
 /** In a lower window the illustration is beside the tagline, which keeps the form in view. */
 const STACKED_MIN_HEIGHT = 760;

@@ -52,6 +52,7 @@ export function OverrideCalendar({ calendar, range, ...calendarProps }: Override
       description: [...states, ...details].filter(Boolean).join(', '),
       isHoliday: holiday !== undefined,
       isMuted: isClosed,
+      isTinted: hasOverride,
     };
   };
 

@@ -53,7 +53,7 @@ export function OptionGroupCard({
             <Text variant="row" numberOfLines={1}>
               {title}
             </Text>
-            <Text variant="small" color="secondaryText" numberOfLines={1}>
+            <Text variant="small" color="secondaryText" numberOfLines={2}>
               {summary.filter(Boolean).join(' · ')}
             </Text>
           </Column>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ErrorState } from '../../../components/ErrorState';
 import { GradientHeader } from '../../../components/GradientHeader';
@@ -8,6 +9,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { Column } from '../../../components/Stack';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSelection } from '../../../navigation/useSelection';
+import { selectIsOnline, useAppSelector } from '../../../store';
 import type { FormDraft } from '../hooks/useFormDraft';
 import { useQuestionEditor } from '../hooks/useQuestionEditor';
 import { BlockEditor } from './BlockEditor';
@@ -20,6 +22,7 @@ export function FormBuilderPane({ draft }: { draft: FormDraft }) {
   const { t } = useTranslation('orderForm');
   const { isSplit } = useLayout();
   const { select } = useSelection();
+  const isOnline = useAppSelector(selectIsOnline);
   const editor = useQuestionEditor(draft);
 
   const headerButton = isSplit ? (
@@ -49,6 +52,7 @@ export function FormBuilderPane({ draft }: { draft: FormDraft }) {
   return (
     <Column fill>
       <GradientHeader title={t('title')} actions={draft.form && headerButton} />
+      {!isOnline && <Banner icon="cloud-offline-outline" message={t('offline')} />}
       <ScrollPane>
         <FormLinkCard form={draft.form} />
         {draft.form && <SetupPrompts />}

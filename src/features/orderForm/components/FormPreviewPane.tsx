@@ -23,7 +23,7 @@ export function FormPreviewPane({ draft }: { draft: FormDraft }) {
   const { form, blocks, hasChanges, error } = draft;
 
   const statusChip = form && (
-    <Column>
+    <Column style={styles.status}>
       <Chip
         tone={hasChanges ? 'accent' : 'success'}
         label={t(hasChanges ? 'preview.draft' : 'preview.published')}
@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
     ...shadows.card,
   },
+  status: { marginRight: spacing.sm },
   body: { padding: spacing.lg },
 });

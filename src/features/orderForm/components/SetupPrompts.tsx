@@ -16,7 +16,7 @@ export function SetupPrompts() {
     <>
       {hasFirstSync && !hasActiveItem && (
         <SettingsRow
-          icon="alert"
+          icon="ice-cream-outline"
           tone="warning"
           title={t('prompts.openMenu')}
           subtitle={t('prompts.emptyMenu')}
@@ -25,7 +25,7 @@ export function SetupPrompts() {
       )}
       {!hasSellerDetails(shop) && (
         <SettingsRow
-          icon="alert"
+          icon="shield-checkmark-outline"
           tone="warning"
           title={t('prompts.addSellerDetails')}
           subtitle={t('prompts.sellerDetails')}

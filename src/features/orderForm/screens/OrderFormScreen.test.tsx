@@ -184,6 +184,16 @@ test.each([
     });
     await screen.findByRole('button', { name: 'Add question' });
 
-    expect(screen.queryAllByText('Put an item on sale')).toHaveLength(expectedCount);
+    expect(screen.queryAllByText('Add an item to your menu')).toHaveLength(expectedCount);
   },
 );
+
+test('says that changes need a connection while offline', async () => {
+  const { setOnline } = await renderBuilder();
+
+  act(() => {
+    setOnline(false);
+  });
+
+  expect(screen.getByText('Offline · form changes need a connection')).toBeOnTheScreen();
+});

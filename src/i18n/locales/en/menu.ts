@@ -16,7 +16,7 @@ export const menu = {
   guide: {
     title: 'Three steps to your first order',
     basics: 'Add an item with its photo, name and price.',
-    options: 'Give it options, such as sizes or flavours, each with its extra price.',
+    options: 'Give it options, such as sizes, and their prices.',
     share: 'Share your order form link. The item is already on it.',
   },
   hidden: 'Hidden from the form',

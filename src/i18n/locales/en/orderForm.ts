@@ -1,5 +1,6 @@
 export const orderForm = {
   title: 'Order form',
+  offline: 'Offline · form changes need a connection',
   link: {
     title: 'Your order form link',
     live: 'Taking orders',
@@ -13,7 +14,7 @@ export const orderForm = {
   },
   pause: {
     switch: 'Take orders',
-    liveDescription: 'A pause keeps existing orders.',
+    liveDescription: 'Turning this off keeps existing orders.',
     pausedDescription: 'The link opens, but nobody can order.',
     title: 'Pause orders',
     notice: 'Notice for customers',
@@ -24,13 +25,13 @@ export const orderForm = {
   },
   prompts: {
     emptyMenu: 'Customers have nothing to order yet.',
-    openMenu: 'Put an item on sale',
+    openMenu: 'Add an item to your menu',
     sellerDetails: 'Online sellers in Korea show them.',
     addSellerDetails: 'Add your business details',
   },
   blocks: {
     orderTitle: 'Asked once per order',
-    orderHint: 'Drag a handle, or tap it, to change the order.',
+    orderHint: 'Drag a handle, or tap it, to move its row.',
     itemTitle: 'Asked for each item',
     itemHint: 'Two cakes get two letterings.',
     addQuestion: 'Add question',
@@ -66,7 +67,7 @@ export const orderForm = {
     removeChoice: 'Remove choice {{number}}',
     duplicateChoice: 'This choice is already listed.',
     isPerItem: 'Ask for each item',
-    isPerItemDescription: 'Asked again for every chosen item in the order.',
+    isPerItemDescription: 'Asked each time a chosen item is added.',
     pickItem: 'Choose at least one menu item.',
     delete: 'Delete question',
     deleteTitle: 'Delete “{{label}}”?',

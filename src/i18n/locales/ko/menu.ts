@@ -47,11 +47,11 @@ export const menu: typeof en = {
     pickLimit: '최대 {{maxPicks}}개',
   },
   choice: {
-    nameColumn: '선택지',
+    nameColumn: '옵션 이름',
     priceColumn: '추가 금액',
     add: '옵션 추가',
     name: '옵션 {{number}}',
-    namePlaceholder: '옵션 이름',
+    namePlaceholder: '예: 1호',
     price: '옵션 {{number}} 추가 금액',
     remove: '옵션 {{number}} 삭제',
   },

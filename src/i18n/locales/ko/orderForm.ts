@@ -2,6 +2,7 @@ import type { orderForm as en } from '../en/orderForm';
 
 export const orderForm: typeof en = {
   title: '주문서',
+  offline: '오프라인 · 주문서는 연결된 뒤에 수정할 수 있어요',
   link: {
     title: '우리 가게 주문서 링크',
     live: '주문 받는 중',

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { illustrationPalette as colors } from '../../../theme';
+import { illustrationPalette as colors } from '../theme';
 
 /** The bottom centre of a shape, in view box units. */
 interface Position {
