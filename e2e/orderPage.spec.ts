@@ -68,6 +68,22 @@ test("an item's longer lead time narrows the calendar", async ({ orderPage, owne
   await expect(await orderPage.findDate(getDateAfter(5))).toBeEnabled();
 });
 
+test("an item's sheet shows its full-size photo", async ({ orderPage, owner, cake }) => {
+  const photo = await owner.uploadImage(PHOTO_PATH);
+  await owner.send('PATCH', `/menu-items/${cake.id}`, { photoId: photo.id });
+
+  await orderPage.open(owner);
+  await orderPage.openItem(cake.name);
+
+  await expect(orderPage.sheet.locator('img')).toHaveAttribute('src', photo.url);
+});
+
+test('equal hours on all seven days are shown as daily', async ({ page, orderPage, owner }) => {
+  await orderPage.open(owner);
+
+  await expect(page.getByRole('banner')).toContainText('Daily 11:00–19:00');
+});
+
 test('two cakes keep their own lettering and photo', async ({ orderPage, owner, cake }) => {
   const menuItemIds = [cake.id];
   const lettering = buildQuestion({ label: 'Lettering', menuItemIds });

@@ -24,6 +24,7 @@ describeVariants(({ language, localize, capture }) => {
     await capture(page, 'order-page-shop-information');
 
     await orderPage.openItem(cake.name);
+    await capture(page, 'order-page-item');
     await orderPage.saveSheet();
     await capture(page, 'order-page-options-errors');
     await orderPage.fillSheet({

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 
 import { type APIRequestContext, expect } from '@playwright/test';
 
-import type { Shop } from '../../src/api/generated';
+import type { MediaFile, Shop } from '../../src/api/generated';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -31,6 +32,14 @@ export class Owner {
     const response = await this.request.fetch(path, { method, data, headers });
     await expect(response).toBeOK();
     return response.status() === 204 ? undefined : response.json();
+  }
+
+  async uploadImage(path: string): Promise<MediaFile> {
+    const headers = { Authorization: `Bearer ${this.sessionToken}` };
+    const multipart = { file: createReadStream(path) };
+    const response = await this.request.post('/media', { multipart, headers });
+    await expect(response).toBeOK();
+    return response.json();
   }
 }
 

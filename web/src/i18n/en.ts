@@ -126,7 +126,7 @@ export const en = {
     details: 'Your details',
     payment: 'Payment by bank transfer',
     editSection: 'Edit {{title}}',
-    nextSteps: "You don't pay on this page. The next one shows how to pay.",
+    nextSteps: 'Nothing is charged now. The next page shows how to pay.',
     placeOrder: 'Place order',
   },
   receipt: { total: 'Total' },
@@ -179,6 +179,7 @@ export const en = {
   },
   order: {
     progress: 'Order progress',
+    information: 'Order details',
     number: 'Order number',
     rejectReason: 'From the shop',
     addToCalendar: 'Add to calendar',

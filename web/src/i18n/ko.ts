@@ -111,7 +111,7 @@ export const ko: typeof en = {
     pickup: '픽업',
     menu: '주문 메뉴',
     details: '주문자 정보',
-    payment: '결제는 계좌이체로',
+    payment: '계좌이체로 결제해요',
     editSection: '{{title}} 수정',
     nextSteps: '지금은 결제되지 않아요. 주문하시면 입금 방법을 안내해 드려요.',
     placeOrder: '주문하기',
@@ -119,7 +119,7 @@ export const ko: typeof en = {
   receipt: { total: '합계' },
   refusal: {
     priceChanged:
-      '가격이 바뀌어 합계가 달라졌어요({{previousTotal}} → {{total}}). 확인 후 다시 주문해 주세요.',
+      '가격이 바뀌어 합계가 {{previousTotal}}에서 {{total}}이 됐어요. 확인 후 다시 주문해 주세요.',
     formChanged: '주문서가 바뀌어 아직 접수되지 않았어요.',
     changes: {
       question_added: '‘{{label}}’ 질문이 추가됐어요.',
@@ -169,10 +169,11 @@ export const ko: typeof en = {
     deadlineHours: '주문 후 {{hours}}시간 안에, 픽업 전까지 입금해 주세요.',
     noBankInfo: '입금 계좌는 가게에서 따로 안내해 드려요.',
     depositor: '입금자명: {{name}}',
-    refundDue: '입금하신 {{amount}}의 환불은 가게에 문의해 주세요.',
+    refundDue: '입금하신 금액 중 {{amount}}의 환불은 가게에 문의해 주세요.',
   },
   order: {
     progress: '주문 진행 상황',
+    information: '주문 정보',
     number: '주문 번호',
     rejectReason: '가게에서 남긴 말',
     addToCalendar: '캘린더에 추가',

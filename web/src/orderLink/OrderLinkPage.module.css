@@ -94,7 +94,7 @@
   border-bottom: 1px solid var(--divider);
 }
 
-.pickup h2 {
+.cardTitle {
   font-size: 1rem;
 }
 

@@ -32,8 +32,8 @@ export function OrderLinkPage({ initialOrder }: { initialOrder: PublicOrder }) {
           <Notice tone="information">{t('order.recovered')}</Notice>
         )}
         {order.rejectReason && (
-          <section className="card">
-            <h2 className="secondary">{t('order.rejectReason')}</h2>
+          <section className="card stack">
+            <h2 className={styles.cardTitle}>{t('order.rejectReason')}</h2>
             <p className="multiline">{order.rejectReason}</p>
           </section>
         )}
@@ -41,7 +41,7 @@ export function OrderLinkPage({ initialOrder }: { initialOrder: PublicOrder }) {
         <PaymentCard order={order} />
         <section className="card stack">
           <div className={styles.pickup}>
-            <h2>{formatDateTime(order.pickupAt)}</h2>
+            <h2 className={styles.cardTitle}>{formatDateTime(order.pickupAt)}</h2>
             {isOpen && (
               <LinkButton variant="text" href={`/o/${order.linkToken}/pickup.ics`}>
                 {t('order.addToCalendar')}
@@ -51,6 +51,7 @@ export function OrderLinkPage({ initialOrder }: { initialOrder: PublicOrder }) {
           <Receipt lines={order.items} total={order.total} adjustment={order.adjustment} />
         </section>
         <section className="card stack">
+          <h2 className={styles.cardTitle}>{t('order.information')}</h2>
           <DefinitionList
             rows={[
               [t('order.number'), `#${order.number}`],

@@ -75,7 +75,7 @@
   width: 100%;
   margin-bottom: 8px;
   border-radius: var(--radius);
-  aspect-ratio: 3 / 2;
+  aspect-ratio: 4 / 3;
   background: var(--accent-tint) center / cover;
   object-fit: cover;
 }
