@@ -29,7 +29,8 @@ export function formatSeoulDate(
   style: DateStyle,
   language: Language,
 ): string {
-  return moment.utc(date, moment.ISO_8601).locale(language).format(PATTERNS[style][language]);
+  // `Date.parse` reads both forms as UTC midnight, without moment's slower parser.
+  return moment.utc(Date.parse(date)).locale(language).format(PATTERNS[style][language]);
 }
 
 /** Formats an instant in Seoul time: "Sat, Jan 16 · 14:00", "1월 16일 (토) · 14:00". */

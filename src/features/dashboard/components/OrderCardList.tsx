@@ -58,13 +58,8 @@ export function OrderCardList({
     [isWide, hasConfirmButtons],
   );
 
-  // An order that arrives while the list is shown fades in.
-  const renderOrder = (order: Order) => (
-    <Animatable.View
-      animation={initialIds.has(order.id) ? undefined : 'fadeIn'}
-      duration={FADE_IN_MS}
-      useNativeDriver
-    >
+  const renderOrder = (order: Order) => {
+    const card = (
       <OrderCard
         order={order}
         isSelected={order.id === selectedId}
@@ -74,8 +69,16 @@ export function OrderCardList({
         renderAction={renderAction}
         isActionInline={isWide}
       />
-    </Animatable.View>
-  );
+    );
+    // An order that arrives while the list is shown fades in.
+    return initialIds.has(order.id) ? (
+      card
+    ) : (
+      <Animatable.View animation="fadeIn" duration={FADE_IN_MS} useNativeDriver>
+        {card}
+      </Animatable.View>
+    );
+  };
 
   return (
     <FlatList

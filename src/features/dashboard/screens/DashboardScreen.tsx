@@ -4,7 +4,7 @@ import {
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listWeekDates, type SeoulDate } from '../../../domain/seoulTime';
@@ -30,16 +30,16 @@ import { useDaySummaries } from '../hooks/useDaySummaries';
 
 const WIDE_LIST_MIN_WIDTH = 560;
 
-function DashboardList() {
+/** Memoized, so that selecting an order does not render the header. */
+const DashboardList = memo(function DashboardListContent({ routeDate }: { routeDate?: SeoulDate }) {
   const navigation = useNavigation<NavigationProp<SectionParamList, 'Dashboard'>>();
-  const { params } = useRoute<RouteProp<SectionParamList, 'Dashboard'>>();
   const today = useToday();
   const { hasSidebar, isShort } = useLayout();
   const [isWide, setIsWide] = useState(hasSidebar);
   const [showsRequests, setShowsRequests] = useState(false);
   const [view, setView] = useState<DashboardView>('pickups');
   const viewPicker = <DashboardViewPicker view={view} onChange={setView} />;
-  const date = params?.date ?? today;
+  const date = routeDate ?? today;
   const days = useDaySummaries(listWeekDates(date));
 
   const selectDate = (newDate: SeoulDate) => {
@@ -79,13 +79,14 @@ function DashboardList() {
       )}
     </View>
   );
-}
+});
 
 export function DashboardScreen() {
+  const { params } = useRoute<RouteProp<SectionParamList, 'Dashboard'>>();
   return (
     <SplitView
       widePane="list"
-      list={<DashboardList />}
+      list={<DashboardList routeDate={params?.date} />}
       renderDetail={orderId => <OrderDetailPane orderId={orderId} />}
       placeholder={<OverviewPane />}
     />
