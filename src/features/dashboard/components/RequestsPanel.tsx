@@ -61,7 +61,9 @@ export function RequestsPanel({ isCompact, onShowAll }: RequestsPanelProps) {
           <Icon name="chevron-forward" size={14} color="accentText" />
         </Row>
         <Text variant={isCompact ? 'label' : 'bodyStrong'} numberOfLines={1}>
-          {`${order.customerName} · ${isCompact ? pickupTime : describeItems(order)}`}
+          {isCompact
+            ? `${pickupTime} · ${order.customerName}`
+            : `${order.customerName} · ${describeItems(order)}`}
         </Text>
         <Row wrap gap="xs">
           {!isCompact && (

@@ -125,7 +125,7 @@ test('a double tap in the list of requests confirms only the first one', async (
 test('a small phone shows the newest request on one line', async () => {
   renderDashboard({ device: 'smallPhone', orders: [buildOrder({ pickupAt: NEXT_MONTH })] });
 
-  expect(await screen.findByText('Kim Seoyeon · Sun, Feb 14 · 14:00')).toBeOnTheScreen();
+  expect(await screen.findByText('Sun, Feb 14 · 14:00 · Kim Seoyeon')).toBeOnTheScreen();
 });
 
 test('a request is confirmed in one tap from the prep list of a small phone', async () => {

@@ -3,7 +3,7 @@ export const drafts = {
   review: 'Review order',
   paste: {
     title: 'Fill in from a chat',
-    summary: 'Paste the customer’s message to fill in the order.',
+    summary: 'Just paste the customer’s message.',
     field: 'Customer’s message',
     example: 'Name: Yoon Sua\n010-0000-0000\nSaturday 3:30 pm, strawberry cake',
     submit: 'Fill in',

@@ -33,7 +33,7 @@ export const orders = {
       'This order just changed on another device. Saving changes only what you edited.',
     sourceText: 'What the customer wrote',
     customer: 'Customer',
-    noPhoneHint: 'Without a number, no automatic messages are sent.',
+    noPhoneHint: 'Automatic messages need a number.',
     suggestions: 'Matching customers',
     unlinkCustomer: 'Not this customer',
     items: 'Items',

@@ -19,7 +19,7 @@ export const dashboard: typeof en = {
   inactiveOrders: '취소·거절된 주문 ({{orderCount}})',
   empty: {
     title: '이날은 픽업이 없어요.',
-    message: '주문서 링크를 공유하면 새 주문이 바로 여기에 나타나요.',
+    message: '주문서 링크를 공유하면 새 주문이 바로 보여요.',
     nextPickup: '다음 픽업: {{date}}',
     copyLink: '주문서 링크 복사',
   },

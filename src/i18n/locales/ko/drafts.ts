@@ -5,7 +5,7 @@ export const drafts: typeof en = {
   review: '내용 보기',
   paste: {
     title: '채팅 내용으로 채우기',
-    summary: '손님 메시지를 붙여 넣으면 주문 내용이 채워져요.',
+    summary: '손님 메시지를 붙여 넣기만 하면 돼요.',
     field: '손님 메시지',
     example: '성함: 윤수아\n010-0000-0000\n토요일 3시 반, 딸기 케이크',
     submit: '채우기',

@@ -69,14 +69,14 @@ export const payments: typeof en = {
     undoConfirm: '되돌리기',
   },
   empty: {
-    unpaid: { title: '모두 입금됐어요', message: '입금을 기다리는 주문이 여기에 표시돼요.' },
+    unpaid: { title: '모두 입금됐어요', message: '입금을 기다리는 주문이 모여요.' },
     refundDue: {
       title: '환불할 주문이 없어요',
-      message: '입금 후 취소됐거나 더 입금된 주문이 여기에 표시돼요.',
+      message: '입금 후 취소됐거나 더 입금된 주문이 모여요.',
     },
     cashReceiptDue: {
       title: '발행할 현금영수증이 없어요',
-      message: '현금영수증을 신청하고 입금한 주문이 여기에 표시돼요.',
+      message: '현금영수증을 신청하고 입금한 주문이 모여요.',
     },
   },
   cashReceipt: {
