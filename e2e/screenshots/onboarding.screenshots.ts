@@ -26,6 +26,7 @@ describeVariants(({ localize, capture }) => {
     await capture(page, 'sign-in-refused');
 
     await pressButton('Forgot your password?', '비밀번호를 잊으셨나요?');
+    await capture(page, 'password-reset-request');
     await pressButton('Send reset link', '재설정 링크 받기');
     await page.getByText(localize('spam folder', '스팸함')).waitFor();
     await capture(page, 'password-reset-sent');

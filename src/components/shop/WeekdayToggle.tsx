@@ -18,6 +18,7 @@ export function WeekdayToggle({ name, shortName, isOpen, onPress }: WeekdayToggl
       role="checkbox"
       aria-label={name}
       aria-checked={isOpen}
+      hitSlop={spacing.xs / 2}
       onPress={onPress}
       style={[styles.tile, isOpen && styles.open]}
     >

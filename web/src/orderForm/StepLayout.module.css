@@ -28,7 +28,7 @@
 }
 
 @media (max-width: 899px) {
-  .page:has(.dock) {
+  .page {
     padding-bottom: calc(80px + env(safe-area-inset-bottom));
   }
 

@@ -66,13 +66,13 @@ export function BrandPanel() {
         <Text variant="section" color="inverseText" style={styles.compactTagline}>
           {t('tagline')}
         </Text>
-        <DessertIllustration style={styles.phoneIllustration} />
+        <DessertIllustration style={styles.compactIllustration} />
       </Row>
     );
   }
 
   return (
-    <Column gap="md" style={isPhone && styles.topPanel}>
+    <Column gap="md" justify="flex-end" style={isPhone && styles.topPanel}>
       <Text variant={isPhone ? 'page' : 'display'} color="inverseText" align="center">
         {t('tagline')}
       </Text>
@@ -84,8 +84,9 @@ export function BrandPanel() {
 const styles = StyleSheet.create({
   tabletPanel: { width: PANEL_WIDTH },
   topPanel: { flexGrow: 1, paddingHorizontal: spacing.lg },
-  compactTagline: { flexShrink: 1, alignSelf: 'center', paddingBottom: spacing.lg },
-  phoneIllustration: { flexGrow: 1, minHeight: 80 },
+  compactTagline: { flexShrink: 1, alignSelf: 'flex-end', paddingBottom: spacing.xl },
+  compactIllustration: { flexGrow: 1, minHeight: 80 },
+  phoneIllustration: { flexGrow: 1, minHeight: 80, maxHeight: 240 },
   tabletIllustration: { height: 250, marginTop: spacing.lg },
   highlights: {
     padding: spacing.xl,

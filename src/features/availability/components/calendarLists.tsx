@@ -85,8 +85,8 @@ export function HolidayList({ calendar, month, onSelectDate }: HolidayListProps)
           key={holiday.date}
           icon="flag-outline"
           tone="neutral"
-          title={getHolidayName(holiday, language)}
-          subtitle={formatSeoulDate(holiday.date, 'short', language)}
+          title={formatSeoulDate(holiday.date, 'short', language)}
+          subtitle={getHolidayName(holiday, language)}
           status={
             isClosedOn(shop, calendar, holiday.date) ? (
               <Chip label={t('calendar.closed')} />

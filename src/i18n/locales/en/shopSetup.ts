@@ -1,7 +1,7 @@
 export const shopSetup = {
   title: 'Set up your shop',
-  introduction: 'These build your order form',
-  introductionHint: 'Change them any time in Settings.',
+  introduction: 'Your order form starts here',
+  introductionHint: 'You can change it all in Settings.',
   shopSection: 'Your shop',
   name: 'Shop name',
   phone: 'Shop phone',

@@ -104,3 +104,10 @@
 .slot input:disabled + span {
   text-decoration: line-through;
 }
+
+/* An even column count keeps full hours above one another. */
+@media (min-width: 600px) {
+  .slots {
+    grid-template-columns: repeat(auto-fill, minmax(3.75rem, 1fr));
+  }
+}
