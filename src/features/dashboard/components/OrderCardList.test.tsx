@@ -11,3 +11,11 @@ test("the last row scrolls clear of a tablet's navigation bar", () => {
 
   expect(StyleSheet.flatten(contentContainerStyle).paddingBottom).toBeGreaterThan(48);
 });
+
+test('the space between rows belongs to a cell, which virtualization requires', () => {
+  renderWithProviders(<OrderCardList isWide rows={[]} />);
+
+  const { contentContainerStyle } = screen.UNSAFE_getByType(FlatList).props;
+
+  expect(StyleSheet.flatten(contentContainerStyle).gap).toBeUndefined();
+});

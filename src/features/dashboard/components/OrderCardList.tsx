@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { FlatList, RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 import * as Animatable from 'react-native-animatable';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,6 +31,11 @@ const MIN_ROW_HEIGHT = 86;
 const MIN_INITIAL_ROW_COUNT = 3;
 
 const isOrder = (row: Order | ReactElement): row is Order => 'id' in row;
+
+// A `gap` would belong to no cell, and FlatList renders every row when its window ends in one.
+function RowSeparator() {
+  return <View style={styles.rowSpacing} />;
+}
 
 export function OrderCardList({
   rows,
@@ -87,7 +92,9 @@ export function OrderCardList({
       windowSize={WINDOW_SIZE}
       keyExtractor={row => (isOrder(row) ? row.id : String(row.key))}
       renderItem={({ item: row }) => (isOrder(row) ? renderOrder(row) : row)}
+      ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.rowSpacing}
       ListEmptyComponent={empty}
       refreshControl={
         <RefreshControl {...refreshProps} tintColor={palette.accent} colors={[palette.accent]} />
@@ -98,7 +105,8 @@ export function OrderCardList({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 10, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+  rowSpacing: { paddingBottom: 10 },
   inlineAction: { marginRight: spacing.md },
   actionBelow: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 });
