@@ -38,7 +38,7 @@ def open_callback(client):
 
 
 @pytest.fixture
-def get_code(open_callback, oauth_state):
+def get_confirmation_code(open_callback, oauth_state):
     """Return a function that opens the callback and returns the confirmation code on its page."""
     return lambda code=CODE: re.search(
         r"<output>(\d{6})<", open_callback(state=oauth_state, code=code).text
@@ -46,7 +46,7 @@ def get_code(open_callback, oauth_state):
 
 
 @pytest.fixture
-def confirm(owner_client):
+def post_confirmation(owner_client):
     path = "/channels/instagram/authorizations/confirm"
     return lambda code: owner_client.post(path, json={"confirmationCode": code})
 
@@ -57,46 +57,48 @@ def test_forwarded_link_connects_nothing(open_callback, oauth_state, shop):
     assert service.find_connection(shop.id, Channel.INSTAGRAM) is None
 
 
-def test_confirmation_code_connects_the_account(get_code, confirm, shop):
-    confirm(get_code())
+def test_confirmation_code_connects_the_account(get_confirmation_code, post_confirmation, shop):
+    post_confirmation(get_confirmation_code())
 
     connection = service.find_connection(shop.id, Channel.INSTAGRAM)
     assert connection.status is ConnectionStatus.CONNECTED
     assert connection.external_account_id == ACCOUNT_ID
 
 
-def test_code_of_an_earlier_callback_does_not_redeem_a_later_sign_in(get_code, confirm):
-    earlier_code = get_code("invented")
-    get_code()
+def test_code_of_an_earlier_callback_does_not_redeem_a_later_sign_in(
+    get_confirmation_code, post_confirmation
+):
+    earlier_code = get_confirmation_code("invented")
+    get_confirmation_code()
 
-    assert get_field_errors(confirm(earlier_code)) == WRONG_CODE_ERRORS
+    assert get_field_errors(post_confirmation(earlier_code)) == WRONG_CODE_ERRORS
 
 
-def test_another_shop_cannot_use_the_confirmation_code(get_code, create_shop):
+def test_another_shop_cannot_use_the_confirmation_code(get_confirmation_code, create_shop):
     with pytest.raises(InvalidFieldsError):
-        confirm_authorization(create_shop(), get_code())
+        confirm_authorization(create_shop(), get_confirmation_code())
 
 
-def test_confirmation_code_is_single_use(get_code, confirm):
-    code = get_code()
-    confirm(code)
+def test_confirmation_code_is_single_use(get_confirmation_code, post_confirmation):
+    code = get_confirmation_code()
+    post_confirmation(code)
 
-    assert get_field_errors(confirm(code)) == WRONG_CODE_ERRORS
+    assert get_field_errors(post_confirmation(code)) == WRONG_CODE_ERRORS
 
 
-def test_confirmation_code_expires(get_code, confirm, clock):
-    code = get_code()
+def test_confirmation_code_expires(get_confirmation_code, post_confirmation, clock):
+    code = get_confirmation_code()
     clock.advance(minutes=30)
 
-    assert get_field_errors(confirm(code)) == WRONG_CODE_ERRORS
+    assert get_field_errors(post_confirmation(code)) == WRONG_CODE_ERRORS
 
 
-def test_wrong_confirmation_codes_are_rate_limited(get_code, confirm):
-    code = get_code()
+def test_wrong_confirmation_codes_are_rate_limited(get_confirmation_code, post_confirmation):
+    code = get_confirmation_code()
     for _ in range(30):
-        confirm("wrong")
+        post_confirmation("wrong")
 
-    assert confirm(code).status_code == 429
+    assert post_confirmation(code).status_code == 429
 
 
 @pytest.mark.parametrize("other_state", [str(UUID(int=1)), "not-a-state", ""])
@@ -104,8 +106,10 @@ def test_unknown_state_is_refused(open_callback, oauth_state, other_state):
     assert open_callback(state=other_state, code=CODE).status_code == 400
 
 
-def test_state_ends_with_its_confirmation(open_callback, oauth_state, get_code, confirm):
-    confirm(get_code())
+def test_state_ends_with_its_confirmation(
+    open_callback, oauth_state, get_confirmation_code, post_confirmation
+):
+    post_confirmation(get_confirmation_code())
 
     assert open_callback(state=oauth_state, code=CODE).status_code == 400
 
@@ -122,23 +126,27 @@ def test_denial_is_explained(open_callback, oauth_state):
     assert "You cancelled the connection" in response.text
 
 
-def test_several_granted_accounts_are_refused(get_code, confirm, instagram_mock):
+def test_several_granted_accounts_are_refused(
+    get_confirmation_code, post_confirmation, instagram_mock
+):
     instagram_mock.granted_accounts = [{"id": "1"}, {"id": "2"}]
 
-    assert confirm(get_code()).json["code"] == "channel_account_selection"
+    assert post_confirmation(get_confirmation_code()).json["code"] == "channel_account_selection"
 
 
-def test_account_of_another_shop_is_refused(get_code, confirm, create_shop):
+def test_account_of_another_shop_is_refused(get_confirmation_code, post_confirmation, create_shop):
     service.connect_channel(create_shop().id, Channel.INSTAGRAM, CODE)
 
-    assert confirm(get_code()).json["code"] == "channel_account_taken"
+    assert post_confirmation(get_confirmation_code()).json["code"] == "channel_account_taken"
 
 
-def test_retry_after_provider_outage_completes_flow(get_code, confirm, instagram_mock):
-    code = get_code()
+def test_retry_after_provider_outage_completes_flow(
+    get_confirmation_code, post_confirmation, instagram_mock
+):
+    code = get_confirmation_code()
     instagram_mock.queue_gateway_error()
 
-    assert [confirm(code).status_code for _ in range(2)] == [424, 200]
+    assert [post_confirmation(code).status_code for _ in range(2)] == [424, 200]
 
 
 def test_page_without_shop_uses_browser_language(client):
@@ -147,10 +155,12 @@ def test_page_without_shop_uses_browser_language(client):
     assert "This link has expired" in response.text
 
 
-def test_flow_started_under_migration_0001_can_be_completed(get_code, confirm):
+def test_flow_started_under_migration_0001_can_be_completed(
+    get_confirmation_code, post_confirmation
+):
     migration = ScriptDirectory(str(MIGRATIONS_DIRECTORY)).get_revision("0002").module
     with Operations.context(MigrationContext.configure(db.session.connection())):
         migration.downgrade()
         migration.upgrade()
 
-    assert confirm(get_code()).status_code == 200
+    assert post_confirmation(get_confirmation_code()).status_code == 200

@@ -26,7 +26,7 @@ const selectNewestRequest = (state: RootState) =>
     .at(0);
 
 interface RequestsPanelProps {
-  /** Leaves out the items, so that the panel has two lines instead of three. */
+  /** Omits the items, so that the panel has two lines instead of three. */
   isCompact: boolean;
   onShowAll(): void;
 }

@@ -6,6 +6,7 @@ import { selectOrderById } from '../../../store';
 import { buildOrder, buildShop } from '../../../testing/builders';
 import { NO_RESPONSE } from '../../../testing/fakeServer';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { pressButton } from '../../../testing/userActions';
 import { DashboardScreen } from './DashboardScreen';
 
 const NEXT_MONTH = '2027-02-14T14:00:00+09:00';
@@ -13,7 +14,6 @@ const OLD_DATE = '2026-10-10';
 
 const renderDashboard = (options = {}) => renderWithProviders(<DashboardScreen />, options);
 const buildConfirmedOrder = (values = {}) => buildOrder({ status: 'confirmed', ...values });
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 test('lists the orders of today by pickup time', async () => {
   renderDashboard({
@@ -34,7 +34,7 @@ test('today is the date in Seoul', async () => {
   expect(await screen.findByRole('tab', { name: /Jan 12/, selected: true })).toBeOnTheScreen();
 });
 
-test('counts and totals leave out cancelled orders', async () => {
+test('counts and totals exclude cancelled orders', async () => {
   renderDashboard({ orders: [buildConfirmedOrder(), buildOrder({ status: 'cancelled' })] });
 
   expect(await screen.findByText('1 order · ₩32,000 · 1 unpaid')).toBeOnTheScreen();
