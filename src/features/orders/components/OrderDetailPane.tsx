@@ -30,7 +30,6 @@ export function OrderDetailPlaceholder() {
   return (
     <EmptyState
       icon="receipt-outline"
-      tone="neutral"
       title={t('placeholder.title')}
       message={t('placeholder.message')}
     />

@@ -43,7 +43,7 @@ export function PaymentSummary({ order, onOpenDialog }: PaymentSummaryProps) {
           />
         </>
       )}
-      <Row style={styles.state}>
+      <Row style={isActiveStatus(order.status) && styles.state}>
         <Row fill wrap>
           <PaymentChip showsPaid order={order} />
           <PendingChip orderId={order.id} />
@@ -74,6 +74,7 @@ export function PaymentSummary({ order, onOpenDialog }: PaymentSummaryProps) {
 }
 
 const styles = StyleSheet.create({
+  // Keeps its height when Mark paid disappears. A cancelled order's row can be empty.
   state: { minHeight: sizes.touchTarget },
   depositor: { flexShrink: 1 },
 });
