@@ -39,6 +39,9 @@ def insert_known_values(value, known_values, name=""):
 def test_responses_conform_to_openapi_file(
     app, operations, owner_client, known_values, disable_commits, mode, subtests
 ):
+    # Schemathesis offers gzip by default, but its WSGI transport does not decompress.
+    headers = {"Authorization": f"Bearer {owner_client.token}", "Accept-Encoding": "identity"}
+
     def call_app(environ, start_response):
         # A new context gives the request its own transaction.
         return Context().run(app, environ, start_response)
@@ -50,9 +53,7 @@ def test_responses_conform_to_openapi_file(
         case.path_parameters = insert_known_values(case.path_parameters, known_values)
         case.query = insert_known_values(case.query, known_values)
         case.body = insert_known_values(case.body, known_values)
-        response = case.call(
-            app=call_app, headers={"Authorization": f"Bearer {owner_client.token}"}
-        )
+        response = case.call(app=call_app, headers=headers)
         case.validate_response(response, checks=CHECKS)
 
     for name, operation in operations.items():
