@@ -10,10 +10,11 @@ from typing import Any
 
 import psycopg
 from sqlalchemy import Engine, event
-from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.pool import ConnectionPoolEntry, PoolProxiedConnection
 
-MAX_UNCHECKED_IDLE_SECONDS = 0.5
+# Shorter than a restart of PostgreSQL.
+MAX_UNCHECKED_IDLE_SECONDS = 0.1
 
 
 def register_connection_checks(engine: Engine) -> None:
@@ -26,8 +27,8 @@ def register_connection_checks(engine: Engine) -> None:
         try:
             engine.dialect.do_ping(connection)
         except psycopg.Error as error:
-            # The pool then opens a new connection.
-            raise DisconnectionError from error
+            # The pool then replaces this connection, and its others at their next checkout.
+            raise InvalidatePoolError from error
 
     event.listen(engine, "connect", record_last_use)
     event.listen(engine, "checkin", record_last_use)

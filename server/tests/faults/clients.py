@@ -19,8 +19,9 @@ from tests.fixtures.shops import OPEN_EVERY_DAY, PASSWORD
 DAILY_CAP = 3
 # More than the cap, so that concurrent orders compete for the last order of every date.
 ORDERS_PER_DATE = 4
-# The order page's request timeout.
-HTTP_CLIENT = httpx.Client(timeout=20)
+# The order page's request timeout. Unlike a browser, httpx does not repeat a request when the
+# server closes its idle connection at that moment, so it keeps none.
+HTTP_CLIENT = httpx.Client(timeout=20, limits=httpx.Limits(max_keepalive_connections=0))
 
 customer_numbers = count()
 
