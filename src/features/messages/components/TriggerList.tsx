@@ -44,7 +44,12 @@ export function TriggerList() {
     <>
       <GradientHeader title={t('title')} />
       {templates?.isProviderConfigured === false && (
-        <Banner tone="warning" message={t('providerMissing')} action={contactSupport} />
+        <Banner
+          tone="warning"
+          title={t('providerMissingTitle')}
+          message={t('providerMissing')}
+          action={contactSupport}
+        />
       )}
       {!templates && !error ? (
         <Skeleton rowCount={7} />

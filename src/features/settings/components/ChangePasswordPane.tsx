@@ -48,7 +48,7 @@ export function ChangePasswordPane() {
             submitsOnReturn
           />
         </Card>
-        <Banner isInset icon="phone-portrait-outline" message={t('password.description')} />
+        <Banner isInset message={t('password.description')} />
       </ScrollPane>
       <FormActionBar />
     </Form>

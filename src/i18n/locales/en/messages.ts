@@ -2,8 +2,8 @@ export const messages = {
   title: 'Messages',
   triggersHeading: 'Automatic messages',
   triggersHint: 'Tap one to edit its text.',
-  providerMissing:
-    "Sending isn't set up yet, so customers get no messages. Ask whoever runs Danji for your shop.",
+  providerMissingTitle: "Sending isn't set up yet",
+  providerMissing: 'Customers get no messages. Ask whoever runs Danji for your shop.',
   trigger: {
     orderReceived: 'Order received',
     confirmed: 'Order confirmed',
@@ -63,7 +63,7 @@ export const messages = {
   },
   log: {
     title: 'Send log',
-    description: 'Sent, scheduled and failed messages',
+    description: 'Sent, scheduled and failed',
     statusFilter: 'Status',
     filter: {
       all: 'Recent',

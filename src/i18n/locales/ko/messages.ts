@@ -4,8 +4,8 @@ export const messages: typeof en = {
   title: '자동 알림',
   triggersHeading: '손님에게 보내는 알림톡',
   triggersHint: '누르면 문구를 바꿀 수 있어요.',
-  providerMissing:
-    '발송 설정이 아직 안 되어 손님에게 알림이 가지 않아요. 단지 운영팀에 문의해 주세요.',
+  providerMissingTitle: '발송 설정이 아직 안 됐어요',
+  providerMissing: '손님에게 알림이 가지 않아요. 단지 운영팀에 문의해 주세요.',
   trigger: {
     orderReceived: '주문 접수',
     confirmed: '예약 확정',
