@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '../../../components/Banner';
 import { ChannelBadge } from '../../../components/ChannelBadge';
+import { FlashListCell } from '../../../components/FlashListCell';
 import { GradientHeader } from '../../../components/GradientHeader';
 import { PillGroup, type PillOption } from '../../../components/Pill';
 import { SearchField } from '../../../components/SearchField';
@@ -98,6 +99,7 @@ export function ConversationList({ onOpen }: ConversationListProps) {
         />
       )}
       <FlashList
+        CellRendererComponent={FlashListCell}
         data={list.matches}
         keyExtractor={match => match.conversation.id}
         renderItem={({ item }) => (

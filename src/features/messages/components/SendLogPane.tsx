@@ -9,6 +9,7 @@ import { Button } from '../../../components/Button';
 import { useActionMenu } from '../../../components/dialog/useActionMenu';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { FlashListCell } from '../../../components/FlashListCell';
 import { PaneHeader } from '../../../components/PaneHeader';
 import { PillGroup } from '../../../components/Pill';
 import { Skeleton } from '../../../components/Skeleton';
@@ -96,6 +97,7 @@ export function SendLogPane() {
       ) : null}
       {logs?.length ? (
         <FlashList
+          CellRendererComponent={FlashListCell}
           key={`${filter.status}-${filter.trigger}`}
           data={logs}
           keyExtractor={log => log.id}

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Order } from '../../../../api/generated';
 import { Banner } from '../../../../components/Banner';
 import { ErrorState } from '../../../../components/ErrorState';
+import { FlashListCell } from '../../../../components/FlashListCell';
 import { OrderCard } from '../../../../components/order/OrderCard';
 import { Skeleton } from '../../../../components/Skeleton';
 import { getSeoulDate, type SeoulDate } from '../../../../domain/seoulTime';
@@ -140,6 +141,7 @@ export function OrderResults({
 
   return (
     <FlashList
+      CellRendererComponent={FlashListCell}
       ref={listRef}
       data={rows}
       // It would hide a new first row above the viewport.
