@@ -108,6 +108,6 @@
 /* An even column count keeps full hours above one another. */
 @media (min-width: 600px) {
   .slots {
-    grid-template-columns: repeat(auto-fill, minmax(3.75rem, 1fr));
+    grid-template-columns: repeat(auto-fill, minmax(3.625rem, 1fr));
   }
 }
