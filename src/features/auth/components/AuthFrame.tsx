@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   sideBySide: { flexDirection: 'row', justifyContent: 'space-evenly' },
   sheet: {
+    flexGrow: 1,
     padding: spacing.xxl,
     borderTopLeftRadius: radii.pill,
     borderTopRightRadius: radii.pill,

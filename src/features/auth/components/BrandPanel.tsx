@@ -62,7 +62,7 @@ export function BrandPanel() {
 
   if (height < STACKED_MIN_HEIGHT) {
     return (
-      <Row align="stretch" style={isPhone ? styles.topPanel : styles.tabletPanel}>
+      <Row align="stretch" style={isPhone ? styles.compactPanel : styles.tabletPanel}>
         <Text variant="section" color="inverseText" style={styles.compactTagline}>
           {t('tagline')}
         </Text>
@@ -83,7 +83,9 @@ export function BrandPanel() {
 
 const styles = StyleSheet.create({
   tabletPanel: { width: PANEL_WIDTH },
-  topPanel: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  compactPanel: { paddingHorizontal: spacing.lg },
+  // Takes the spare height before the form's sheet does.
+  topPanel: { flexGrow: 1000, paddingHorizontal: spacing.lg },
   compactTagline: { flexShrink: 1, alignSelf: 'flex-end', paddingBottom: spacing.xl },
   compactIllustration: { flexGrow: 1, minHeight: 80 },
   phoneIllustration: { flexGrow: 1, minHeight: 80, maxHeight: 240 },
