@@ -6,7 +6,7 @@ import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { Spinner } from '../components/Spinner';
 import { useFormat } from '../hooks/useFormat';
-import { calculateCartTotal } from './cart';
+import { calculateCartTotal, countCartItems } from './cart';
 import styles from './ContinueButton.module.css';
 import { useOrderForm } from './OrderFormContext';
 import type { Step } from './steps';
@@ -28,7 +28,7 @@ export function ContinueButton({ nextStep, isSubmitting }: ContinueButtonProps) 
   const { t } = useTranslation();
   const { formatWon } = useFormat();
   const { page, draft, uploadCount } = useOrderForm();
-  const itemCount = draft.lines.reduce((count, line) => count + line.qty, 0);
+  const itemCount = countCartItems(page, draft.lines);
   const isBusy = isSubmitting || uploadCount > 0;
 
   return (

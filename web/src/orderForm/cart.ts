@@ -37,6 +37,10 @@ export function priceLine(item: MenuItem | undefined, line: Line) {
   return { qty: line.qty, choices, unitPrice: calculateUnitPrice(item?.basePrice ?? 0, choices) };
 }
 
+export function countCartItems(page: PublicPage, lines: Line[]): number {
+  return lines.filter(line => findMenuItem(page, line)).reduce((count, { qty }) => count + qty, 0);
+}
+
 export function calculateCartTotal(page: PublicPage, lines: Line[]): number {
   return calculateTotal(lines.map(line => priceLine(findMenuItem(page, line), line)));
 }
