@@ -9,7 +9,7 @@ from danji.core.schemas import ErrorSchema, convert_to_camel_case
 
 OPENAPI_CONFIG = {
     "API_TITLE": "Danji",
-    "API_VERSION": "0.1.0",
+    "API_VERSION": "0.2.0",
     "OPENAPI_VERSION": "3.1.0",
     "API_SPEC_OPTIONS": {
         "info": {"description": "Writes accept an optional Idempotency-Key header."},

@@ -90,7 +90,7 @@ def fetch_value(database_url, query):
 def test_wheel_contains_only_danji_package(wheel_path):
     top_level_names = {name.partition("/")[0] for name in ZipFile(wheel_path).namelist()}
 
-    assert top_level_names == {"danji", "danji-0.1.0.dist-info"}
+    assert top_level_names == {"danji", "danji-0.2.0.dist-info"}
 
 
 def test_installation_cannot_import_dev_code(installation):
