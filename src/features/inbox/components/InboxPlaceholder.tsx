@@ -8,7 +8,7 @@ import { SettingsRow } from '../../../components/SettingsRow';
 import { Text } from '../../../components/Text';
 import { openSection } from '../../../navigation/openSection';
 import { useSelection } from '../../../navigation/useSelection';
-import { selectConversations, useAppSelector } from '../../../store';
+import { selectConversations, selectHasFirstSync, useAppSelector } from '../../../store';
 import { ConnectionChip } from '../../channels/components/ConnectionChip';
 import { CHANNELS, getConnectionState, type Channel } from '../../channels/connectionState';
 import { useChannelConnection } from '../../channels/hooks/useChannelConnections';
@@ -37,11 +37,12 @@ export function InboxPlaceholder() {
   const { t } = useTranslation('inbox');
   const { select } = useSelection();
   const conversations = useAppSelector(selectConversations);
+  const hasFirstSync = useAppSelector(selectHasFirstSync);
   const [oldestUnread] = conversations
     .filter(({ unread }) => unread > 0)
     .sort((first, second) => Date.parse(first.lastMessageAt) - Date.parse(second.lastMessageAt));
 
-  if (conversations.length > 0) {
+  if (conversations.length > 0 || !hasFirstSync) {
     return (
       <EmptyState
         icon="chatbubble-ellipses-outline"

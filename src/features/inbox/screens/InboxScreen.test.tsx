@@ -21,3 +21,9 @@ test('offers the unread conversation that has waited longest', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Yoon Sua' })).toBeOnTheScreen();
 });
+
+test('does not call a channel disconnected before the first sync has finished', () => {
+  renderWithProviders(<InboxScreen />, { hasMore: true });
+
+  expect(screen.queryByText('Not connected')).toBeNull();
+});
