@@ -112,7 +112,7 @@ describe('saved replies', () => {
       { date: '2027-01-13', status: 'open' },
       { date: '2027-01-14', status: 'full' },
       { date: '2027-01-15', status: 'open' },
-    ];
+    ].map(day => ({ ...day, slots: [] }));
     renderComposer({}, { responses: { 'GET /pickup-days': { items } } });
 
     await insertSavedReply('Next free pickup dates');
