@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.xxl,
   },
-  short: { gap: spacing.lg, paddingVertical: spacing.xs },
+  short: { gap: spacing.md, paddingVertical: spacing.md },
   texts: { maxWidth: 320, gap: spacing.sm },
 });
