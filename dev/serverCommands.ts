@@ -18,6 +18,7 @@ export function getApiArguments(port: number): string[] {
     'gunicorn',
     '--worker-class=gevent',
     '--graceful-timeout=1',
+    '--keep-alive=75',
     '--no-control-socket',
     `--bind=127.0.0.1:${port}`,
     'dev.wsgi:app',

@@ -7,6 +7,9 @@ wsgi_app = "danji.wsgi:app"
 worker_class = "gevent"
 # Every open WebSocket counts, and a worker at this limit stops answering HTTP.
 worker_connections = 4000
+# Longer than the idle timeout of common proxies and clients. With the default of 2 seconds, a
+# request that reuses a connection just as gunicorn closes it is reset.
+keepalive = 75
 # Open WebSockets never finish, so a restart always waits this long.
 graceful_timeout = 10
 
